@@ -1,0 +1,47 @@
+import { createEntities } from './createEntities.js';
+import { measureDarkness } from './ink/darkness.js';
+import { findEdgeDirections } from './ink/edgeDirections.js';
+import { createInkMasks } from './ink/masks.js';
+import { classifyGaps } from './openings/classifyGaps.js';
+import { findGaps } from './openings/findGaps.js';
+import { selectGaps } from './openings/selectGaps.js';
+import { assembleWalls } from './walls/assembleWalls.js';
+import { findPieces } from './walls/findPieces.js';
+
+const HALFWAY_SLICE_COUNT = 80;
+
+/** Runs a stage, whose slice count is not known in advance, and yields a progress that rises from `from` towards `to`. */
+function* reportProgress(stage, from, to) {
+  for (let sliceCount = 1; ; sliceCount++) {
+    const { done, value } = stage.next();
+    if (done) {
+      return value;
+    }
+    yield to - (to - from) * 0.5 ** (sliceCount / HALFWAY_SLICE_COUNT);
+  }
+}
+
+function* readInk(image, metresPerPixel) {
+  const darkness = yield* measureDarkness(image, metresPerPixel);
+  const masks = yield* createInkMasks(darkness);
+  return { darkness, ...masks, sourceMetresPerPixel: metresPerPixel };
+}
+
+function* buildWalls(ink, { pieces, skew, style }) {
+  const edges = yield* findEdgeDirections(ink.darkness);
+  const gaps = yield* selectGaps(yield* findGaps(pieces), { ...ink, edges });
+  const walls = yield* assembleWalls(pieces, gaps, skew);
+  return yield* classifyGaps(walls, ink);
+}
+
+/**
+ * Finds the walls and openings in an RGBA image `{ width, height, data }`. Yields its progress, from 0 to 1, between
+ * short slices of work. Returns `{ walls, openings, skewDeg }`: entities in metres from the image's top-left corner,
+ * and the clockwise turn of the page.
+ */
+export function* detectPlan(image, { metresPerPixel }) {
+  const ink = yield* reportProgress(readInk(image, metresPerPixel), 0, 0.3);
+  const masonry = yield* reportProgress(findPieces(ink), 0.3, 0.6);
+  const walls = yield* reportProgress(buildWalls(ink, masonry), 0.6, 1);
+  return { ...createEntities(walls), skewDeg: (masonry.skew * 180) / Math.PI };
+}

@@ -1,0 +1,2 @@
+export { detectPlan } from './detectPlan.js';
+export { getWorkingSize } from './workingSize.js';

@@ -1,0 +1,43 @@
+/**
+ * A raster whose bits tell which ways the edges near each pixel run, so that testing for a stroke
+ * of a given direction is one lookup.
+ */
+import { createRaster, forEachRow } from '../raster/raster.js';
+
+const BIN_COUNT = 8;
+const BINS_PER_RADIAN = BIN_COUNT / Math.PI;
+const MIN_EDGE_CONTRAST = 16;
+
+/** Returns the bit for edges that run along `[dx, dy]`. */
+export const getDirectionBit = (dx, dy) =>
+  1 << (Math.round(Math.atan2(dy, dx) * BINS_PER_RADIAN) & (BIN_COUNT - 1));
+
+export function* findEdgeDirections(darkness) {
+  const directions = createRaster(darkness);
+  const { height } = darkness;
+  yield* forEachRow(darkness, (start, end, y) => {
+    if (y === 0 || y === height - 1) {
+      return;
+    }
+    const { data: source, width } = darkness;
+    const target = directions.data;
+    const minSquare = MIN_EDGE_CONTRAST ** 2;
+    for (let index = start + 1; index < end - 1; index++) {
+      const dx = source[index + 1] - source[index - 1];
+      const dy = source[index + width] - source[index - width];
+      if (dx * dx + dy * dy >= minSquare) {
+        const falling = source[index + width + 1] - source[index - width - 1];
+        const rising = source[index - width + 1] - source[index + width - 1];
+        // The edge runs at a right angle to the Sobel gradient.
+        const angle = Math.atan2(
+          2 * dx + falling + rising,
+          rising - falling - 2 * dy,
+        );
+        const bin = (angle * BINS_PER_RADIAN + BIN_COUNT) & (BIN_COUNT - 1);
+        const twoBins = 3 << bin;
+        target[index] = twoBins | (twoBins >> BIN_COUNT);
+      }
+    }
+  });
+  return directions;
+}

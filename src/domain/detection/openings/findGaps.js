@@ -1,0 +1,171 @@
+/** Lists the spans where an opening could be: from the end of a wall piece to the next piece in its way. */
+import {
+  areParallel,
+  containsPoint,
+  createBand,
+  findCrossing,
+  getAcross,
+  reverseBand,
+  sliceBand,
+  toPoint,
+  getAlong,
+} from '../band.js';
+
+const MAX_GAP = 7.5;
+const MAX_DOOR = 1.4;
+const MIN_DOOR = 0.55;
+const MAX_PIER_LENGTH = 0.6;
+const PROBE = 0.05;
+
+/** A jamb is free if no other piece meets it from the side. */
+const isFreeEnd = (ray, others) =>
+  [-1, 1].every(side => {
+    const point = toPoint(
+      ray,
+      ray.length - 0.025,
+      side * (ray.thickness / 2 + PROBE),
+    );
+    return !others.some(other => containsPoint(other, point));
+  });
+
+const castRay = (ray, others, maxLength) => {
+  let distance = maxLength;
+  let target = null;
+  for (const other of others) {
+    const crossing = findCrossing(
+      ray,
+      other,
+      ray.thickness < 0.12 ? 0.01 : -0.15 * ray.thickness,
+    );
+    if (
+      crossing &&
+      crossing[1] > ray.length + 0.04 &&
+      crossing[0] - ray.length < distance
+    ) {
+      distance = crossing[0] - ray.length;
+      target = other;
+    }
+  }
+  if (!target || distance <= 0) {
+    return null;
+  }
+  const gap = createBand(
+    ray.end,
+    toPoint(ray, ray.length + distance),
+    ray.thickness,
+  );
+  const isAligned =
+    areParallel(ray, target) &&
+    Math.abs(getAcross(target, gap.end)) <=
+      Math.max(ray.thickness, target.thickness) / 2;
+  const width = areParallel(ray, target) ? target.thickness : target.length;
+  const farJamb = {
+    ...sliceBand(gap, 0, gap.length + 0.05),
+    thickness:
+      isAligned && width < 1.6 * ray.thickness
+        ? Math.max(width, ray.thickness) +
+          2 * Math.abs(getAcross(target, gap.end))
+        : ray.thickness,
+  };
+  return {
+    ...gap,
+    target,
+    isAligned,
+    isMatched: Math.abs(width - ray.thickness) <= 0.03 + 0.25 * ray.thickness,
+    isTargetFree: isFreeEnd(farJamb, others),
+  };
+};
+
+const listRays = piece => {
+  const rays = [piece, reverseBand(piece)].map(ray => ({
+    ...ray,
+    kind: 'axial',
+  }));
+  const half = piece.thickness / 2;
+  const addSideways = (along, thickness, kind) => {
+    const ray = {
+      ...createBand(
+        toPoint(piece, along, -half),
+        toPoint(piece, along, half),
+        thickness,
+      ),
+      kind,
+    };
+    rays.push(ray, reverseBand(ray));
+  };
+  if (piece.length <= MAX_PIER_LENGTH && piece.length < 2 * piece.thickness) {
+    addSideways(piece.length / 2, piece.length, 'axial');
+  } else {
+    addSideways(half, piece.thickness, 'sideways');
+    addSideways(piece.length - half, piece.thickness, 'sideways');
+  }
+  return rays;
+};
+
+export function* findGaps(pieces) {
+  const gaps = [];
+  const ends = [];
+  for (const source of pieces) {
+    const others = pieces.filter(piece => piece !== source);
+    for (const ray of listRays(source)) {
+      const gap = castRay(ray, others, MAX_GAP);
+      const isSourceFree = ray.kind === 'axial' && isFreeEnd(ray, others);
+      if (gap) {
+        gaps.push({ ...gap, source, kind: ray.kind, isSourceFree });
+      }
+      if (
+        ray.kind === 'axial' &&
+        !others.some(other =>
+          containsPoint(other, toPoint(ray, ray.length + 0.06)),
+        )
+      ) {
+        ends.push({
+          source,
+          ray,
+          isFree: isSourceFree,
+          point: toPoint(ray, ray.length - Math.min(0.04, ray.thickness / 2)),
+        });
+      }
+    }
+    yield;
+  }
+  for (const [index, first] of ends.entries()) {
+    for (const second of ends.slice(index + 1)) {
+      if (
+        Math.abs(first.point[0] - second.point[0]) > MAX_DOOR ||
+        !(first.isFree || second.isFree)
+      )
+        continue;
+      const gap = createBand(
+        first.point,
+        second.point,
+        Math.min(first.ray.thickness, second.ray.thickness),
+      );
+      if (
+        gap.length < MIN_DOOR ||
+        gap.length > MAX_DOOR ||
+        getAlong(first.ray, second.point) < first.ray.length - 0.2 ||
+        getAlong(second.ray, first.point) < second.ray.length - 0.2
+      )
+        continue;
+      if (
+        [0.25, 0.5, 0.75].some(share =>
+          pieces.some(piece =>
+            containsPoint(piece, toPoint(gap, share * gap.length), 0.05),
+          ),
+        )
+      )
+        continue;
+      gaps.push({
+        ...gap,
+        kind: 'oblique',
+        source: first.source,
+        target: second.source,
+        isSourceFree: first.isFree,
+        isTargetFree: second.isFree,
+      });
+    }
+    yield;
+  }
+  return gaps;
+}

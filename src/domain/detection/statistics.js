@@ -1,0 +1,21 @@
+export const sumBy = (items, getValue) =>
+  items.reduce((sum, item) => sum + getValue(item), 0);
+
+/** Returns the value below which `share` of the total weight lies, or undefined without items. */
+export const getWeightedQuantile = (items, share, getValue, getWeight) => {
+  let remainingWeight = share * sumBy(items, getWeight);
+  const sorted = [...items].sort((a, b) => getValue(a) - getValue(b));
+  const item = sorted.find(
+    candidate => (remainingWeight -= getWeight(candidate)) <= 0,
+  );
+  return item === undefined ? undefined : getValue(item);
+};
+
+/** Returns the values from `first` to at most `last`. */
+export const listSteps = (first, last, step) => {
+  const values = [];
+  for (let index = 0; first + index * step <= last + 1e-9; index++) {
+    values.push(first + index * step);
+  }
+  return values;
+};

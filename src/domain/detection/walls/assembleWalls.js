@@ -1,0 +1,196 @@
+import {
+  areParallel,
+  areTouching,
+  findCrossing,
+  getAcross,
+  getArea,
+  getSine,
+  projectBand,
+  reverseBand,
+  sliceBand,
+  turnBand,
+} from '../band.js';
+import { sumBy } from '../statistics.js';
+import { fitBands } from './growPieces.js';
+import { getAngle, getAxisDeviation } from './skew.js';
+
+const FACE_TOLERANCE = 0.04;
+const FACE_TOLERANCE_SHARE = 0.15;
+const MERGE_REACH = 0.1;
+const JOIN_REACH = 0.1;
+const MAX_OVERSHOOT = 0.1;
+const SQUARE_TOLERANCE = 0.06;
+const MIN_GROUP_SHARE = 0.15;
+const MIN_STUB = 0.15;
+
+const isCollinear = (wall, band) => {
+  if (!areParallel(wall, band)) return false;
+  const [from, to] = projectBand(wall, band);
+  if (from > wall.length + MERGE_REACH || to < -MERGE_REACH) return false;
+  const tolerance = Math.max(
+    FACE_TOLERANCE,
+    FACE_TOLERANCE_SHARE * wall.thickness,
+  );
+  const offset = Math.max(
+    Math.abs(getAcross(wall, band.start)),
+    Math.abs(getAcross(wall, band.end)),
+  );
+  const growth = (band.thickness - wall.thickness) / 2;
+  const isMinor =
+    band.source || Math.max(0, -from) + Math.max(0, to - wall.length) < 0.15;
+  return offset + (isMinor ? growth : Math.abs(growth)) <= tolerance;
+};
+
+function* mergeCollinear(pieces, gaps) {
+  const byLength = (a, b) => b.length - a.length;
+  const unused = new Set([...[...pieces].sort(byLength), ...gaps]);
+  const walls = [];
+  for (const seed of unused) {
+    const members = [];
+    let wall = seed;
+    for (
+      let next = seed;
+      next;
+      next = [...unused].find(band => isCollinear(wall, band))
+    ) {
+      unused.delete(next);
+      members.push(next);
+      const solid = members.filter(band => !band.source);
+      const axis = fitBands(
+        wall,
+        sumBy(solid, band => band.length) > 0.5 ? solid : members,
+      );
+      const positions = members.flatMap(band => projectBand(axis, band));
+      wall = sliceBand(axis, Math.min(...positions), Math.max(...positions));
+    }
+    walls.push({
+      ...wall,
+      gaps: members.filter(band => band.source && !band.isCrack),
+    });
+    yield;
+  }
+  return walls;
+}
+
+const squareWall = (wall, skew) => {
+  const deviation = getAxisDeviation(wall, skew);
+  return Math.abs(deviation) * wall.length <= SQUARE_TOLERANCE &&
+    Math.abs(deviation) < 0.15
+    ? turnBand(wall, getAngle(wall) - deviation)
+    : wall;
+};
+
+const keepMainGroups = walls => {
+  const unvisited = new Set(walls);
+  const groups = [];
+  for (const seed of unvisited) {
+    const group = [seed];
+    unvisited.delete(seed);
+    for (const wall of group) {
+      for (const other of unvisited) {
+        if (areTouching(wall, other, JOIN_REACH)) {
+          unvisited.delete(other);
+          group.push(other);
+        }
+      }
+    }
+    groups.push({ group, length: sumBy(group, wall => wall.length) });
+  }
+  const longest = Math.max(...groups.map(({ length }) => length));
+  return groups
+    .filter(
+      ({ length, group }) =>
+        length >= MIN_GROUP_SHARE * longest &&
+        group.some(wall => wall.length > 1.5),
+    )
+    .flatMap(({ group }) => group);
+};
+
+const measureExposedLength = (wall, others) => {
+  const crossings = others
+    .map(other => findCrossing(wall, other, -0.49 * wall.thickness))
+    .filter(Boolean)
+    .sort((a, b) => a[0] - b[0]);
+  let exposed = 0;
+  let position = 0;
+  for (const [from, to] of crossings) {
+    exposed += Math.max(0, Math.min(from, wall.length) - position);
+    position = Math.max(position, to);
+  }
+  return exposed + Math.max(0, wall.length - position);
+};
+
+const removeStubs = walls => {
+  let kept = walls;
+  for (const wall of [...walls].sort((a, b) => getArea(a) - getArea(b))) {
+    const others = kept.filter(other => other !== wall);
+    const neighbours = others.filter(other => areTouching(wall, other, 0.02));
+    const isLink = neighbours.some(first =>
+      neighbours.some(second => !areTouching(first, second, 0.02)),
+    );
+    if (
+      wall.gaps.length === 0 &&
+      !isLink &&
+      measureExposedLength(
+        wall,
+        others.filter(
+          other =>
+            other.thickness > 0.7 * wall.thickness || !areParallel(wall, other),
+        ),
+      ) < MIN_STUB
+    ) {
+      kept = others;
+    }
+  }
+  return kept;
+};
+
+/** Returns the position on the wall's axis at which its end meets the centre line of another wall. */
+const findJoint = (wall, others) => {
+  let joint = null;
+  for (const other of others) {
+    const sine = getSine(wall, other);
+    const crossing =
+      Math.abs(sine) > 0.25 && findCrossing(wall, other, JOIN_REACH);
+    if (
+      crossing &&
+      crossing[0] <= wall.length + JOIN_REACH &&
+      crossing[1] >= wall.length - MAX_OVERSHOOT
+    ) {
+      const position = getAcross(other, wall.start) / sine;
+      if (
+        position > wall.length / 2 - 0.1 &&
+        Math.abs(position - wall.length) <
+          other.thickness + wall.thickness + JOIN_REACH
+      )
+        joint = Math.max(joint ?? -Infinity, position);
+    }
+  }
+  const next = others
+    .map(other => areParallel(wall, other) && findCrossing(wall, other))
+    .find(
+      crossing =>
+        crossing &&
+        crossing[1] > wall.length + 0.05 &&
+        crossing[0] < wall.length + JOIN_REACH &&
+        crossing[0] > wall.length - 0.02,
+    );
+  return joint ?? (next ? next[0] + 0.01 : wall.length);
+};
+
+export function* assembleWalls(pieces, gaps, skew) {
+  const merged = yield* mergeCollinear(pieces, gaps);
+  const walls = removeStubs(
+    keepMainGroups(merged.map(wall => squareWall(wall, skew))),
+  );
+  return walls
+    .map(wall => {
+      const others = walls.filter(other => other !== wall);
+      return sliceBand(
+        wall,
+        wall.length - findJoint(reverseBand(wall), others),
+        findJoint(wall, others),
+      );
+    })
+    .filter(wall => wall.length >= 0.1);
+}

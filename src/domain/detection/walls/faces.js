@@ -1,0 +1,69 @@
+import { sliceBand } from '../band.js';
+import { measureProfile } from '../profile.js';
+import { getWeightedQuantile, sumBy } from '../statistics.js';
+import { getAxisDeviation } from './skew.js';
+
+const FACE_MARGIN = 0.035;
+const FACE_DEPTH = 0.06;
+const MIN_FACE_WEIGHT_RATIO = 0.5;
+const MIN_THICKNESS = 0.045;
+const MIN_THICKNESS_LINES = 1.5;
+const MIN_SUPPORT = 0.08;
+const MIN_OBLIQUE_SUPPORT = 0.3;
+
+/** Returns the offset at which the profile, read from outside, reaches half of its first peak, and the ink in that line. */
+const findFace = (offsets, values) => {
+  const step = Math.abs(offsets[1] - offsets[0]);
+  const near = values.slice(0, Math.ceil((FACE_MARGIN + FACE_DEPTH) / step));
+  const peak = Math.max(...near);
+  let index = near.findIndex(value => value >= 0.75 * peak);
+  const level = (peak + Math.min(...near.slice(0, index + 1))) / 2;
+  while (index > 0 && near[index - 1] > level) {
+    index--;
+  }
+  const share =
+    index > 0 ? (near[index] - level) / (near[index] - near[index - 1]) : 0;
+  const offset =
+    index > 0
+      ? offsets[index] + share * (offsets[index - 1] - offsets[index])
+      : offsets[Math.round(FACE_MARGIN / step)];
+  return { offset, peak, weight: (sumBy(near, value => value) * step) / 255 };
+};
+
+export const refineFaces = (piece, darkness) => {
+  const { offsets, values } = measureProfile(darkness, piece, FACE_MARGIN, 0.5);
+  const first = findFace(offsets, values);
+  const second = findFace(offsets.reverse(), values.reverse());
+  return {
+    ...sliceBand(piece, 0, piece.length, (first.offset + second.offset) / 2),
+    thickness: Math.max(0.01, second.offset - first.offset),
+    faceWeight: Math.min(first.weight, second.weight),
+  };
+};
+
+export function* selectOutlinedPieces(candidates, { darkness }, skew) {
+  const pieces = [];
+  for (const piece of candidates) {
+    const minSupport =
+      Math.abs(getAxisDeviation(piece, skew)) < 0.05
+        ? MIN_SUPPORT
+        : MIN_OBLIQUE_SUPPORT;
+    if (piece.support >= Math.max(minSupport, 0.5 * piece.thickness)) {
+      pieces.push(refineFaces(piece, darkness));
+      yield;
+    }
+  }
+  const typicalWeight =
+    getWeightedQuantile(
+      pieces.filter(piece => piece.support > 1),
+      0.5,
+      piece => piece.faceWeight,
+      piece => piece.support * piece.thickness,
+    ) ?? 0;
+  return pieces.filter(
+    piece =>
+      piece.faceWeight >= MIN_FACE_WEIGHT_RATIO * typicalWeight &&
+      piece.thickness >=
+        Math.max(MIN_THICKNESS, MIN_THICKNESS_LINES * typicalWeight),
+  );
+}

@@ -1,0 +1,90 @@
+import { getArea } from '../band.js';
+import { getWeightedQuantile, sumBy } from '../statistics.js';
+import { fillOutlines } from './fillOutlines.js';
+import { growPieces } from './growPieces.js';
+import { estimateSkew } from './skew.js';
+import { traceBands } from './traceBands.js';
+import { selectOutlinedPieces, refineFaces } from './faces.js';
+
+const MIN_PARTITION = 0.048;
+const LONG_LENGTH = 1.1;
+const MIN_CLUSTER_LENGTH = 2.5;
+const PARTITION_SHARE = 0.72;
+const MAX_MIN_THICKNESS = 0.09;
+const SOLID_SHARE = 0.5;
+const MIN_OUTLINED_THICKNESS = 0.06;
+const MAX_OUTLINED_THICKNESS = 0.62;
+
+const getThickness = band => band.thickness;
+const getLength = band => band.length;
+
+const findMinThickness = (fragments, sourceMetresPerPixel) => {
+  const long = fragments.filter(band => band.length >= LONG_LENGTH);
+  const main = getWeightedQuantile(long, 0.5, getThickness, getArea) ?? 0;
+  const floor = Math.max(MIN_PARTITION, 2.2 * sourceMetresPerPixel);
+  const partition = Math.min(
+    ...long.map(getThickness).filter(
+      thickness =>
+        thickness >= floor &&
+        sumBy(
+          long.filter(
+            band =>
+              band.thickness >= thickness && band.thickness <= 1.25 * thickness,
+          ),
+          getLength,
+        ) >= MIN_CLUSTER_LENGTH,
+    ),
+  );
+  return Math.min(
+    PARTITION_SHARE * partition,
+    0.6 * main,
+    Math.max(floor, MAX_MIN_THICKNESS),
+  );
+};
+
+const measureWallArea = (fragments, minThickness) =>
+  sumBy(
+    fragments.filter(
+      band =>
+        band.thickness >= minThickness &&
+        band.length >= Math.max(0.5, 2 * band.thickness),
+    ),
+    getArea,
+  );
+
+export function* findPieces(ink) {
+  const filled = yield* fillOutlines(ink);
+  const solidFragments = yield* traceBands(ink.solid);
+  const filledFragments = yield* traceBands(filled);
+  const skew = estimateSkew(filledFragments);
+  const minThickness = findMinThickness(
+    solidFragments,
+    ink.sourceMetresPerPixel,
+  );
+  const ratio =
+    measureWallArea(solidFragments, Math.max(minThickness, 0.045)) /
+    measureWallArea(filledFragments, MIN_OUTLINED_THICKNESS);
+  if (ratio >= SOLID_SHARE) {
+    const pieces = yield* growPieces(solidFragments, ink.solid, {
+      minThickness,
+      skew,
+    });
+    return {
+      style: 'solid',
+      skew,
+      mask: ink.solid,
+      pieces: pieces.map(piece => refineFaces(piece, ink.darkness)),
+    };
+  }
+  const pieces = yield* growPieces(filledFragments, filled, {
+    minThickness: MIN_OUTLINED_THICKNESS,
+    maxThickness: MAX_OUTLINED_THICKNESS,
+    skew,
+  });
+  return {
+    style: 'outlined',
+    skew,
+    mask: filled,
+    pieces: yield* selectOutlinedPieces(pieces, ink, skew),
+  };
+}
