@@ -60,6 +60,7 @@ export const createRoom = fields => ({
   type: 'other',
   finishLevel: 'standard',
   isEnclosed: true,
+  isCourtyard: false,
   ...fields,
 });
 

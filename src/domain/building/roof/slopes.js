@@ -1,0 +1,147 @@
+/** Divides a roof outline into slopes. A slope is a plan `polygon` that rises with the distance from its `eave` axis. */
+import { maxBy } from '../../geometry/collections.js';
+import {
+  addScaled,
+  dot,
+  getDistance,
+  interpolate,
+  TOLERANCE,
+} from '../../geometry/point.js';
+import { getOrientedBox, getPolygonEdges } from '../../geometry/polygon.js';
+import {
+  createRegion,
+  getRegionArea,
+  getRings,
+} from '../../geometry/region.js';
+import {
+  createAxis,
+  getAxisPoint,
+  getAxisRectangle,
+  getLateralOffset,
+} from '../../geometry/segment.js';
+import { computeSkeletonSlopes } from './skeleton.js';
+
+// The skeleton takes cubic time. Outlines with more corners get the roof of their bounding rectangle.
+const MAX_SKELETON_VERTEX_COUNT = 120;
+
+// An outline that fills this much of its bounding rectangle is gabled with a single ridge.
+const SINGLE_RIDGE_FILL_RATIO = 0.88;
+
+// The two sides of a gabled wing are within about 30° of parallel.
+const MAX_WING_SIDE_COSINE = -0.85;
+
+/** Returns the bounding rectangle, whose first and third edges are parallel to the ridge. */
+const getRidgeRectangle = (
+  { center, xAxis, yAxis, width, depth },
+  ridgeDirection,
+) => {
+  const isAlongX =
+    width >= depth - TOLERANCE === (ridgeDirection !== 'crosswise');
+  const [direction, length, span] = isAlongX
+    ? [xAxis, width, depth]
+    : [yAxis, depth, width];
+  return getAxisRectangle(
+    createAxis(center, addScaled(center, direction, 1)),
+    -length / 2,
+    length / 2,
+    span,
+  );
+};
+
+const createSingleRidgeSlopes = rectangle => {
+  const [firstEave, verge, secondEave] = getPolygonEdges(rectangle);
+  const run = verge.length / 2;
+  return [firstEave, secondEave].map(eave => ({
+    eave,
+    polygon: [
+      eave.start,
+      eave.end,
+      getAxisPoint(eave, eave.length, run),
+      getAxisPoint(eave, 0, run),
+    ],
+  }));
+};
+
+/** Returns `polygon` with `point` inserted beside its vertex nearest to `anchor`: before it for `shift` 0, after it for 1. */
+const insertVertex = (polygon, anchor, shift, point) => {
+  const index =
+    polygon.indexOf(maxBy(polygon, vertex => -getDistance(vertex, anchor))) +
+    shift;
+  return [...polygon.slice(0, index), point, ...polygon.slice(index)];
+};
+
+/** Replaces the triangular hip at the end of each wing by extending the slopes on its two sides. */
+const convertHipsToGables = hipSlopes => {
+  const slopes = hipSlopes.map(slope => ({ ...slope }));
+  [...slopes]
+    .sort((a, b) => a.eave.length - b.eave.length)
+    .forEach(hip => {
+      const { start, end } = hip.eave;
+      const previous = slopes.find(({ eave }) => eave.end === start);
+      const next = slopes.find(({ eave }) => eave.start === end);
+      const previousRun = getLateralOffset(previous.eave, end);
+      const nextRun = getLateralOffset(next.eave, start);
+      const isWingEnd =
+        hip.polygon.length === 3 &&
+        previous.polygon.length > 0 &&
+        next.polygon.length > 0 &&
+        previousRun > 0 &&
+        nextRun > 0 &&
+        dot(previous.eave.normal, next.eave.normal) < MAX_WING_SIDE_COSINE;
+      if (isWingEnd) {
+        const ridgeEnd = interpolate(
+          start,
+          end,
+          nextRun / (previousRun + nextRun),
+        );
+        previous.polygon = insertVertex(previous.polygon, start, 1, ridgeEnd);
+        next.polygon = insertVertex(next.polygon, end, 0, ridgeEnd);
+        hip.polygon = [];
+      }
+    });
+  return slopes.filter(({ polygon }) => polygon.length > 0);
+};
+
+const hasHip = slopes =>
+  slopes.some(({ eave }) =>
+    slopes.some(
+      next =>
+        next.eave.start === eave.end &&
+        cross(eave.direction, next.eave.direction) > 0,
+    ),
+  );
+
+const computeHipSlopes = outline =>
+  getRings(outline).flat().length <= MAX_SKELETON_VERTEX_COUNT
+    ? computeSkeletonSlopes(outline)
+    : null;
+
+/** Returns slopes with a ridge along each wing, or null where a single ridge suits the outline better. */
+const computeCrossGableSlopes = (outline, box) => {
+  const isNearlyRectangular =
+    outline.holes.length === 0 &&
+    getRegionArea(outline) >= SINGLE_RIDGE_FILL_RATIO * box.width * box.depth;
+  const hipSlopes =
+    isNearlyRectangular && outline.outer.length === 4
+      ? null
+      : computeHipSlopes(outline);
+  const slopes = hipSlopes && convertHipsToGables(hipSlopes);
+  return slopes && isNearlyRectangular && hasHip(slopes) ? null : slopes;
+};
+
+/** Returns slopes that cover `outline` once. They may extend beyond it. */
+export const createSlopes = (outline, { type, ridgeDirection }) => {
+  const box = getOrientedBox(outline.outer);
+  const rectangle = getRidgeRectangle(box, ridgeDirection);
+  if (type === 'hip') {
+    return (
+      computeHipSlopes(outline) ??
+      computeSkeletonSlopes(createRegion(rectangle))
+    );
+  }
+  const wingSlopes =
+    ridgeDirection === 'crosswise'
+      ? null
+      : computeCrossGableSlopes(outline, box);
+  return wingSlopes ?? createSingleRidgeSlopes(rectangle);
+};
