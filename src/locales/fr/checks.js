@@ -1,1 +1,34 @@
-export default {};
+export default {
+  wallNotClosed: {
+    title: 'Un mur n’est pas raccordé',
+    hint: 'Faites glisser son extrémité sur un autre mur. Un espace ouvert ne compte pas comme une pièce.',
+  },
+  openingDoesNotFit: {
+    title: 'Une porte ou une fenêtre ne tient pas dans son mur',
+    hint: 'Déplacez-la ou réduisez-la.',
+  },
+  stairWithoutLanding: {
+    title: 'Un escalier ne mène nulle part',
+    hint: 'Il doit arriver dans une pièce du niveau supérieur.',
+  },
+  roomUnreachable: {
+    title: '{{room}}\u00a0: aucun accès',
+    hint: 'Ajoutez une porte ou un passage qui relie cette pièce à l’entrée.',
+  },
+  bedroomWithoutWindow: {
+    title: '{{room}}\u00a0: aucune fenêtre',
+    hint: 'Ajoutez-en une sur un mur extérieur, pour la lumière et l’aération.',
+  },
+  levelWithoutStair: {
+    title: '{{level}}\u00a0: aucun escalier',
+    hint: 'Ajoutez un escalier au niveau inférieur.',
+  },
+  noKitchen: {
+    title: 'La maison n’a pas de cuisine',
+    hint: 'Donnez le type Cuisine à une pièce pour chiffrer son évier et son plan de travail.',
+  },
+  noBathroom: {
+    title: 'La maison n’a pas de salle de bain',
+    hint: 'Donnez le type Salle de bain à une pièce pour chiffrer sa plomberie.',
+  },
+};

@@ -2,6 +2,7 @@
 import { maxBy } from '../../geometry/collections.js';
 import {
   addScaled,
+  cross,
   dot,
   getDistance,
   interpolate,

@@ -1,0 +1,2 @@
+export { checkPlan } from './checkPlan.js';
+export { describeCheck } from './describeCheck.js';
