@@ -130,11 +130,14 @@ export const getColumns = (level, maxSpacing = DEFAULT_COLUMN_SPACING) => {
       placeRunColumns(run, maxSpacing),
     );
   const solidWalls = level.walls.filter(wall => !wall.isOpen);
+  const openEdges = getOpenEdges(level);
+  const needsPost = ({ point }) =>
+    openEdges.some(
+      ({ start, end }) => getSegmentDistance(point, start, end) <= TOLERANCE,
+    ) &&
+    !solidWalls.some(wall => getWallDistance(point, wall) <= wall.thickness);
   const posts = placeColumns(
-    getOpenEdges(level).map(edge => level.wallsById.get(edge.wallId)),
-  ).filter(
-    ({ point }) =>
-      !solidWalls.some(wall => getWallDistance(point, wall) <= wall.thickness),
-  );
+    openEdges.map(edge => level.wallsById.get(edge.wallId)),
+  ).filter(needsPost);
   return removeDuplicates([...placeColumns(solidWalls), ...posts]);
 };

@@ -56,14 +56,24 @@ const getFaceArea = (wall, face) =>
     cut => Math.max(0, getIntervalOverlap(cut, face)) * (cut.top - cut.bottom),
   );
 
+/** Returns the part of a wall's outline that no wall with precedence covers. */
+const findOwnPart = (wall, nearbyWalls) => {
+  const body = [createRegion(wall.outline)];
+  const otherBodies = nearbyWalls
+    .filter(other => other !== wall && hasPrecedence(other, wall))
+    .map(other => createRegion(other.outline));
+  const regions = subtractRegions(body, otherBodies);
+  // Clipping rounds coordinates, so only the small shared part is measured from its result.
+  const planArea =
+    getTotalArea(body) - getTotalArea(intersectRegions(body, otherBodies));
+  return {
+    regions,
+    netLength: regions.length > 0 ? Math.max(0, planArea) / wall.thickness : 0,
+  };
+};
+
 const measureWall = (wall, nearbyWalls, openingsById) => {
-  const regions = subtractRegions(
-    [createRegion(wall.outline)],
-    nearbyWalls
-      .filter(other => other !== wall && hasPrecedence(other, wall))
-      .map(other => createRegion(other.outline)),
-  );
-  const netLength = getTotalArea(regions) / wall.thickness;
+  const { regions, netLength } = findOwnPart(wall, nearbyWalls);
   const grossArea = netLength * wall.height;
   const sumCutAreas = cuts =>
     sumBy(cuts, cut => getCutArea(wall, regions, cut));

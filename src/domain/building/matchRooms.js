@@ -37,12 +37,14 @@ const findOverlaps = (room, searchSpaces) => {
     );
 };
 
-// A polygon has no holes, so a room also covers the island inside it. The tie goes to the smaller room.
+const getOverlapPercent = ({ area, roomArea }) =>
+  Math.round((100 * area) / roomArea);
+
+// Overlap is a share of the room's own area, so that a large room that shrinks does not take its small neighbour's space.
 const compareOverlaps = (a, b) =>
   b.room.isEnclosed - a.room.isEnclosed ||
-  Math.round(b.area / MIN_OVERLAP_AREA) -
-    Math.round(a.area / MIN_OVERLAP_AREA) ||
-  a.roomArea - b.roomArea;
+  getOverlapPercent(b) - getOverlapPercent(a) ||
+  b.area - a.area;
 
 /** Returns a one-to-one Map from space to room: unchanged polygons first, then the greatest overlap. */
 export const matchRooms = (rooms, spaces) => {

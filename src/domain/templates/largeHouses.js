@@ -19,12 +19,12 @@ export const bedroom5 = {
     [
       room(
         'living',
-        [3.75, 10.85, 9.4, 16],
-        entranceDoor('S', 4),
-        wideWindow('S', 1),
+        [3.75, 10.85, 9.325, 16],
+        entranceDoor('S', 3.2),
+        wideWindow('S', 0.5),
         wideWindow('N', 1),
       ),
-      room('dining', [9.4, 10.85, 12.7, 16], openSide('W'), wideWindow('S')),
+      room('dining', [9.325, 10.85, 12.7, 16], openSide('W'), wideWindow('S')),
       room(
         'kitchen',
         [12.7, 11.25, 16.25, 16],
@@ -94,7 +94,7 @@ export const bedroom5 = {
         door('N', 'end'),
         standardWindow('S'),
       ),
-      room('veranda', [3.75, 16, 9.4, 18.275]),
+      room('veranda', [3.75, 16, 8.75, 18.275]),
     ],
   ],
 };
@@ -107,15 +107,15 @@ export const bedroom6 = {
     [
       room(
         'living',
-        [0, 12.4, 7.35, 17.35],
-        entranceDoor('S', 5.9),
+        [0, 12.4, 7.375, 17.35],
+        entranceDoor('S', 5.1),
         wideWindow('S', 1),
         wideWindow('W'),
         door('N', 6),
       ),
       room(
         'dining',
-        [7.35, 12.4, 10.8, 17.35],
+        [7.375, 12.4, 10.8, 17.35],
         openSide('W'),
         wideWindow('S'),
         standardWindow('N', 0.4),

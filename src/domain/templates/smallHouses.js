@@ -151,9 +151,9 @@ export const bedroom4 = {
       room(
         'living',
         [3.95, 3.55, 10.1, 9.45],
-        entranceDoor('S'),
-        standardWindow('S', 0.5, 1.5),
-        standardWindow('S', 4, 1.5),
+        entranceDoor('S', 3.4),
+        wideWindow('S', 0.6),
+        standardWindow('S', 4.7, 0.9),
       ),
       room('dining', [7.1, 0, 10.1, 3.55], openSide('S'), wideWindow('N')),
       room(

@@ -1,6 +1,7 @@
 /** Roof faces in 3D. A 3D point is `[x, y, elevation]`. */
 import { getBounds } from '../../geometry/bounds.js';
 import { intersectRegions, simplifyRegions } from '../../geometry/clipping.js';
+import { groupBy } from '../../geometry/collections.js';
 import { dot, scale, toDegrees, toRadians } from '../../geometry/point.js';
 import {
   createRegion,
@@ -65,13 +66,17 @@ export const createFaces = (
       createFace(region, { gradient: [0, 0], originElevation: baseElevation }),
     );
   }
-  const pieces = createSlopes(outline, roof)
-    .filter(({ polygon }) => polygon.length > 0)
-    .flatMap(({ eave, polygon }) =>
-      simplifyRegions(intersectRegions([createRegion(polygon)], cover)).map(
-        region => ({ eave, region }),
-      ),
+  const slopesByEave = groupBy(
+    createSlopes(outline, roof),
+    slope => slope.eave,
+  );
+  const pieces = Array.from(slopesByEave).flatMap(([eave, slopes]) => {
+    const regions = intersectRegions(
+      slopes.map(({ polygon }) => createRegion(polygon)),
+      cover,
     );
+    return simplifyRegions(regions).map(region => ({ eave, region }));
+  });
   const abutmentRun =
     getAbutmentRun(pieces, upperStorey.regions) - roof.overhang;
   const tangent = Math.min(

@@ -11,6 +11,7 @@ import { getFaceElevation } from './faces.js';
 export const PARAPET_HEIGHT = 0.6;
 
 const THICKNESS_OVER_OPEN_WALL = 0.15;
+const MIN_HEIGHT_OVER_OPEN_WALL = 0.2;
 const PROBE_INSET = 0.005;
 const MIN_SIZE = 0.02;
 
@@ -59,7 +60,11 @@ const createRoofWalls = (level, faces, getProfile) =>
           area: getPolygonArea(profile),
         };
       })
-      .filter(({ area, length }) => area / length > MIN_SIZE / 2);
+      .filter(
+        ({ area, length }) =>
+          area / length >
+          (wall.isOpen ? MIN_HEIGHT_OVER_OPEN_WALL : MIN_SIZE / 2),
+      );
   });
 
 const createProfile = (run, bottom, getTop) => [

@@ -4,7 +4,6 @@ import {
   addScaled,
   cross,
   dot,
-  getDistance,
   interpolate,
   TOLERANCE,
 } from '../../geometry/point.js';
@@ -63,29 +62,31 @@ const createSingleRidgeSlopes = rectangle => {
   }));
 };
 
-/** Returns `polygon` with `point` inserted beside its vertex nearest to `anchor`: before it for `shift` 0, after it for 1. */
-const insertVertex = (polygon, anchor, shift, point) => {
-  const index =
-    polygon.indexOf(maxBy(polygon, vertex => -getDistance(vertex, anchor))) +
-    shift;
-  return [...polygon.slice(0, index), point, ...polygon.slice(index)];
-};
-
 /** Replaces the triangular hip at the end of each wing by extending the slopes on its two sides. */
 const convertHipsToGables = hipSlopes => {
-  const slopes = hipSlopes.map(slope => ({ ...slope }));
-  [...slopes]
+  const keptSlopes = new Set(hipSlopes);
+  const extensions = [];
+  hipSlopes
+    .filter(({ polygon }) => polygon.length === 3)
     .sort((a, b) => a.eave.length - b.eave.length)
     .forEach(hip => {
       const { start, end } = hip.eave;
-      const previous = slopes.find(({ eave }) => eave.end === start);
-      const next = slopes.find(({ eave }) => eave.start === end);
+      const previous = hipSlopes.find(({ eave }) => eave.end === start);
+      const next = hipSlopes.find(({ eave }) => eave.start === end);
       const previousRun = getLateralOffset(previous.eave, end);
       const nextRun = getLateralOffset(next.eave, start);
+      const apex = maxBy(hip.polygon, point =>
+        getLateralOffset(hip.eave, point),
+      );
+      const reachesApex = slope =>
+        keptSlopes.has(slope) &&
+        Math.abs(
+          getLateralOffset(slope.eave, apex) - getLateralOffset(hip.eave, apex),
+        ) <
+          2 * TOLERANCE;
       const isWingEnd =
-        hip.polygon.length === 3 &&
-        previous.polygon.length > 0 &&
-        next.polygon.length > 0 &&
+        reachesApex(previous) &&
+        reachesApex(next) &&
         previousRun > 0 &&
         nextRun > 0 &&
         dot(previous.eave.normal, next.eave.normal) < MAX_WING_SIDE_COSINE;
@@ -95,12 +96,14 @@ const convertHipsToGables = hipSlopes => {
           end,
           nextRun / (previousRun + nextRun),
         );
-        previous.polygon = insertVertex(previous.polygon, start, 1, ridgeEnd);
-        next.polygon = insertVertex(next.polygon, end, 0, ridgeEnd);
-        hip.polygon = [];
+        keptSlopes.delete(hip);
+        extensions.push(
+          { eave: previous.eave, polygon: [start, ridgeEnd, apex] },
+          { eave: next.eave, polygon: [ridgeEnd, end, apex] },
+        );
       }
     });
-  return slopes.filter(({ polygon }) => polygon.length > 0);
+  return [...keptSlopes, ...extensions];
 };
 
 const hasHip = slopes =>
