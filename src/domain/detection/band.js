@@ -2,30 +2,26 @@
  * A band is a straight strip `{ start, end, direction, length, thickness }` in metres: a stroke, a wall or a gap.
  * In its own frame, `along` runs from `start` and `across` runs along its normal.
  */
+import { cross } from '../geometry/point.js';
+import {
+  createAxis,
+  getAxisOffset,
+  getAxisPoint,
+  getAxisRectangle,
+  getLateralOffset,
+  projectSegment,
+} from '../geometry/segment.js';
 import { getPixel } from './raster/raster.js';
 
 const MAX_PARALLEL_SINE = Math.sin((8 * Math.PI) / 180);
 
 export const createBand = (start, end, thickness) => {
-  const length = Math.hypot(end[0] - start[0], end[1] - start[1]);
-  const direction = length
-    ? [(end[0] - start[0]) / length, (end[1] - start[1]) / length]
-    : [1, 0];
-  return { start, end, direction, length, thickness };
+  const band = createAxis(start, end);
+  band.thickness = thickness;
+  return band;
 };
 
-export const toPoint = ({ start, direction }, along, across = 0) => [
-  start[0] + along * direction[0] - across * direction[1],
-  start[1] + along * direction[1] + across * direction[0],
-];
-
-export const getAlong = ({ start, direction }, point) =>
-  (point[0] - start[0]) * direction[0] + (point[1] - start[1]) * direction[1];
-
-export const getAcross = ({ start, direction }, point) =>
-  (point[1] - start[1]) * direction[0] - (point[0] - start[0]) * direction[1];
-
-export const getCentre = band => toPoint(band, band.length / 2);
+export const getCentre = band => getAxisPoint(band, band.length / 2);
 
 export const getArea = band => band.length * band.thickness;
 
@@ -33,8 +29,8 @@ export const getArea = band => band.length * band.thickness;
 export const sliceBand = (band, from, to, across = 0) => ({
   ...band,
   ...createBand(
-    toPoint(band, from, across),
-    toPoint(band, to, across),
+    getAxisPoint(band, from, across),
+    getAxisPoint(band, to, across),
     band.thickness,
   ),
 });
@@ -51,51 +47,43 @@ export const turnBand = (band, angle) => {
   return sliceBand(axis, -band.length / 2, band.length / 2);
 };
 
-export const getSine = ({ direction: first }, { direction: second }) =>
-  first[0] * second[1] - first[1] * second[0];
+export const getSine = (first, second) =>
+  cross(first.direction, second.direction);
 
 export const areParallel = (first, second) =>
   Math.abs(getSine(first, second)) <= MAX_PARALLEL_SINE;
 
 export const containsPoint = (band, point, margin = 0) => {
-  if (Math.abs(getAcross(band, point)) > band.thickness / 2 + margin) {
+  if (Math.abs(getLateralOffset(band, point)) > band.thickness / 2 + margin) {
     return false;
   }
-  const along = getAlong(band, point);
+  const along = getAxisOffset(band, point);
   return along >= -margin && along <= band.length + margin;
 };
 
-/** Returns `[from, to]`, the interval of `band`'s axis onto which `other` projects. */
-export const projectBand = (band, other) => {
-  const first = getAlong(band, other.start);
-  const second = getAlong(band, other.end);
-  return first < second ? [first, second] : [second, first];
-};
+/** Returns the interval `{ from, to }` of `band`'s axis onto which `other` projects. */
+export const projectBand = (band, other) =>
+  projectSegment(band, other.start, other.end);
 
-/** Returns `[from, to]`, the interval of `band`'s endless strip, widened by `margin`, that `other` occupies, or null. */
+/** Returns the interval `{ from, to }` of `band`'s endless strip, widened by `margin`, that `other` occupies, or null. */
 export const findCrossing = (band, other, margin = 0) => {
   const limit = band.thickness / 2 + margin;
   const half = other.thickness / 2;
-  const startAcross = getAcross(band, other.start);
-  const endAcross = getAcross(band, other.end);
+  const startAcross = getLateralOffset(band, other.start);
+  const endAcross = getLateralOffset(band, other.end);
   if (
     (startAcross > limit + half && endAcross > limit + half) ||
     (startAcross < -limit - half && endAcross < -limit - half)
   ) {
     return null;
   }
-  const corners = [
-    toPoint(other, 0, -half),
-    toPoint(other, other.length, -half),
-    toPoint(other, other.length, half),
-    toPoint(other, 0, half),
-  ];
+  const corners = getAxisRectangle(other, 0, other.length, other.thickness);
   const positions = [];
-  let previousAlong = getAlong(band, corners[3]);
-  let previousAcross = getAcross(band, corners[3]);
+  let previousAlong = getAxisOffset(band, corners[3]);
+  let previousAcross = getLateralOffset(band, corners[3]);
   for (const corner of corners) {
-    const along = getAlong(band, corner);
-    const across = getAcross(band, corner);
+    const along = getAxisOffset(band, corner);
+    const across = getLateralOffset(band, corner);
     if (Math.abs(across) <= limit) {
       positions.push(along);
     }
@@ -109,7 +97,7 @@ export const findCrossing = (band, other, margin = 0) => {
     previousAcross = across;
   }
   return positions.length
-    ? [Math.min(...positions), Math.max(...positions)]
+    ? { from: Math.min(...positions), to: Math.max(...positions) }
     : null;
 };
 
@@ -117,8 +105,8 @@ export const areTouching = (band, other, margin) => {
   const crossing = findCrossing(band, other, margin);
   return (
     crossing !== null &&
-    crossing[0] <= band.length + margin &&
-    crossing[1] >= -margin
+    crossing.from <= band.length + margin &&
+    crossing.to >= -margin
   );
 };
 
@@ -132,13 +120,12 @@ export const samplePixel = (raster, { start, direction }, along, across) =>
 /** Sets every pixel whose centre lies within `margin` of the band. */
 export const paintBand = (raster, band, value, margin = 0) => {
   const { width, height, metresPerPixel, data } = raster;
-  const half = band.thickness / 2 + margin;
-  const corners = [
-    toPoint(band, -margin, -half),
-    toPoint(band, band.length + margin, -half),
-    toPoint(band, band.length + margin, half),
-    toPoint(band, -margin, half),
-  ];
+  const corners = getAxisRectangle(
+    band,
+    -margin,
+    band.length + margin,
+    band.thickness + 2 * margin,
+  );
   const xs = corners.map(([x]) => x / metresPerPixel);
   const ys = corners.map(([, y]) => y / metresPerPixel);
   const bottom = Math.min(height, Math.round(Math.max(...ys)));
@@ -159,4 +146,14 @@ export const paintBand = (raster, band, value, margin = 0) => {
       y * width + Math.min(width, right),
     );
   }
+};
+
+/** Returns the stretch of `axis` that spans all of `bands`. */
+export const spanBands = (axis, bands) => {
+  const intervals = bands.map(band => projectBand(axis, band));
+  return sliceBand(
+    axis,
+    Math.min(...intervals.map(({ from }) => from)),
+    Math.max(...intervals.map(({ to }) => to)),
+  );
 };

@@ -1,12 +1,16 @@
+import { toDegrees } from '../geometry/point.js';
+import { paintBand } from './band.js';
 import { createEntities } from './createEntities.js';
 import { measureDarkness } from './ink/darkness.js';
 import { findEdgeDirections } from './ink/edgeDirections.js';
 import { createInkMasks } from './ink/masks.js';
 import { classifyGaps } from './openings/classifyGaps.js';
 import { findGaps } from './openings/findGaps.js';
+import { findInlineOpenings } from './openings/inlineOpenings.js';
 import { selectGaps } from './openings/selectGaps.js';
 import { assembleWalls } from './walls/assembleWalls.js';
 import { findPieces } from './walls/findPieces.js';
+import { pruneWalls } from './walls/pruneWalls.js';
 
 const HALFWAY_SLICE_COUNT = 80;
 
@@ -27,11 +31,25 @@ function* readInk(image, metresPerPixel) {
   return { darkness, ...masks, sourceMetresPerPixel: metresPerPixel };
 }
 
-function* buildWalls(ink, { pieces, skew, style }) {
+function* buildWalls(ink, { pieces: candidates, skew, style }) {
   const edges = yield* findEdgeDirections(ink.darkness);
-  const gaps = yield* selectGaps(yield* findGaps(pieces), { ...ink, edges });
+  candidates
+    .filter(piece => piece.length > 1.3)
+    .forEach(piece => paintBand(edges, piece, 0, 1.5 * edges.metresPerPixel));
+  const { gaps, pieces } = yield* selectGaps(
+    yield* findGaps(candidates),
+    candidates,
+    { ...ink, edges },
+  );
   const walls = yield* assembleWalls(pieces, gaps, skew);
-  return yield* classifyGaps(walls, ink);
+  return yield* classifyGaps(
+    yield* findInlineOpenings(
+      yield* pruneWalls(walls, style),
+      { ...ink, edges },
+      style,
+    ),
+    ink,
+  );
 }
 
 /**
@@ -43,5 +61,6 @@ export function* detectPlan(image, { metresPerPixel }) {
   const ink = yield* reportProgress(readInk(image, metresPerPixel), 0, 0.3);
   const masonry = yield* reportProgress(findPieces(ink), 0.3, 0.6);
   const walls = yield* reportProgress(buildWalls(ink, masonry), 0.6, 1);
-  return { ...createEntities(walls), skewDeg: (masonry.skew * 180) / Math.PI };
+  const entities = yield* reportProgress(createEntities(walls), 1, 1);
+  return { ...entities, skewDeg: toDegrees(masonry.skew) };
 }

@@ -1,5 +1,4 @@
-export const sumBy = (items, getValue) =>
-  items.reduce((sum, item) => sum + getValue(item), 0);
+import { sumBy } from '../geometry/collections.js';
 
 /** Returns the value below which `share` of the total weight lies, or undefined without items. */
 export const getWeightedQuantile = (items, share, getValue, getWeight) => {

@@ -2,9 +2,9 @@
  * A raster whose bits tell which ways the edges near each pixel run, so that testing for a stroke
  * of a given direction is one lookup.
  */
-import { createRaster, forEachRow } from '../raster/raster.js';
+import { forEachRow } from '../raster/raster.js';
 
-const BIN_COUNT = 8;
+const BIN_COUNT = 16;
 const BINS_PER_RADIAN = BIN_COUNT / Math.PI;
 const MIN_EDGE_CONTRAST = 16;
 
@@ -13,7 +13,10 @@ export const getDirectionBit = (dx, dy) =>
   1 << (Math.round(Math.atan2(dy, dx) * BINS_PER_RADIAN) & (BIN_COUNT - 1));
 
 export function* findEdgeDirections(darkness) {
-  const directions = createRaster(darkness);
+  const directions = {
+    ...darkness,
+    data: new Uint16Array(darkness.data.length),
+  };
   const { height } = darkness;
   yield* forEachRow(darkness, (start, end, y) => {
     if (y === 0 || y === height - 1) {

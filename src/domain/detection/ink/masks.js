@@ -47,11 +47,14 @@ export function* createInkMasks(darkness) {
   const lines = yield* findLines(darkness);
   const solid = yield* thresholdRaster(darkness, SOLID_DARKNESS);
   const maxGlyphSize = MAX_GLYPH_METRES / darkness.metresPerPixel;
-  for (const { runs, left, top, right, bottom } of yield* findComponents(
+  for (const { runs, area, left, top, right, bottom } of yield* findComponents(
     lines,
     1,
   )) {
-    if (Math.max(right - left, bottom - top) <= maxGlyphSize) {
+    const isPier =
+      area >= 0.85 * (right - left) * (bottom - top) &&
+      Math.min(right - left, bottom - top) * darkness.metresPerPixel >= 0.12;
+    if (Math.max(right - left, bottom - top) <= maxGlyphSize && !isPier) {
       fillRuns(lines, runs, 0);
       fillRuns(solid, runs, 0);
     }

@@ -1,14 +1,17 @@
 /** Lists the spans where an opening could be: from the end of a wall piece to the next piece in its way. */
 import {
+  getAxisOffset,
+  getAxisPoint,
+  getLateralOffset,
+} from '../../geometry/segment.js';
+import {
   areParallel,
   containsPoint,
   createBand,
   findCrossing,
-  getAcross,
+  getCentre,
   reverseBand,
   sliceBand,
-  toPoint,
-  getAlong,
 } from '../band.js';
 
 const MAX_GAP = 7.5;
@@ -20,13 +23,21 @@ const PROBE = 0.05;
 /** A jamb is free if no other piece meets it from the side. */
 const isFreeEnd = (ray, others) =>
   [-1, 1].every(side => {
-    const point = toPoint(
+    const point = getAxisPoint(
       ray,
       ray.length - 0.025,
       side * (ray.thickness / 2 + PROBE),
     );
     return !others.some(other => containsPoint(other, point));
   });
+
+const getWidthAcross = (ray, piece) =>
+  areParallel(ray, piece) ? piece.thickness : piece.length;
+
+const isPierOf = (ray, piece) =>
+  getWidthAcross(ray, piece) >= 0.7 * ray.thickness &&
+  Math.abs(getLateralOffset(ray, getCentre(piece))) <=
+    0.03 + 0.3 * ray.thickness;
 
 const castRay = (ray, others, maxLength) => {
   let distance = maxLength;
@@ -39,10 +50,11 @@ const castRay = (ray, others, maxLength) => {
     );
     if (
       crossing &&
-      crossing[1] > ray.length + 0.04 &&
-      crossing[0] - ray.length < distance
+      crossing.to > ray.length + 0.04 &&
+      (!other.isDetached || isPierOf(ray, other)) &&
+      crossing.from - ray.length < distance
     ) {
-      distance = crossing[0] - ray.length;
+      distance = crossing.from - ray.length;
       target = other;
     }
   }
@@ -51,20 +63,21 @@ const castRay = (ray, others, maxLength) => {
   }
   const gap = createBand(
     ray.end,
-    toPoint(ray, ray.length + distance),
+    getAxisPoint(ray, ray.length + distance),
     ray.thickness,
   );
   const isAligned =
-    areParallel(ray, target) &&
-    Math.abs(getAcross(target, gap.end)) <=
-      Math.max(ray.thickness, target.thickness) / 2;
-  const width = areParallel(ray, target) ? target.thickness : target.length;
+    (target.isMinor && isPierOf(ray, target)) ||
+    (areParallel(ray, target) &&
+      Math.abs(getLateralOffset(target, gap.end)) <=
+        Math.max(ray.thickness, target.thickness) / 2);
+  const width = getWidthAcross(ray, target);
   const farJamb = {
     ...sliceBand(gap, 0, gap.length + 0.05),
     thickness:
       isAligned && width < 1.6 * ray.thickness
         ? Math.max(width, ray.thickness) +
-          2 * Math.abs(getAcross(target, gap.end))
+          2 * Math.min(0.05, Math.abs(getLateralOffset(target, gap.end)))
         : ray.thickness,
   };
   return {
@@ -85,8 +98,8 @@ const listRays = piece => {
   const addSideways = (along, thickness, kind) => {
     const ray = {
       ...createBand(
-        toPoint(piece, along, -half),
-        toPoint(piece, along, half),
+        getAxisPoint(piece, along, -half),
+        getAxisPoint(piece, along, half),
         thickness,
       ),
       kind,
@@ -96,8 +109,9 @@ const listRays = piece => {
   if (piece.length <= MAX_PIER_LENGTH && piece.length < 2 * piece.thickness) {
     addSideways(piece.length / 2, piece.length, 'axial');
   } else {
-    addSideways(half, piece.thickness, 'sideways');
-    addSideways(piece.length - half, piece.thickness, 'sideways');
+    const thickness = Math.min(piece.thickness, 0.2);
+    addSideways(thickness / 2, thickness, 'sideways');
+    addSideways(piece.length - thickness / 2, thickness, 'sideways');
   }
   return rays;
 };
@@ -105,25 +119,31 @@ const listRays = piece => {
 export function* findGaps(pieces) {
   const gaps = [];
   const ends = [];
-  for (const source of pieces) {
+  // A detached pier casts rays only once a ray from a wall has reached it.
+  const sources = new Set(pieces.filter(piece => !piece.isDetached));
+  for (const source of sources) {
     const others = pieces.filter(piece => piece !== source);
     for (const ray of listRays(source)) {
       const gap = castRay(ray, others, MAX_GAP);
       const isSourceFree = ray.kind === 'axial' && isFreeEnd(ray, others);
       if (gap) {
+        if (ray.kind === 'axial') sources.add(gap.target);
         gaps.push({ ...gap, source, kind: ray.kind, isSourceFree });
       }
       if (
         ray.kind === 'axial' &&
         !others.some(other =>
-          containsPoint(other, toPoint(ray, ray.length + 0.06)),
+          containsPoint(other, getAxisPoint(ray, ray.length + 0.06)),
         )
       ) {
         ends.push({
           source,
           ray,
           isFree: isSourceFree,
-          point: toPoint(ray, ray.length - Math.min(0.04, ray.thickness / 2)),
+          point: getAxisPoint(
+            ray,
+            ray.length - Math.min(0.04, ray.thickness / 2),
+          ),
         });
       }
     }
@@ -144,14 +164,14 @@ export function* findGaps(pieces) {
       if (
         gap.length < MIN_DOOR ||
         gap.length > MAX_DOOR ||
-        getAlong(first.ray, second.point) < first.ray.length - 0.2 ||
-        getAlong(second.ray, first.point) < second.ray.length - 0.2
+        getAxisOffset(first.ray, second.point) < first.ray.length - 0.2 ||
+        getAxisOffset(second.ray, first.point) < second.ray.length - 0.2
       )
         continue;
       if (
         [0.25, 0.5, 0.75].some(share =>
           pieces.some(piece =>
-            containsPoint(piece, toPoint(gap, share * gap.length), 0.05),
+            containsPoint(piece, getAxisPoint(gap, share * gap.length), 0.05),
           ),
         )
       )

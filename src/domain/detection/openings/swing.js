@@ -1,25 +1,36 @@
 /** Recognises door symbols: a leaf that starts at a jamb, and the arc that its tip draws. */
-import { toPoint } from '../band.js';
+import { maxBy } from '../../geometry/collections.js';
+import { addScaled, toRadians } from '../../geometry/point.js';
+import { getAxisPoint } from '../../geometry/segment.js';
 import { getDirectionBit } from '../ink/edgeDirections.js';
 import { listSteps } from '../statistics.js';
 
-const toRadians = degrees => (degrees * Math.PI) / 180;
-const ANGLE_STEP = 4;
-const ANGLES = listSteps(10, 94, ANGLE_STEP);
-const ARC_ANGLE_COUNT = 19;
-const LEAF_SHARES = listSteps(0.25, 0.9, 0.09);
-const BEYOND_SHARES = [1.25, 1.35, 1.45];
-const RADIUS_STEP = 0.03;
+const ANGLES_DEG = listSteps(10, 94, 4);
+const MIN_LEAF_TRAVEL = 0.16;
+const MAX_AJAR_ANGLE_DEG = 72;
+const ARC_RAY_COUNT = 19;
+const MIN_AJAR_RAY_COUNT = 4;
+const LEAF_SHARES = [0.55, 0.88, 0.28, 0.72, 0.4, 0.8, 0.64, 0.48];
+const BEYOND_SHARES = [1.3, 1.4, 1.5];
+const HINGE_INSETS = [-0.02, 0.03, 0.08, 0.13];
+const RADIUS_STEP = 0.035;
 const MAX_RADIUS = 1.35;
 const MIN_RADIUS = 0.22;
+const MIN_ARC_SHARE = 0.6;
+const CLUTTER_PENALTY = 0.8;
+const FREE_CLUTTER = 0.2;
 
-/** Returns, for each leaf angle, the leaf's direction and the direction bits of the leaf and of the arc. */
-export const listRays = ({ direction: [dx, dy] }, alongSign, side) =>
-  ANGLES.map(degrees => {
+const OPEN_LEAF_BONUS = 0.15;
+const AJAR_SCORE = 0.9;
+const SLANTED_LEAF_SCORE = 0.78;
+
+/** Returns, for each opening angle, the leaf's direction and the direction bits of the leaf and of its arc. */
+export const listLeafRays = ({ direction, normal }, alongSign, side) =>
+  ANGLES_DEG.map(degrees => {
     const along = alongSign * Math.cos(toRadians(degrees));
     const across = side * Math.sin(toRadians(degrees));
-    const x = along * dx - across * dy;
-    const y = along * dy + across * dx;
+    const x = along * direction[0] + across * normal[0];
+    const y = along * direction[1] + across * normal[1];
     return {
       degrees,
       x,
@@ -29,137 +40,157 @@ export const listRays = ({ direction: [dx, dy] }, alongSign, side) =>
     };
   });
 
-const hasEdge = ({ data, width, metresPerPixel }, pivot, ray, radius, bit) => {
+/** Returns the direction bits of the four pixels around a point of the ray. */
+const readBits = ({ data, width, metresPerPixel }, pivot, ray, radius) => {
   const index =
     (((pivot[1] + radius * ray.y) / metresPerPixel - 0.5) | 0) * width +
     (((pivot[0] + radius * ray.x) / metresPerPixel - 0.5) | 0);
   return (
-    ((data[index] |
-      data[index + 1] |
-      data[index + width] |
-      data[index + width + 1]) &
-      bit) !==
-    0
+    data[index] |
+    data[index + 1] |
+    data[index + width] |
+    data[index + width + 1]
   );
 };
 
-/** Returns the share of the first `count` rays that meet an arc of `radius`, or 0 once it cannot reach `minShare`. */
-export const measureArc = (
+// Text and hatching have edges in every direction, so edges across a stroke count against it.
+const getClutterPenalty = share =>
+  CLUTTER_PENALTY * Math.max(0, share - FREE_CLUTTER);
+
+/** Returns the share of the first `count` rays that meet an arc of `radius`, or 0 if that is under `minShare`. */
+export const scoreArc = (
   edges,
   pivot,
   rays,
   radius,
   minShare,
-  count = ARC_ANGLE_COUNT,
+  count = ARC_RAY_COUNT,
 ) => {
+  const maxMissCount = count * (1 - minShare);
   let missCount = 0;
+  let clutterCount = 0;
   for (let index = 0; index < count; index++) {
     const ray = rays[index];
-    if (
-      !hasEdge(edges, pivot, ray, radius, ray.arcBit) &&
-      ++missCount > count * (1 - minShare)
-    ) {
+    const bits = readBits(edges, pivot, ray, radius);
+    if (!(bits & ray.arcBit) && ++missCount > maxMissCount) {
       return 0;
     }
+    clutterCount += bits & ray.leafBit ? 1 : 0;
   }
-  return 1 - missCount / count;
+  return 1 - missCount / count - getClutterPenalty(clutterCount / count);
 };
 
-export const hasLeaf = (edges, pivot, ray, radius) => {
-  let missCount = 0;
+/** Returns up to 1 for a line that runs from the pivot to `radius` and no further. */
+const scoreLeaf = (edges, pivot, ray, radius) => {
+  let clutterCount = 0;
   for (let index = 0; index < LEAF_SHARES.length; index++) {
-    if (
-      !hasEdge(edges, pivot, ray, LEAF_SHARES[index] * radius, ray.leafBit) &&
-      ++missCount > 0
-    ) {
-      return false;
+    const bits = readBits(edges, pivot, ray, LEAF_SHARES[index] * radius);
+    if (!(bits & ray.leafBit)) {
+      return 0;
+    }
+    clutterCount += bits & ray.arcBit ? 1 : 0;
+  }
+  return BEYOND_SHARES.every(
+    share => readBits(edges, pivot, ray, share * radius) & ray.leafBit,
+  )
+    ? 0
+    : 1 - getClutterPenalty(clutterCount / LEAF_SHARES.length);
+};
+
+const NO_SYMBOL = { score: 0 };
+
+const readSymbolAt = (edges, pivot, rays, span) => {
+  const radii = listSteps(0.82 * span - 0.02, span + 0.06, RADIUS_STEP);
+  let arc = 0;
+  for (const radius of radii) {
+    arc = Math.max(
+      arc,
+      scoreArc(edges, pivot, rays, radius, Math.max(MIN_ARC_SHARE, arc)),
+    );
+  }
+  let score = arc;
+  let angleDeg = 90;
+  for (let index = 0; index < rays.length; index++) {
+    const { degrees } = rays[index];
+    const leaf =
+      toRadians(degrees) * span >= MIN_LEAF_TRAVEL &&
+      scoreLeaf(edges, pivot, rays[index], 0.9 * span);
+    if (leaf && degrees > MAX_AJAR_ANGLE_DEG) {
+      if (arc + OPEN_LEAF_BONUS * leaf > score) {
+        score = arc + OPEN_LEAF_BONUS * leaf;
+        angleDeg = 90;
+      }
+    } else if (leaf) {
+      const hasArc =
+        index >= MIN_AJAR_RAY_COUNT &&
+        radii.some(
+          radius =>
+            scoreArc(edges, pivot, rays, radius, 0.75, index) > MIN_ARC_SHARE,
+        );
+      const ajarScore = leaf * (hasArc ? AJAR_SCORE : SLANTED_LEAF_SCORE);
+      if (ajarScore > score) {
+        score = ajarScore;
+        angleDeg = degrees;
+      }
     }
   }
-  return !BEYOND_SHARES.every(share =>
-    hasEdge(edges, pivot, ray, share * radius, ray.leafBit),
-  );
+  return score > 0 ? { score, angleDeg, pivot, radius: span } : NO_SYMBOL;
 };
 
-const measureLeaf = (edges, gap, hinge, side, span) => {
-  const alongSign = hinge === 'start' ? 1 : -1;
-  const best = { arc: 0, leaf: 0, ajar: 0, slanted: 0 };
+/** Returns the best door symbol of about `span` whose hinge is near one end of the gap. */
+const readSymbol = (edges, gap, hinge, side, span) => {
+  let best = NO_SYMBOL;
   if (span > MAX_RADIUS || span < MIN_RADIUS) {
     return best;
   }
-  const rays = listRays(gap, alongSign, side);
-  const half = gap.thickness / 2;
-  for (const inset of [-0.03, 0.02, 0.07, 0.12]) {
-    for (const depth of listSteps(
-      -0.02,
-      gap.thickness + 0.01,
-      Math.max(0.04, gap.thickness / 5),
-    )) {
-      const pivot = toPoint(
+  const rays = listLeafRays(gap, hinge === 'start' ? 1 : -1, side);
+  for (const depth of listSteps(
+    -0.02,
+    gap.thickness + 0.01,
+    Math.max(0.045, gap.thickness / 5),
+  )) {
+    for (const inset of HINGE_INSETS) {
+      if (inset > 0.16 * span) continue;
+      const pivot = getAxisPoint(
         gap,
-        alongSign > 0 ? inset : gap.length - inset,
-        side * (half - depth),
+        hinge === 'start' ? inset : gap.length - inset,
+        side * (gap.thickness / 2 - depth),
       );
-      const radii = listSteps(
-        0.8 * span - inset,
-        span - inset + 0.06,
-        RADIUS_STEP,
-      );
-      for (const radius of radii) {
-        best.arc = Math.max(
-          best.arc,
-          measureArc(edges, pivot, rays, radius, Math.max(0.5, best.arc)),
-        );
-      }
-      rays.forEach((ray, index) => {
-        if (
-          ray.degrees >= 18 &&
-          hasLeaf(edges, pivot, ray, 0.9 * span - inset)
-        ) {
-          if (ray.degrees > 72) {
-            best.leaf = 1;
-          } else {
-            best.slanted = 1;
-            if (
-              radii.some(radius =>
-                measureArc(edges, pivot, rays, radius, 0.8, index),
-              )
-            ) {
-              best.ajar = 1;
-            }
-          }
-        }
-      });
+      const symbol = readSymbolAt(edges, pivot, rays, span - inset);
+      best = symbol.score > best.score ? symbol : best;
     }
   }
-  return best;
+  if (best === NO_SYMBOL) return best;
+  const middle = rays.find(({ degrees }) => degrees >= best.angleDeg / 2);
+  return {
+    ...best,
+    centre: addScaled(best.pivot, [middle.x, middle.y], 0.7 * best.radius),
+  };
 };
 
-const scoreLeaf = ({ arc, leaf, ajar, slanted }) =>
-  Math.max(arc + 0.15 * leaf, 0.85 * ajar, 0.72 * slanted, 0.4 * leaf);
-
-/** Returns the best reading of a gap as a door: `{ score, hinge, swingSide, leafCount }`. */
+/** Returns the best reading of a gap as a door: `{ score, hinge, swingSide, leafCount, angleDeg, centre }`. */
 export const findSwing = (edges, gap) => {
   const readings = [];
   for (const swingSide of [1, -1]) {
-    const measure = (hinge, span) =>
-      scoreLeaf(measureLeaf(edges, gap, hinge, swingSide, span));
-    for (const hinge of ['start', 'end']) {
+    const read = (hinge, span) => ({
+      ...readSymbol(edges, gap, hinge, swingSide, span),
+      hinge,
+      swingSide,
+      leafCount: 1,
+    });
+    readings.push(read('start', gap.length), read('end', gap.length));
+    const first = read('start', gap.length / 2);
+    if (first.score > 0.5) {
+      const second = read('end', gap.length / 2);
+      const isSymmetric = Math.abs(first.angleDeg - second.angleDeg) <= 16;
       readings.push({
-        score: measure(hinge, gap.length),
-        hinge,
-        swingSide,
-        leafCount: 1,
+        ...first,
+        score:
+          Math.min(first.score, second.score) +
+          (isSymmetric ? (first.angleDeg < 90 ? 0.15 : 0) : -0.15),
+        leafCount: 2,
       });
     }
-    const first = measure('start', gap.length / 2);
-    readings.push({
-      score: first && Math.min(first, measure('end', gap.length / 2)),
-      hinge: 'start',
-      swingSide,
-      leafCount: 2,
-    });
   }
-  return readings.reduce((best, reading) =>
-    reading.score > best.score ? reading : best,
-  );
+  return maxBy(readings, reading => reading.score);
 };

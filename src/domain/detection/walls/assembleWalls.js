@@ -1,16 +1,17 @@
+import { sumBy } from '../../geometry/collections.js';
+import { getLateralOffset } from '../../geometry/segment.js';
 import {
   areParallel,
   areTouching,
   findCrossing,
-  getAcross,
   getArea,
   getSine,
   projectBand,
   reverseBand,
   sliceBand,
+  spanBands,
   turnBand,
 } from '../band.js';
-import { sumBy } from '../statistics.js';
 import { fitBands } from './growPieces.js';
 import { getAngle, getAxisDeviation } from './skew.js';
 
@@ -25,15 +26,15 @@ const MIN_STUB = 0.15;
 
 const isCollinear = (wall, band) => {
   if (!areParallel(wall, band)) return false;
-  const [from, to] = projectBand(wall, band);
+  const { from, to } = projectBand(wall, band);
   if (from > wall.length + MERGE_REACH || to < -MERGE_REACH) return false;
   const tolerance = Math.max(
     FACE_TOLERANCE,
     FACE_TOLERANCE_SHARE * wall.thickness,
   );
   const offset = Math.max(
-    Math.abs(getAcross(wall, band.start)),
-    Math.abs(getAcross(wall, band.end)),
+    Math.abs(getLateralOffset(wall, band.start)),
+    Math.abs(getLateralOffset(wall, band.end)),
   );
   const growth = (band.thickness - wall.thickness) / 2;
   const isMinor =
@@ -60,8 +61,7 @@ function* mergeCollinear(pieces, gaps) {
         wall,
         sumBy(solid, band => band.length) > 0.5 ? solid : members,
       );
-      const positions = members.flatMap(band => projectBand(axis, band));
-      wall = sliceBand(axis, Math.min(...positions), Math.max(...positions));
+      wall = spanBands(axis, members);
     }
     walls.push({
       ...wall,
@@ -110,10 +110,10 @@ const measureExposedLength = (wall, others) => {
   const crossings = others
     .map(other => findCrossing(wall, other, -0.49 * wall.thickness))
     .filter(Boolean)
-    .sort((a, b) => a[0] - b[0]);
+    .sort((a, b) => a.from - b.from);
   let exposed = 0;
   let position = 0;
-  for (const [from, to] of crossings) {
+  for (const { from, to } of crossings) {
     exposed += Math.max(0, Math.min(from, wall.length) - position);
     position = Math.max(position, to);
   }
@@ -154,10 +154,10 @@ const findJoint = (wall, others) => {
       Math.abs(sine) > 0.25 && findCrossing(wall, other, JOIN_REACH);
     if (
       crossing &&
-      crossing[0] <= wall.length + JOIN_REACH &&
-      crossing[1] >= wall.length - MAX_OVERSHOOT
+      crossing.from <= wall.length + JOIN_REACH &&
+      crossing.to >= wall.length - MAX_OVERSHOOT
     ) {
-      const position = getAcross(other, wall.start) / sine;
+      const position = getLateralOffset(other, wall.start) / sine;
       if (
         position > wall.length / 2 - 0.1 &&
         Math.abs(position - wall.length) <
@@ -171,11 +171,11 @@ const findJoint = (wall, others) => {
     .find(
       crossing =>
         crossing &&
-        crossing[1] > wall.length + 0.05 &&
-        crossing[0] < wall.length + JOIN_REACH &&
-        crossing[0] > wall.length - 0.02,
+        crossing.to > wall.length + 0.05 &&
+        crossing.from < wall.length + JOIN_REACH &&
+        crossing.from > wall.length - 0.02,
     );
-  return joint ?? (next ? next[0] + 0.01 : wall.length);
+  return joint ?? (next ? next.from + 0.01 : wall.length);
 };
 
 export function* assembleWalls(pieces, gaps, skew) {

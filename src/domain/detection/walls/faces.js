@@ -1,6 +1,7 @@
+import { sumBy } from '../../geometry/collections.js';
 import { sliceBand } from '../band.js';
 import { measureProfile } from '../profile.js';
-import { getWeightedQuantile, sumBy } from '../statistics.js';
+import { getWeightedQuantile } from '../statistics.js';
 import { getAxisDeviation } from './skew.js';
 
 const FACE_MARGIN = 0.035;
@@ -8,6 +9,14 @@ const FACE_DEPTH = 0.06;
 const MIN_FACE_WEIGHT_RATIO = 0.5;
 const MIN_THICKNESS = 0.045;
 const MIN_THICKNESS_LINES = 1.5;
+const REF_LENGTH = 2;
+const REF_SUPPORT = 1.2;
+const REF_TOTAL = 4;
+const SURE_THICKNESS = 0.1;
+const SURE_INK = 9;
+const THICKNESS_RATIO = 0.85;
+const INK_RATIO = 0.75;
+const SUPPORT_SHARE = 0.2;
 const MIN_SUPPORT = 0.08;
 const MIN_OBLIQUE_SUPPORT = 0.3;
 
@@ -37,6 +46,8 @@ export const refineFaces = (piece, darkness) => {
   return {
     ...sliceBand(piece, 0, piece.length, (first.offset + second.offset) / 2),
     thickness: Math.max(0.01, second.offset - first.offset),
+    inkWidth:
+      (sumBy(values, value => value) * darkness.metresPerPixel) / 2 / 255,
     faceWeight: Math.min(first.weight, second.weight),
   };
 };
@@ -48,7 +59,14 @@ export function* selectOutlinedPieces(candidates, { darkness }, skew) {
       Math.abs(getAxisDeviation(piece, skew)) < 0.05
         ? MIN_SUPPORT
         : MIN_OBLIQUE_SUPPORT;
-    if (piece.support >= Math.max(minSupport, 0.5 * piece.thickness)) {
+    if (
+      piece.support >=
+      Math.max(
+        minSupport,
+        0.5 * piece.thickness,
+        SUPPORT_SHARE * Math.min(2, piece.length),
+      )
+    ) {
       pieces.push(refineFaces(piece, darkness));
       yield;
     }
@@ -60,10 +78,29 @@ export function* selectOutlinedPieces(candidates, { darkness }, skew) {
       piece => piece.faceWeight,
       piece => piece.support * piece.thickness,
     ) ?? 0;
-  return pieces.filter(
+  const outlined = pieces.filter(
     piece =>
       piece.faceWeight >= MIN_FACE_WEIGHT_RATIO * typicalWeight &&
       piece.thickness >=
         Math.max(MIN_THICKNESS, MIN_THICKNESS_LINES * typicalWeight),
+  );
+  const references = outlined.filter(
+    piece => piece.length >= REF_LENGTH && piece.support >= REF_SUPPORT,
+  );
+  return outlined.filter(
+    piece =>
+      sumBy(
+        references.filter(
+          reference =>
+            piece.thickness >=
+              Math.min(SURE_THICKNESS, THICKNESS_RATIO * reference.thickness) &&
+            piece.inkWidth >=
+              Math.min(
+                SURE_INK * typicalWeight,
+                INK_RATIO * reference.inkWidth,
+              ),
+        ),
+        reference => reference.support,
+      ) >= REF_TOTAL,
   );
 }

@@ -11,6 +11,8 @@ const MIN_CAVITY_ELONGATION = 3;
 const MIN_CAVITY_EVENNESS = 0.55;
 const MAX_OUTLINE_METRES = 0.06;
 const MIN_OUTLINE_WEIGHT_RATIO = 0.6;
+const ALIASING_WEIGHT = 200;
+const SURE_ELONGATION = 20;
 const MAX_TREAD_METRES = 1.8;
 const MAX_BORDER_CONTACT_METRES = 0.9;
 
@@ -84,7 +86,9 @@ const isCavity = (cell, ink) => {
   const heavy = weights[Math.floor(weights.length * 0.75)];
   const halfPerimeter = (weights.length * ink.lines.metresPerPixel) / 2;
   return (
-    light >= MIN_OUTLINE_WEIGHT_RATIO * heavy &&
+    (light >= MIN_OUTLINE_WEIGHT_RATIO * heavy ||
+      heavy - light < ALIASING_WEIGHT ||
+      cell.length > SURE_ELONGATION * cell.width) &&
     cell.length >= MIN_CAVITY_EVENNESS * (halfPerimeter - cell.width)
   );
 };

@@ -1,10 +1,12 @@
+import { sumBy } from '../../geometry/collections.js';
 import { getArea } from '../band.js';
-import { getWeightedQuantile, sumBy } from '../statistics.js';
+import { getWeightedQuantile } from '../statistics.js';
+import { refineFaces, selectOutlinedPieces } from './faces.js';
 import { fillOutlines } from './fillOutlines.js';
 import { growPieces } from './growPieces.js';
+import { selectPieces } from './selectPieces.js';
 import { estimateSkew } from './skew.js';
 import { traceBands } from './traceBands.js';
-import { selectOutlinedPieces, refineFaces } from './faces.js';
 
 const MIN_PARTITION = 0.048;
 const LONG_LENGTH = 1.1;
@@ -12,7 +14,7 @@ const MIN_CLUSTER_LENGTH = 2.5;
 const PARTITION_SHARE = 0.72;
 const MAX_MIN_THICKNESS = 0.09;
 const SOLID_SHARE = 0.5;
-const MIN_OUTLINED_THICKNESS = 0.06;
+const MIN_OUTLINED_THICKNESS = 0.052;
 const MAX_OUTLINED_THICKNESS = 0.62;
 
 const getThickness = band => band.thickness;
@@ -62,8 +64,14 @@ export function* findPieces(ink) {
     ink.sourceMetresPerPixel,
   );
   const ratio =
-    measureWallArea(solidFragments, Math.max(minThickness, 0.045)) /
-    measureWallArea(filledFragments, MIN_OUTLINED_THICKNESS);
+    measureWallArea(solidFragments, Math.max(minThickness, 0.04)) /
+    measureWallArea(
+      filledFragments.map(band => ({
+        ...band,
+        thickness: band.thickness - ink.sourceMetresPerPixel,
+      })),
+      0.05,
+    );
   if (ratio >= SOLID_SHARE) {
     const pieces = yield* growPieces(solidFragments, ink.solid, {
       minThickness,
@@ -73,7 +81,9 @@ export function* findPieces(ink) {
       style: 'solid',
       skew,
       mask: ink.solid,
-      pieces: pieces.map(piece => refineFaces(piece, ink.darkness)),
+      pieces: selectPieces(
+        pieces.map(piece => refineFaces(piece, ink.darkness)),
+      ),
     };
   }
   const pieces = yield* growPieces(filledFragments, filled, {
@@ -85,6 +95,6 @@ export function* findPieces(ink) {
     style: 'outlined',
     skew,
     mask: filled,
-    pieces: yield* selectOutlinedPieces(pieces, ink, skew),
+    pieces: selectPieces(yield* selectOutlinedPieces(pieces, ink, skew)),
   };
 }

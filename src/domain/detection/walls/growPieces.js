@@ -1,21 +1,24 @@
 /** Joins traced fragments into wall pieces: straight stretches of masonry between openings and corners. */
+import { sumBy } from '../../geometry/collections.js';
+import {
+  getAxisOffset,
+  getAxisPoint,
+  getLateralOffset,
+} from '../../geometry/segment.js';
 import {
   areParallel,
   createBand,
   findCrossing,
-  getAcross,
-  getAlong,
   getCentre,
   paintBand,
   projectBand,
   reverseBand,
   samplePixel,
   sliceBand,
-  toPoint,
   turnBand,
 } from '../band.js';
 import { createRaster } from '../raster/raster.js';
-import { getWeightedQuantile, sumBy } from '../statistics.js';
+import { getWeightedQuantile } from '../statistics.js';
 import { getAngle, getAxisDeviation } from './skew.js';
 
 const MAX_THICKNESS = 1;
@@ -58,20 +61,23 @@ export const fitBands = (axis, fragments) => {
   const total = sumBy(fragments, ({ length }) => length);
   const getMean = getValue =>
     sumBy(fragments, band => band.length * getValue(band)) / total;
-  const meanAlong = getMean(band => getAlong(axis, getCentre(band)));
-  const meanAcross = getMean(band => getAcross(axis, getCentre(band)));
-  const getLever = band => getAlong(axis, getCentre(band)) - meanAlong;
+  const meanAlong = getMean(band => getAxisOffset(axis, getCentre(band)));
+  const meanAcross = getMean(band => getLateralOffset(axis, getCentre(band)));
+  const getLever = band => getAxisOffset(axis, getCentre(band)) - meanAlong;
   const variance = getMean(band => getLever(band) ** 2 + band.length ** 2 / 12);
   const covariance = getMean(
     band =>
-      getLever(band) * getAcross(axis, getCentre(band)) +
-      ((getAlong(axis, band.end) - getAlong(axis, band.start)) *
-        (getAcross(axis, band.end) - getAcross(axis, band.start))) /
+      getLever(band) * getLateralOffset(axis, getCentre(band)) +
+      ((getAxisOffset(axis, band.end) - getAxisOffset(axis, band.start)) *
+        (getLateralOffset(axis, band.end) -
+          getLateralOffset(axis, band.start))) /
         12,
   );
-  const positions = fragments.flatMap(band => projectBand(axis, band));
+  const positions = fragments.flatMap(band =>
+    Object.values(projectBand(axis, band)),
+  );
   const getPoint = along =>
-    toPoint(
+    getAxisPoint(
       axis,
       along,
       meanAcross + (covariance / variance) * (along - meanAlong),
@@ -109,7 +115,7 @@ const growSeed = (seed, unused, mask, skew) => {
   for (const other of unused) {
     if (
       Math.abs(other.thickness - seed.thickness) <= thicknessTolerance &&
-      Math.abs(getAcross(band, other.start)) < 0.3
+      Math.abs(getLateralOffset(band, other.start)) < 0.3
     ) {
       nearby.push(other);
     }
@@ -119,15 +125,15 @@ const growSeed = (seed, unused, mask, skew) => {
     const to = band.length + measureExtension(mask, band, MAX_JOIN_DISTANCE);
     const axis = band;
     const found = nearby.filter(other => {
-      const [first, last] = projectBand(axis, other);
+      const { from: first, to: last } = projectBand(axis, other);
       const slack = tolerance + 0.01 * Math.max(0, last - axis.length, -first);
       return (
         unused.has(other) &&
         first <= to + 3 * tolerance &&
         last >= from - 3 * tolerance &&
         last - first > 0.8 * other.length &&
-        Math.abs(getAcross(axis, other.start)) <= slack &&
-        Math.abs(getAcross(axis, other.end)) <= slack
+        Math.abs(getLateralOffset(axis, other.start)) <= slack &&
+        Math.abs(getLateralOffset(axis, other.end)) <= slack
       );
     });
     if (found.length === 0) {
@@ -171,11 +177,11 @@ const trimExtensions = (candidate, candidates) => {
       other.core.thickness > core.thickness &&
       areParallel(core, other.core) &&
       findCrossing(core, other.extended, -core.thickness / 4);
-    if (crossing && crossing[1] > core.length && crossing[0] > 0) {
-      to = Math.min(to, crossing[0] + 0.01);
+    if (crossing && crossing.to > core.length && crossing.from > 0) {
+      to = Math.min(to, crossing.from + 0.01);
     }
-    if (crossing && crossing[0] < 0 && crossing[1] < core.length) {
-      from = Math.max(from, crossing[1] - 0.01);
+    if (crossing && crossing.from < 0 && crossing.to < core.length) {
+      from = Math.max(from, crossing.to - 0.01);
     }
   }
   return { ...sliceBand(core, from, to), support };
