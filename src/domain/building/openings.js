@@ -92,32 +92,14 @@ const findFace = (inlineWalls, point, side) => {
 };
 
 const buildOpening = (opening, wallsById, openingsByWallId) => {
-  const {
-    id,
-    wallId,
-    type,
-    offset,
-    width,
-    height,
-    sillHeight,
-    hinge,
-    swingSide,
-  } = opening;
+  const { wallId, offset, width } = opening;
   const wall = wallsById.get(wallId);
   const inlineWalls = getInlineWalls(wall, wallsById);
   const center = getAxisPoint(wall, offset + width / 2);
   const frontFace = findFace(inlineWalls, center, 1);
   const backFace = findFace(inlineWalls, center, -1);
   return {
-    id,
-    wallId,
-    type,
-    offset,
-    width,
-    height,
-    sillHeight,
-    hinge,
-    swingSide,
+    ...opening,
     center,
     start: getAxisPoint(wall, offset),
     end: getAxisPoint(wall, offset + width),
