@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="only light" />
+    <meta name="theme-color" content="#1873CC" />
+    <meta
+      name="description"
+      content="Draw a house plan, see it in 3D and get a line-by-line building estimate, offline."
+    />
+    <title>Lintel</title>
+    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.json" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty {
+        background: url('/icons/logo.svg') center / 128px no-repeat;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Lintel needs JavaScript. Lintel a besoin de JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
