@@ -47,6 +47,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
+  parserOptions: { ecmaVersion: 'latest' },
   env: { es2022: true, 'shared-node-browser': true },
   ignorePatterns: ['dist/', 'android/', 'ios/', '!.*.cjs'],
   rules: {

@@ -6,6 +6,7 @@ export const palette = {
   brandOnTint: '#0B5ED7',
   brandTint: '#E3F2FD',
   brandTrack: '#EFF6FF',
+  logoLintel: '#F59E0B',
   fieldLabel: '#1E3A8A',
   page: '#F8FAFC',
   surface: '#FFFFFF',
@@ -73,10 +74,15 @@ export const sizes = {
   control: 48,
   floatingButton: 56,
   checkbox: 24,
+  row: 56,
+  header: 70,
+  chipWidth: 260,
+  iconBadge: 12,
   iconSmall: 16,
   icon: 22,
   iconLarge: 28,
   iconHero: 72,
+  launchLogo: 128,
   thumbnailWidth: 110,
   thumbnailHeight: 90,
   dialogWidth: 440,
@@ -107,6 +113,7 @@ export const typography = {
   title: createTextStyle(fontFamilies.bold, 20, 28),
   heading: createTextStyle(fontFamilies.semibold, 18, 24),
   subheading: createTextStyle(fontFamilies.semibold, 16, 22),
+  rowTitle: createTextStyle(fontFamilies.medium, 16, 22),
   bodyLarge: createTextStyle(fontFamilies.regular, 16, 22),
   body: createTextStyle(fontFamilies.regular, 14, 20),
   label: createTextStyle(fontFamilies.medium, 14, 20),
@@ -123,3 +130,5 @@ export const shadows = {
 };
 
 export const opacities = { pressed: 0.7, disabled: 0.45 };
+
+export const durations = { sheet: 200 };

@@ -59,4 +59,37 @@ export default {
     finishes: 'Finishes',
   },
   referencePrices: 'reference prices',
+
+  fields: { currency: 'Currency', units: 'Units', readAs: 'Read as {{value}}' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Your saved projects are safe.',
+  },
+  update: { message: 'A new version of Lintel is ready.', action: 'Update' },
+  saveFailed: 'Your last changes are not saved. {{cause}}',
+  refusals: {
+    required: 'This is required.',
+    negative: 'This cannot be negative.',
+    notANumber: 'Enter a number, such as 12.5.',
+    notAnInteger: 'Enter a whole number.',
+    notALength: {
+      metric: 'Enter a length, such as 3.50.',
+      imperial: 'Enter a length, such as 12\' 6".',
+    },
+    belowMinimum: 'Enter at least {{limit}}.',
+    aboveMaximum: 'Enter no more than {{limit}}.',
+    tooLong: 'Use {{maxLength}} characters or fewer.',
+    storageFull:
+      'Storage on this device is full. Free some space, then try again.',
+    projectTooLarge: 'A project cannot be larger than 5 MB.',
+    imageTooLarge: 'A stored image cannot be larger than 10 MB.',
+    newerFormat:
+      'This project was saved by a newer version of Lintel. Update the app to open it.',
+    invalidProject: 'This project is damaged: “{{field}}” is missing or wrong.',
+    unexpected: 'Something went wrong. Please try again.',
+  },
 };

@@ -2,6 +2,7 @@ import account from './account.js';
 import catalog from './catalog.js';
 import checks from './checks.js';
 import common from './common.js';
+import currencies from './currencies.js';
 import documents from './documents.js';
 import drawing from './drawing.js';
 import estimate from './estimate.js';
@@ -17,6 +18,7 @@ export default {
   catalog,
   checks,
   common,
+  currencies,
   documents,
   drawing,
   estimate,

@@ -63,4 +63,46 @@ export default {
     finishes: 'Finitions',
   },
   referencePrices: 'prix de référence',
+
+  fields: {
+    currency: 'Devise',
+    units: 'Unités',
+    readAs: 'Valeur lue : {{value}}',
+  },
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Ce que vous avez saisi ici n’est pas enregistré.',
+  },
+  crash: {
+    title: 'Une erreur est survenue',
+    message:
+      'Cet écran n’a pas pu s’afficher. Vos projets enregistrés sont intacts.',
+  },
+  update: {
+    message: 'Une nouvelle version de Lintel est prête.',
+    action: 'Mettre à jour',
+  },
+  saveFailed: 'Vos dernières modifications ne sont pas enregistrées. {{cause}}',
+  refusals: {
+    required: 'Ce champ est obligatoire.',
+    negative: 'La valeur ne peut pas être négative.',
+    notANumber: 'Saisissez un nombre, par exemple 12,5.',
+    notAnInteger: 'Saisissez un nombre entier.',
+    notALength: {
+      metric: 'Saisissez une longueur, par exemple 3,50.',
+      imperial: 'Saisissez une longueur, par exemple 12\' 6".',
+    },
+    belowMinimum: 'Saisissez au moins {{limit}}.',
+    aboveMaximum: 'Saisissez au plus {{limit}}.',
+    tooLong: 'Utilisez au plus {{maxLength}} caractères.',
+    storageFull:
+      'Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.',
+    projectTooLarge: 'Un projet ne peut pas dépasser 5 Mo.',
+    imageTooLarge: 'Une image enregistrée ne peut pas dépasser 10 Mo.',
+    newerFormat:
+      'Ce projet a été enregistré par une version plus récente de Lintel. Mettez l’application à jour pour l’ouvrir.',
+    invalidProject:
+      'Ce projet est endommagé : « {{field}} » est absent ou incorrect.',
+    unexpected: 'Une erreur est survenue. Veuillez réessayer.',
+  },
 };
