@@ -3,6 +3,9 @@ import { createId } from '../../utils/createId.js';
 
 export const FORMAT_VERSION = 1;
 
+export const isNewerFormat = document =>
+  document?.formatVersion > FORMAT_VERSION;
+
 export const DEFAULT_FLOOR_HEIGHT = 3;
 export const DEFAULT_WALL_THICKNESS = 0.2;
 

@@ -1,0 +1,21 @@
+import { drawThumbnail } from '../drawing/drawThumbnail.js';
+import { summarizeEstimate } from '../estimate/summarizeEstimate.js';
+import { listMediaIds } from '../project/listMediaIds.js';
+
+/** Returns what a project's card shows, so that the list never loads a document. */
+export const summarizeProject = project => {
+  const { grandTotal, floorArea, isReferencePriced } =
+    summarizeEstimate(project);
+  return {
+    name: project.name,
+    kind: project.kind,
+    templateId: project.templateId,
+    currency: project.currency,
+    unitSystem: project.unitSystem,
+    grandTotal,
+    floorArea,
+    isReferencePriced,
+    thumbnail: drawThumbnail(project),
+    mediaIds: listMediaIds(project),
+  };
+};

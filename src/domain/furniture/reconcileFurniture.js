@@ -1,0 +1,1 @@
+export const reconcileFurniture = (previousProject, project) => project;

@@ -1,0 +1,49 @@
+/**
+ * Writes each edited document at once, one save at a time. A document whose
+ * save fails stays in memory until `flush` succeeds, so the edit is not lost.
+ */
+export const createSaveQueue = ({ projectRepository, onSettled }) => {
+  const unsavedDocuments = new Map();
+  const baseSaveIds = new Map();
+  let activeFlush = null;
+
+  const saveAll = async () => {
+    while (unsavedDocuments.size > 0) {
+      const [document] = unsavedDocuments.values();
+      const row = await projectRepository.saveProject(document, {
+        baseSaveId: baseSaveIds.get(document.id),
+      });
+      baseSaveIds.set(document.id, row.saveId);
+      // An edit made during the save has replaced the entry and is saved next.
+      if (unsavedDocuments.get(document.id) === document) {
+        unsavedDocuments.delete(document.id);
+      }
+    }
+  };
+
+  const finishFlush = error => {
+    activeFlush = null;
+    if (!error && unsavedDocuments.size > 0) {
+      return flush();
+    }
+    onSettled(error);
+    return error === null;
+  };
+
+  /** Resolves to whether every document is saved. */
+  const flush = () => {
+    activeFlush ??= saveAll().then(() => finishFlush(null), finishFlush);
+    return activeFlush;
+  };
+
+  return {
+    flush,
+    enqueue: document => {
+      unsavedDocuments.set(document.id, document);
+      flush();
+    },
+    getUnsavedDocument: id => unsavedDocuments.get(id),
+    getBaseSaveId: id => baseSaveIds.get(id),
+    setBaseSaveId: (id, saveId) => baseSaveIds.set(id, saveId),
+  };
+};

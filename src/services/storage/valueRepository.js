@@ -1,0 +1,10 @@
+import { TABLES } from './tables.js';
+
+/** Small device-local values, such as settings. */
+export const createValueRepository = ({ database }) => ({
+  getValue: key => database.transact(({ get }) => get(TABLES.values, key)),
+  setValue: (key, value) =>
+    database.transact(({ put }) => put(TABLES.values, key, value)),
+  removeValue: key =>
+    database.transact(({ remove }) => remove(TABLES.values, key)),
+});

@@ -1,0 +1,53 @@
+import { openDB } from 'idb';
+
+import { TABLES } from '../storage/tables.js';
+
+const SCHEMA_VERSION = 1;
+
+const createOperations = transaction => ({
+  get: (table, key) => transaction.objectStore(table).get(key),
+  getAll: table => transaction.objectStore(table).getAll(),
+  put: (table, key, value) => transaction.objectStore(table).put(value, key),
+  remove: (table, key) => transaction.objectStore(table).delete(key),
+});
+
+/** The browser's database adapter; tables.js describes the interface. */
+export const createIndexedDatabase = databaseName => {
+  let connection = null;
+
+  const openConnection = () =>
+    openDB(databaseName, SCHEMA_VERSION, {
+      upgrade: database =>
+        Object.values(TABLES).forEach(table =>
+          database.createObjectStore(table),
+        ),
+      // Mobile Safari closes the connections of a background tab.
+      terminated: () => {
+        connection = null;
+      },
+    });
+
+  return {
+    transact: async callback => {
+      connection ??= await openConnection();
+      const transaction = connection.transaction(
+        Object.values(TABLES),
+        'readwrite',
+      );
+      const runCallback = async () => {
+        try {
+          return await callback(createOperations(transaction));
+        } catch (error) {
+          if (!transaction.error) {
+            transaction.abort();
+          }
+          throw error;
+        }
+      };
+      const [result] = await Promise.all([runCallback(), transaction.done]);
+      return result;
+    },
+
+    isQuotaError: error => error?.name === 'QuotaExceededError',
+  };
+};

@@ -1,0 +1,4 @@
+import { createStore } from 'zustand/vanilla';
+
+export const createAccountStore = () =>
+  createStore(() => ({ start: async () => {}, stop: () => {} }));

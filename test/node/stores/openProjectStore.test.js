@@ -1,0 +1,142 @@
+import { test } from 'node:test';
+import { setImmediate as flushTasks } from 'node:timers/promises';
+import { expect } from 'expect';
+
+import { MAX_DOCUMENT_BYTES } from '../../../src/constants/limits.js';
+import { createAppContext } from '../../../src/stores/createAppContext.js';
+import { Refusal } from '../../../src/utils/refusal.js';
+import { createMemoryServices } from '../../support/memoryServices.js';
+
+const setContingency = contingencyPct => project => ({
+  ...project,
+  contingencyPct,
+});
+
+const openNewProject = async () => {
+  const { services, stores } = createAppContext(createMemoryServices());
+  const projects = stores.projects.getState();
+  const getEditor = stores.openProject.getState;
+  const projectId = await projects.addProject({
+    name: 'First',
+    currency: 'USD',
+  });
+  const otherProjectId = await projects.addProject({
+    name: 'Second',
+    currency: 'USD',
+  });
+  await getEditor().openProject(projectId);
+  const readStoredProject = async () =>
+    (await services.projectRepository.loadProject(projectId)).document;
+  return {
+    services,
+    projects,
+    getEditor,
+    projectId,
+    otherProjectId,
+    readStoredProject,
+  };
+};
+
+test('saves an edit without a timer', async () => {
+  const { getEditor, readStoredProject } = await openNewProject();
+  getEditor().applyEdit(setContingency(5));
+  await flushTasks();
+  expect((await readStoredProject()).contingencyPct).toBe(5);
+});
+
+test('saves the last of many rapid edits, with no conflict copy', async () => {
+  const { services, getEditor, readStoredProject } = await openNewProject();
+  [1, 2, 3].forEach(percent => getEditor().applyEdit(setContingency(percent)));
+  await getEditor().flushSaves();
+  expect((await readStoredProject()).contingencyPct).toBe(3);
+  expect(await services.projectRepository.listRows()).toHaveLength(2);
+});
+
+test('undo restores and saves the previous document', async () => {
+  const { getEditor, readStoredProject } = await openNewProject();
+  const originalProject = getEditor().project;
+  getEditor().applyEdit(setContingency(5));
+  await getEditor().flushSaves();
+  getEditor().undo();
+  await getEditor().flushSaves();
+  expect(await readStoredProject()).toEqual(originalProject);
+});
+
+test('redo applies an undone edit again', async () => {
+  const { getEditor } = await openNewProject();
+  getEditor().applyEdit(setContingency(5));
+  getEditor().undo();
+  getEditor().redo();
+  expect(getEditor().project.contingencyPct).toBe(5);
+});
+
+test('a refused edit adds no undo step', async () => {
+  const { getEditor } = await openNewProject();
+  getEditor().applyEdit(() => new Refusal('common:refusals.required'));
+  expect(getEditor().undoStack).toEqual([]);
+});
+
+test('refuses an edit that exceeds the document size limit', async () => {
+  const { getEditor } = await openNewProject();
+  const result = getEditor().applyEdit(project => ({
+    ...project,
+    exportSettings: { padding: 'é'.repeat(MAX_DOCUMENT_BYTES / 2) },
+  }));
+  expect(result.messageKey).toBe('common:refusals.projectTooLarge');
+});
+
+test('reports a full storage', async () => {
+  const { services, getEditor } = await openNewProject();
+  services.database.isFull = true;
+  getEditor().applyEdit(setContingency(5));
+  await getEditor().flushSaves();
+  expect(getEditor().saveError.messageKey).toBe('common:refusals.storageFull');
+});
+
+test('an edit that failed to save survives opening another project', async () => {
+  const { services, getEditor, otherProjectId, readStoredProject } =
+    await openNewProject();
+  services.database.isFull = true;
+  getEditor().applyEdit(setContingency(5));
+  await getEditor().flushSaves();
+  await getEditor().openProject(otherProjectId);
+  services.database.isFull = false;
+  await getEditor().flushSaves();
+  expect((await readStoredProject()).contingencyPct).toBe(5);
+});
+
+test('leaving during a load changes nothing in storage', async () => {
+  const { services, getEditor, projectId, otherProjectId } =
+    await openNewProject();
+  const storedBefore =
+    await services.projectRepository.loadProject(otherProjectId);
+  await Promise.all([
+    getEditor().openProject(otherProjectId),
+    getEditor().openProject(projectId),
+  ]);
+  expect(getEditor().project.name).toBe('First');
+  expect(await services.projectRepository.loadProject(otherProjectId)).toEqual(
+    storedBefore,
+  );
+});
+
+test('a version stored from elsewhere replaces the project and clears its history', async () => {
+  const { projects, getEditor, projectId } = await openNewProject();
+  getEditor().applyEdit(setContingency(5));
+  await getEditor().flushSaves();
+  await projects.updateProject(projectId, { name: 'Renamed' });
+  await flushTasks();
+  expect(getEditor()).toMatchObject({
+    project: { name: 'Renamed', contingencyPct: 5 },
+    undoStack: [],
+  });
+});
+
+test('does not open a document of a newer format', async () => {
+  const { services, getEditor, otherProjectId } = await openNewProject();
+  await services.projectRepository.transact(({ putDocument }) =>
+    putDocument({ id: otherProjectId, formatVersion: 2 }),
+  );
+  await getEditor().openProject(otherProjectId);
+  expect(getEditor()).toMatchObject({ status: 'newerFormat', project: null });
+});
