@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FONT_ASSETS } from './src/assets/fonts.js';
+import AppNotice from './src/components/App/AppNotice.js';
+import CrashBoundary from './src/components/App/CrashBoundary.js';
+import LaunchView from './src/components/App/LaunchView.js';
+import ToastHost from './src/components/App/ToastHost.js';
+import { AppContext } from './src/hooks/useAppContext.js';
+import RootStack from './src/navigation/RootStack.js';
+import { createAppContext } from './src/stores/createAppContext.js';
+
+const FONTS = { ...FONT_ASSETS, ...Ionicons.font };
+
+/** `services` are the platform's adapters, handed in by an entry point. */
+const App = ({ services, initialNavigationState }) => {
+  const [appContext] = useState(() => createAppContext(services));
+  const [isStarted, setIsStarted] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+
+  useEffect(() => {
+    appContext.start().then(() => setIsStarted(true));
+    return appContext.stop;
+  }, [appContext]);
+
+  return (
+    <AppContext value={appContext}>
+      <I18nextProvider i18n={appContext.i18n}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider>
+            {isStarted && (areFontsLoaded || fontError) ? (
+              <CrashBoundary>
+                <RootStack initialState={initialNavigationState} />
+                <AppNotice />
+                <ToastHost />
+              </CrashBoundary>
+            ) : (
+              <LaunchView />
+            )}
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </AppContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
+
+export default App;

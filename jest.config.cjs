@@ -1,0 +1,44 @@
+// Libraries that ship untranspiled source or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@react-three',
+  '@expo',
+  'expo',
+  '@gorhom',
+  '@dr.pogodin',
+  '@dariyd',
+  'lucide-react-native',
+  'clipper2-ts',
+  'country-to-currency',
+  'flatbush',
+  'flatqueue',
+  'three',
+  'standard-navigation',
+];
+
+const createPlatformProject = platform => {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/native/**/*.test.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.js'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+    ],
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      '^@react-three/fiber$': '@react-three/fiber/native',
+    },
+  };
+};
+
+module.exports = {
+  projects: ['android', 'ios'].map(createPlatformProject),
+  testTimeout: 120_000,
+};

@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenProjectStore } from '../../hooks/useAppContext.js';
+import { ProjectContext } from '../../hooks/useProject.js';
+import {
+  Button,
+  LoadingState,
+  MessageState,
+  Screen,
+  ScreenHeader,
+} from '../Common/index.js';
+
+/**
+ * Opens `projectId` and provides it to `children`. A screen under the top one
+ * keeps the last project that it saw, so an edit re-renders only the visible screen.
+ */
+const ProjectGate = ({ projectId, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const openProject = useOpenProjectStore(state => state.openProject);
+  const isCurrent = state => isFocused && state.projectId === projectId;
+  const status = useOpenProjectStore(state =>
+    isCurrent(state) ? state.status : 'loading',
+  );
+  const currentProject = useOpenProjectStore(state =>
+    isCurrent(state) ? state.project : null,
+  );
+  const [shownProject, setShownProject] = useState(currentProject);
+
+  if (isFocused && currentProject !== shownProject) {
+    setShownProject(currentProject);
+  }
+
+  useEffect(() => {
+    if (isFocused) {
+      openProject(projectId);
+    }
+  }, [isFocused, openProject, projectId]);
+
+  if (shownProject) {
+    return <ProjectContext value={shownProject}>{children}</ProjectContext>;
+  }
+  return (
+    <Screen header={<ScreenHeader isPlain title={t('common:appName')} />}>
+      {status === 'loading' ? (
+        <LoadingState />
+      ) : (
+        <MessageState
+          isError
+          title={t(`projects:open.${status}.title`)}
+          message={t(`projects:open.${status}.message`)}
+        >
+          {status === 'failed' && (
+            <Button
+              label={t('common:actions.retry')}
+              onPress={() => openProject(projectId)}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t('projects:open.showProjects')}
+            onPress={() => navigation.popTo('Projects')}
+          />
+        </MessageState>
+      )}
+    </Screen>
+  );
+};
+
+export default ProjectGate;

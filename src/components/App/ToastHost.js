@@ -1,0 +1,106 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  palette,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
+import { useToastStore } from '../../hooks/useAppContext.js';
+import { AppText, Icon, Touchable } from '../Common/index.js';
+
+const Toast = ({ toast }) => {
+  const dismissToast = useToastStore(state => state.dismissToast);
+  const isDanger = toast.tone === 'danger';
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => dismissToast(toast.id), toast.durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, dismissToast]);
+
+  const handleAction = () => {
+    dismissToast(toast.id);
+    toast.onAction();
+  };
+
+  return (
+    <View
+      role={isDanger ? 'alert' : 'status'}
+      style={[
+        styles.toast,
+        isDanger && styles.danger,
+        !toast.onAction && styles.passive,
+      ]}
+    >
+      <Icon
+        name={isDanger ? 'alert-circle' : 'checkmark-circle'}
+        color="textInverse"
+      />
+      <AppText variant="label" color="textInverse" style={styles.message}>
+        {toast.message}
+      </AppText>
+      {toast.onAction && (
+        <Touchable onPress={handleAction} style={styles.action}>
+          <AppText
+            variant="strong"
+            color={isDanger ? 'textInverse' : 'toastAction'}
+          >
+            {toast.actionLabel}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+/** Toasts sit under the header, clear of the keyboard and of the bars at the bottom. */
+const ToastHost = () => {
+  const toasts = useToastStore(state => state.toasts);
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[styles.host, { top: insets.top + sizes.header + spacing.sm }]}
+    >
+      {toasts.map(toast => (
+        <Toast key={toast.id} toast={toast} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...shadows.bar,
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: palette.text,
+  },
+  danger: { backgroundColor: palette.danger },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.lg },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
+
+export default ToastHost;

@@ -1,0 +1,9 @@
+import AppText from './AppText.js';
+
+const FieldLabel = ({ children }) => (
+  <AppText variant="strong" color="fieldLabel">
+    {children}
+  </AppText>
+);
+
+export default FieldLabel;

@@ -1,0 +1,65 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { palette } from '../../constants/theme.js';
+
+const ORIENTATIONS = ['portrait', 'landscape'];
+
+/**
+ * The scrim behind a sheet or dialog. `children` get the area between the status
+ * bar and the keyboard. The scrim, Android's back button and Esc call `onRequestClose`.
+ */
+const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onRequestClose}
+          style={styles.dismissArea}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+          <View
+            onLayout={onLayout}
+            style={[styles.passThrough, { marginTop: insets.top }, style]}
+          >
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  dismissArea: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  passThrough: { flex: 1, pointerEvents: 'box-none' },
+});
+
+export default ModalLayer;

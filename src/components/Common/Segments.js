@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import AppText from './AppText.js';
+import FieldLabel from './FieldLabel.js';
+import Touchable from './Touchable.js';
+
+/** One choice among two to four `options` (`{ value, label }`). With `isTabs` it switches views and shows no label. */
+const Segments = ({
+  label,
+  isTabs = false,
+  isLabelHidden = isTabs,
+  options,
+  value,
+  onChange,
+  style,
+}) => (
+  <View style={[styles.field, style]}>
+    {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+    <View
+      role={isTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={styles.track}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const roleProps = isTabs
+          ? { role: 'tab', 'aria-selected': isSelected }
+          : { role: 'radio', 'aria-checked': isSelected };
+        return (
+          <Touchable
+            key={option.value}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+            {...roleProps}
+          >
+            <AppText
+              variant="strong"
+              align="center"
+              color={isSelected ? 'textInverse' : 'brandOnTint'}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    padding: spacing.xxs,
+    borderRadius: radii.md,
+    backgroundColor: palette.brandTrack,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.md - spacing.xxs,
+  },
+  selected: { backgroundColor: palette.brand },
+});
+
+export default Segments;

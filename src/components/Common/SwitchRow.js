@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import ListRow from './ListRow.js';
+
+/** The whole row is the switch, so that its target is larger than a thumb. */
+const SwitchRow = ({ value, onChange, ...rowProps }) => (
+  <ListRow
+    role="switch"
+    aria-checked={value}
+    onPress={() => onChange(!value)}
+    trailing={
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    }
+    {...rowProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  track: {
+    width: sizes.control,
+    padding: spacing.xxs,
+    borderRadius: radii.round,
+    backgroundColor: palette.controlBorder,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: palette.brand },
+  thumb: {
+    width: sizes.checkbox,
+    height: sizes.checkbox,
+    borderRadius: radii.round,
+    backgroundColor: palette.surface,
+  },
+});
+
+export default SwitchRow;

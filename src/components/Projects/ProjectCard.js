@@ -1,0 +1,115 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import {
+  AppText,
+  Badge,
+  Card,
+  Icon,
+  IconButton,
+  Touchable,
+} from '../Common/index.js';
+import Thumbnail from '../Drawing/Thumbnail.js';
+
+const SYNC_BADGES = {
+  local: { tone: 'neutral', icon: 'phone-portrait-outline' },
+  pending: { tone: 'info', icon: 'cloud-upload-outline' },
+  synced: { tone: 'success', icon: 'cloud-done-outline' },
+  conflict: { tone: 'danger', icon: 'git-compare-outline' },
+};
+
+const ProjectCard = ({ row, onOpen, onShowMenu }) => {
+  const { t } = useTranslation();
+  const { summary } = row;
+  const { formatArea, formatDateTime, formatMoney } = useFormatter(summary);
+  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+  const typeName = summary.templateId
+    ? t(`templates:${summary.templateId}.name`)
+    : t(`projects:kinds.${summary.kind}`);
+
+  return (
+    <Card isFlush style={styles.card}>
+      <Touchable onPress={() => onOpen(row)} style={styles.content}>
+        <View style={[styles.picture, isNarrow && styles.narrowPicture]}>
+          {summary.thumbnail ? (
+            <Thumbnail drawing={summary.thumbnail} />
+          ) : (
+            <Icon
+              name={
+                summary.kind === 'quick' ? 'calculator-outline' : 'grid-outline'
+              }
+              size={sizes.iconLarge}
+              color="brand"
+            />
+          )}
+        </View>
+        <View style={styles.details}>
+          <View style={styles.besideMenu}>
+            <AppText variant="subheading" numberOfLines={2}>
+              {summary.name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {summary.floorArea > 0
+                ? `${typeName} · ${formatArea(summary.floorArea, 0)}`
+                : typeName}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="textHint">
+            {t('projects:edited', { date: formatDateTime(row.updatedAt) })}
+          </AppText>
+          <AppText variant="subheading" color="brand">
+            {formatMoney(summary.grandTotal)}
+          </AppText>
+          <View style={styles.badges}>
+            <Badge
+              label={t(`projects:syncStates.${row.syncState}`)}
+              {...SYNC_BADGES[row.syncState]}
+            />
+            {summary.isReferencePriced && summary.grandTotal > 0 && (
+              <Badge tone="warning" label={t('common:referencePrices')} />
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('projects:menu', { name: summary.name })}
+        onPress={() => onShowMenu(row)}
+        style={styles.menuButton}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  picture: {
+    width: sizes.thumbnailWidth,
+    minHeight: sizes.thumbnailHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: palette.brandTrack,
+  },
+  narrowPicture: { width: sizes.iconHero },
+  details: { flex: 1, gap: spacing.xxs },
+  besideMenu: { paddingRight: spacing.xl },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xxs,
+  },
+  menuButton: { position: 'absolute', top: 0, right: 0 },
+});
+
+export default memo(ProjectCard);

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../constants/theme.js';
+
+export const useIsWide = () =>
+  useWindowDimensions().width >= sizes.wideBreakpoint;

@@ -1,0 +1,134 @@
+import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Logo from '../components/App/Logo.js';
+import {
+  Button,
+  FloatingButton,
+  MessageState,
+  Screen,
+  ScreenHeader,
+} from '../components/Common/index.js';
+import NewProjectSheet from '../components/Projects/NewProjectSheet.js';
+import ProjectList from '../components/Projects/ProjectList.js';
+import ProjectMenu from '../components/Projects/ProjectMenu.js';
+import { sizes } from '../constants/theme.js';
+import { useProjectsStore } from '../hooks/useAppContext.js';
+
+/** The rows, held still while another screen is on top so that its saves do not re-render the list. */
+const useRowsWhileFocused = () => {
+  const isFocused = useIsFocused();
+  const currentRows = useProjectsStore(state =>
+    isFocused ? state.rows : null,
+  );
+  const [shownRows, setShownRows] = useState(currentRows);
+  if (currentRows && currentRows !== shownRows) {
+    setShownRows(currentRows);
+  }
+  return shownRows;
+};
+
+const ProjectsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const rows = useRowsWhileFocused();
+  const hasFailed = useProjectsStore(state => state.status === 'failed');
+  const loadRows = useProjectsStore(state => state.loadRows);
+  const [isCreating, setIsCreating] = useState(false);
+  const [menuRow, setMenuRow] = useState(null);
+
+  const showProject = useCallback(
+    (routeName, projectId) => {
+      setIsCreating(false);
+      setMenuRow(null);
+      navigation.navigate(routeName, { projectId });
+    },
+    [navigation],
+  );
+
+  const openRow = useCallback(
+    row =>
+      showProject(
+        row.summary.kind === 'quick' ? 'QuickEstimate' : 'PlanEditor',
+        row.id,
+      ),
+    [showProject],
+  );
+
+  const header = (
+    <ScreenHeader
+      title={t('common:appName')}
+      subtitle={
+        rows?.length > 0
+          ? t('projects:count', { count: rows.length })
+          : t('projects:tagline')
+      }
+      leading={<Logo size={sizes.touchTarget} color="textInverse" />}
+      maxWidth={sizes.wideContentWidth}
+      actions={[
+        {
+          icon: 'person-outline',
+          label: t('projects:account'),
+          onPress: () => navigation.navigate('Account'),
+        },
+        {
+          icon: 'settings-outline',
+          label: t('settings:title'),
+          onPress: () => navigation.navigate('Settings'),
+        },
+      ]}
+    />
+  );
+
+  if (hasFailed) {
+    return (
+      <Screen header={header}>
+        <MessageState
+          isError
+          title={t('projects:loadFailed.title')}
+          message={t('projects:loadFailed.message')}
+        >
+          <Button label={t('common:actions.retry')} onPress={loadRows} />
+        </MessageState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      {rows?.length > 0 && (
+        <ProjectList rows={rows} onOpen={openRow} onShowMenu={setMenuRow} />
+      )}
+      {rows?.length === 0 && (
+        <MessageState
+          icon="home-outline"
+          title={t('projects:empty.title')}
+          message={t('projects:empty.message')}
+        >
+          <Button
+            label={t('projects:empty.action')}
+            onPress={() => setIsCreating(true)}
+          />
+        </MessageState>
+      )}
+      <FloatingButton
+        label={t('projects:newProject')}
+        onPress={() => setIsCreating(true)}
+      />
+      {isCreating && (
+        <NewProjectSheet
+          onCreated={showProject}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+      {menuRow && (
+        <ProjectMenu
+          row={menuRow}
+          onExport={() => showProject('Export', menuRow.id)}
+          onClose={() => setMenuRow(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default ProjectsScreen;

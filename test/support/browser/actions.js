@@ -1,0 +1,28 @@
+/** Steps that several browser tests share. */
+
+// Screens under the top one stay in the page, hidden.
+export const findText = (page, text) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+export const waitForText = (page, text) => findText(page, text).waitFor();
+
+export const pressButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+/** Creates a project through the New project sheet. `start` is the title of an option of the + button. */
+export const createProjectInApp = async (
+  page,
+  { start, name = 'Test house', currency, units, template },
+) => {
+  await pressButton(page, 'New project');
+  await pressButton(page, new RegExp(`^${start}`));
+  await page.getByLabel('Project name').fill(name);
+  if (currency) {
+    await page.getByRole('combobox').selectOption(currency);
+  }
+  for (const optionName of [units, template].filter(Boolean)) {
+    await page.getByRole('radio', { name: optionName }).click();
+  }
+  await pressButton(page, 'Create project');
+  await page.waitForURL(/projects\//);
+};

@@ -1,0 +1,53 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import App from '../../../App.js';
+import { ROUTES } from '../../../src/navigation/routes.js';
+import { createProjectRepository } from '../../../src/services/storage/projectRepository.js';
+import { createMemoryServices } from '../memoryServices.js';
+
+/**
+ * Renders the whole app on `routeName`, with `project` stored and open.
+ * `readProject()` resolves to the project as it is stored at that moment.
+ */
+export const renderApp = async ({
+  project,
+  routeName,
+  params,
+  preloadedRouteNames = [routeName],
+  services: overrides,
+} = {}) => {
+  const services = createMemoryServices(overrides);
+  const projectRepository = createProjectRepository(services);
+  if (project) {
+    await projectRepository.saveProject(project);
+  }
+  const routes = [{ name: 'Projects' }];
+  if (routeName) {
+    routes.push({
+      name: routeName,
+      params: { projectId: project?.id, ...params },
+    });
+  }
+  // Transforming a lazy screen's modules can take longer than a query's timeout.
+  await Promise.all(
+    ROUTES.filter(({ name }) => preloadedRouteNames.includes(name)).map(
+      ({ loadScreen }) => loadScreen(),
+    ),
+  );
+  render(<App services={services} initialNavigationState={{ routes }} />);
+  await screen.findAllByRole('heading');
+
+  return {
+    services,
+    projectRepository,
+    readProject: async () =>
+      (await projectRepository.loadProject(project.id)).document,
+  };
+};
+
+export const pressControl = async (role, name) => {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+};
+
+export const pressButton = name => pressControl('button', name);

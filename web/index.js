@@ -1,0 +1,13 @@
+// The browser entry point.
+import { registerRootComponent } from 'expo';
+
+import App from '../App.js';
+import { createWebServices } from '../src/services/web/createWebServices.js';
+import { registerServiceWorker } from './registerServiceWorker.js';
+
+const services = {
+  ...createWebServices({ serverUrl: window.location.origin }),
+  appUpdates: registerServiceWorker(),
+};
+
+registerRootComponent(() => <App services={services} />);
