@@ -31,17 +31,18 @@ function* readInk(image, metresPerPixel) {
   return { darkness, ...masks, sourceMetresPerPixel: metresPerPixel };
 }
 
-function* buildWalls(ink, { pieces: candidates, skew, style }) {
+function* buildWalls(ink, { pieces: candidates, skew, style, mask }) {
   const edges = yield* findEdgeDirections(ink.darkness);
   candidates
     .filter(piece => piece.length > 1.3)
     .forEach(piece => paintBand(edges, piece, 0, 1.5 * edges.metresPerPixel));
   const { gaps, pieces } = yield* selectGaps(
-    yield* findGaps(candidates),
+    yield* findGaps(candidates, style),
     candidates,
     { ...ink, edges },
+    style,
   );
-  const walls = yield* assembleWalls(pieces, gaps, skew);
+  const walls = yield* assembleWalls(pieces, gaps, skew, mask);
   return yield* classifyGaps(
     yield* findInlineOpenings(
       yield* pruneWalls(walls, style),

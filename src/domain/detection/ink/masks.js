@@ -11,7 +11,19 @@ const TONE_BLOCK_METRES = 0.075;
 const MIN_TONE_BLOCK_PIXELS = 4;
 const TONE_RADIUS_BLOCKS = 3;
 
+const HALO_RATIO = 0.5;
 const MAX_GLYPH_METRES = 0.6;
+
+/** True on the blurred flank of a darker line. A faint line that joins it is a ridge, and stays. */
+const isHalo = (data, index, width) => {
+  const value = data[index];
+  const horizontal = Math.max(data[index - 2], data[index + 2]);
+  const vertical = Math.max(data[index - 2 * width], data[index + 2 * width]);
+  return (
+    value < HALO_RATIO * Math.max(horizontal, vertical) &&
+    value < Math.min(horizontal, vertical) + LINE_CONTRAST / 2
+  );
+};
 
 function* findLines(darkness) {
   const blockSize = Math.max(
@@ -33,7 +45,8 @@ function* findLines(darkness) {
       if (
         value >= contrast &&
         (value >= SOLID_DARKNESS ||
-          value >= contrast + toneRow[((index - start) / blockSize) | 0])
+          (value >= contrast + toneRow[((index - start) / blockSize) | 0] &&
+            !isHalo(source, index, darkness.width)))
       ) {
         lines.data[index] = 1;
       }

@@ -3,6 +3,7 @@ import {
   getAxisOffset,
   getAxisPoint,
   getLateralOffset,
+  intersectLines,
 } from '../../geometry/segment.js';
 import {
   areParallel,
@@ -10,11 +11,13 @@ import {
   createBand,
   findCrossing,
   getCentre,
+  getSine,
   reverseBand,
   sliceBand,
 } from '../band.js';
 
 const MAX_GAP = 7.5;
+const MAX_CORNER_LEG = 2.5;
 const MAX_DOOR = 1.4;
 const MIN_DOOR = 0.55;
 const MAX_PIER_LENGTH = 0.6;
@@ -116,7 +119,30 @@ const listRays = piece => {
   return rays;
 };
 
-export function* findGaps(pieces) {
+/** Returns the two legs of a corner that holds a window or a column instead of masonry. */
+const findCornerGaps = (first, second) => {
+  if (
+    !first.isFree ||
+    !second.isFree ||
+    Math.abs(getSine(first.ray, second.ray)) < 0.5
+  )
+    return [];
+  const corner = intersectLines(first.ray, second.ray);
+  const isReached = ({ ray, reach }) => {
+    const distance = getAxisOffset(ray, corner) - ray.length;
+    return distance > 0 && distance < Math.min(reach, MAX_CORNER_LEG);
+  };
+  if (!isReached(first) || !isReached(second)) return [];
+  const legs = [first, second].map(({ ray, source }) => ({
+    ...createBand(ray.end, corner, ray.thickness),
+    kind: 'corner',
+    source,
+    isSourceFree: true,
+  }));
+  return legs.map((leg, index) => ({ ...leg, otherLeg: legs[1 - index] }));
+};
+
+export function* findGaps(pieces, style) {
   const gaps = [];
   const ends = [];
   // A detached pier casts rays only once a ray from a wall has reached it.
@@ -124,7 +150,22 @@ export function* findGaps(pieces) {
   for (const source of sources) {
     const others = pieces.filter(piece => piece !== source);
     for (const ray of listRays(source)) {
-      const gap = castRay(ray, others, MAX_GAP);
+      const gap = castRay(
+        ray,
+        style === 'outlined'
+          ? others.filter(
+              other =>
+                !other.isDetached &&
+                !(
+                  ray.kind === 'axial' &&
+                  areParallel(ray, other) &&
+                  other.thickness < 0.4 * ray.thickness &&
+                  other.length < 3
+                ),
+            )
+          : others,
+        MAX_GAP,
+      );
       const isSourceFree = ray.kind === 'axial' && isFreeEnd(ray, others);
       if (gap) {
         if (ray.kind === 'axial') sources.add(gap.target);
@@ -140,6 +181,7 @@ export function* findGaps(pieces) {
           source,
           ray,
           isFree: isSourceFree,
+          reach: gap?.length ?? MAX_GAP,
           point: getAxisPoint(
             ray,
             ray.length - Math.min(0.04, ray.thickness / 2),
@@ -151,6 +193,7 @@ export function* findGaps(pieces) {
   }
   for (const [index, first] of ends.entries()) {
     for (const second of ends.slice(index + 1)) {
+      gaps.push(...findCornerGaps(first, second));
       if (
         Math.abs(first.point[0] - second.point[0]) > MAX_DOOR ||
         !(first.isFree || second.isFree)

@@ -7,6 +7,7 @@ import { findInlineWindows, measureStations } from './inlineWindows.js';
 import { findLinesInGap, shareSymbol } from './selectGaps.js';
 import { findSwing } from './swing.js';
 
+const MIN_SWING = 0.88;
 const MIN_OUTER_THICKNESS = 0.28;
 
 export function* findInlineOpenings(walls, { darkness, edges }, style) {
@@ -15,8 +16,9 @@ export function* findInlineOpenings(walls, { darkness, edges }, style) {
   for (const wall of walls) {
     const doors =
       style === 'outlined'
-        ? (yield* findInlineDoors(wall, edges)).filter(
+        ? (yield* findInlineDoors(wall, edges, MIN_SWING)).filter(
             door =>
+              door.length >= 0.55 &&
               wall.gaps.every(
                 gap =>
                   getIntervalOverlap(

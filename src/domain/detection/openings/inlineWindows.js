@@ -1,5 +1,6 @@
 /** Finds the windows that leave no gap: the stretches of a wall whose section differs from that of its masonry. */
 import { maxBy, sumBy } from '../../geometry/collections.js';
+import { clamp } from '../../geometry/segment.js';
 import { samplePixel } from '../band.js';
 import { getWeightedQuantile, listSteps } from '../statistics.js';
 
@@ -8,11 +9,15 @@ const SMOOTHING_METRES = 0.2;
 const BIN_COUNT = 10;
 const MAX_REFERENCE_COUNT = 12;
 const MAX_VOTER_COUNT = 120;
-const MIN_DIFFERENCE = 30;
+const MIN_DIFFERENCE = 40;
+const FACE_WEIGHT = 0.3;
+const NOISE_FACTOR = 3;
+const MIN_THRESHOLD = 25;
+const MAX_THRESHOLD = 45;
 const MIN_WIDTH = 0.45;
 const MAX_WIDTH = 5;
 const MAX_INTERRUPTION = 0.13;
-const MAX_TEXTURE = 12;
+const MAX_TEXTURE = 22;
 const MAX_TEXTURE_RATIO = 0.7;
 const CORNER_REACH = 0.25;
 const CORNER_VOTES = 0.5;
@@ -20,11 +25,14 @@ const CORNER_VOTES = 0.5;
 const measureDifference = (first, second, isMirrored) => {
   let sum = 0;
   for (let bin = 0; bin < BIN_COUNT; bin++) {
-    sum += Math.abs(
-      first[bin] - second[isMirrored ? BIN_COUNT - 1 - bin : bin],
-    );
+    const difference =
+      first[bin] - second[isMirrored ? BIN_COUNT - 1 - bin : bin];
+    sum +=
+      difference *
+      difference *
+      (bin === 0 || bin === BIN_COUNT - 1 ? FACE_WEIGHT : 1);
   }
-  return sum / BIN_COUNT;
+  return Math.sqrt(sum / BIN_COUNT);
 };
 
 const measureSection = (darkness, wall, along) => {
@@ -111,11 +119,18 @@ const getMedianTexture = stations =>
 export const findInlineWindows = (stations, otherStations) => {
   if (stations.length === 0) return [];
   const masonry = findMasonry(stations, otherStations);
+  const noise = getWeightedQuantile(
+    stations,
+    0.3,
+    ({ section }) => measureDifference(section, masonry.section),
+    () => 1,
+  );
+  const threshold = clamp(NOISE_FACTOR * noise, MIN_THRESHOLD, MAX_THRESHOLD);
   const stretches = [];
   const masonryStations = [];
   for (const station of stations) {
     const last = stretches[stretches.length - 1];
-    if (measureDifference(station.section, masonry.section) < MIN_DIFFERENCE) {
+    if (measureDifference(station.section, masonry.section) < threshold) {
       masonryStations.push(station);
     } else if (last && station.along - last.to <= MAX_INTERRUPTION) {
       last.to = station.along;

@@ -1,17 +1,31 @@
 /** Decides which gaps are openings. */
-import { maxBy } from '../../geometry/collections.js';
+import { maxBy, sumBy } from '../../geometry/collections.js';
 import { getDistance } from '../../geometry/point.js';
 import { getAxisOffset, getLateralOffset } from '../../geometry/segment.js';
-import { areTouching, containsPoint, reverseBand, sliceBand } from '../band.js';
+import {
+  areTouching,
+  containsPoint,
+  projectBand,
+  reverseBand,
+  sliceBand,
+} from '../band.js';
 import { findPeaks, measureProfile } from '../profile.js';
 import { getSideRegions, mapRegions, OUTSIDE } from '../regions.js';
+import { findInlineDoors } from './inlineDoors.js';
 import { findSwing } from './swing.js';
 
 const MAX_CRACK = 0.28;
 const LINE_PROMINENCE = 18;
 const LINE_MARGIN = 0.07;
 const LINE_SHARE = 0.25;
-const MIN_INNER_JAMBS = 0.5;
+const MIN_INNER_JAMBS = 0.41;
+const MAX_CORNER_CRACK = 0.55;
+const MAX_SLIT = 0.45;
+const MIN_SLIT_SOURCE = 1;
+const AS_WALL = true;
+const SHARE_LINED = 0.45;
+const SHARE_BLANK = 0.7;
+const THRESHOLD_BONUS = 0.11;
 const MIN_DOOR = 0.45;
 const MIN_ENCLOSING_SCORE = 0.55;
 
@@ -34,12 +48,20 @@ const scoreJambs = ({
   );
 };
 
+const isGlazed = ({ length, lines }) =>
+  length <= MAX_CORNER_CRACK || lines.length >= 2;
+
 const scoreGap = gap => {
   const { swing, lines, kind, length } = gap;
-  const door = length >= MIN_DOOR ? swing.score : 0;
+  if (kind === 'corner')
+    return isGlazed(gap) && isGlazed(gap.otherLeg) ? 1.04 : 0;
+  const door =
+    length >= MIN_DOOR && swing.score > 0
+      ? swing.score + (lines.length > 0 ? THRESHOLD_BONUS : 0)
+      : 0;
   const window =
     kind === 'oblique' ? 0 : [0, 0.56, 0.8, 0.87][Math.min(3, lines.length)];
-  return scoreJambs(gap) + Math.max(door, window);
+  return scoreJambs(gap) + Math.max(door, window, gap.isDashed ? 0.6 : 0);
 };
 
 export const findLinesInGap = (darkness, gap) =>
@@ -54,29 +76,26 @@ export const findLinesInGap = (darkness, gap) =>
     LINE_PROMINENCE,
   );
 
-/** A built-in wardrobe has a row of double doors with no masonry between them. */
-const findDoorRow = (edges, gap) => {
-  for (const count of [2, 3]) {
-    const width = gap.length / count;
-    const doors = [];
-    for (
-      let index = 0;
-      index < count && width >= 0.7 && width <= 1.6;
-      index++
-    ) {
-      const door = sliceBand(gap, index * width, (index + 1) * width);
-      const swing = findSwing(edges, door);
-      if (swing.score < 0.75) break;
-      doors.push({ ...door, swing });
-    }
-    if (
-      doors.length === count &&
-      doors.some(door => door.swing.leafCount === 2)
-    )
-      return doors;
-  }
-  return null;
-};
+/** Returns the doors and windows that share one gap, as in a wardrobe front or a glazed wall, or null. */
+function* splitGap(gap, edges) {
+  const doors = yield* findInlineDoors(gap, edges, 0.75);
+  const doorShare = sumBy(doors, door => door.length) / gap.length;
+  const isWindow = gap.lines.length > 0 && scoreGap(gap) >= 1;
+  if (
+    doors.length === 0 ||
+    (!isWindow &&
+      doorShare < (gap.lines.length > 0 ? SHARE_LINED : SHARE_BLANK))
+  )
+    return null;
+  const spans = doors
+    .map(door => projectBand(gap, door))
+    .sort((a, b) => a.from - b.from);
+  const panes = [0, ...spans.map(({ to }) => to)]
+    .map((from, index) => ({ from, to: spans[index]?.from ?? gap.length }))
+    .filter(({ from, to }) => isWindow && to - from >= 0.5)
+    .map(({ from, to }) => sliceBand(gap, from, to));
+  return [...doors.map(door => ({ ...gap, ...door })), ...panes];
+}
 
 function* scoreGaps(candidates, ink) {
   const scored = [];
@@ -86,10 +105,27 @@ function* scoreGaps(candidates, ink) {
       lines: findLinesInGap(ink.darkness, gap),
       swing: findSwing(ink.edges, gap),
     };
+    measured.isDashed =
+      gap.kind === 'axial' &&
+      gap.isTargetFree &&
+      gap.length <= 2 &&
+      measured.lines.length < 2 &&
+      findPeaks(
+        measureProfile(ink.darkness, gap, LINE_MARGIN, 0.6),
+        LINE_PROMINENCE,
+      ).length >= (gap.thickness < 0.08 ? 1 : 2);
+    if (gap.otherLeg)
+      measured.otherLeg = {
+        ...gap.otherLeg,
+        lines: findLinesInGap(ink.darkness, gap.otherLeg),
+      };
     const parts =
-      measured.lines.length <= 1 &&
       measured.swing.score < 0.75 &&
-      findDoorRow(ink.edges, measured);
+      gap.length >= 0.8 &&
+      gap.length <=
+        (measured.lines.length > 0 ? 4.5 : gap.isSourceFree ? 2 : 0) &&
+      (gap.kind === 'axial' || gap.kind === 'sideways') &&
+      (yield* splitGap(measured, ink.edges));
     if (parts) {
       measured.parts = parts;
       measured.swing = maxBy(parts, part => part.swing.score).swing;
@@ -159,7 +195,7 @@ function* findEnclosingGaps(doubtful, bands, darkness) {
   });
 }
 
-export function* selectGaps(candidates, pieces, ink) {
+export function* selectGaps(candidates, pieces, ink, style) {
   const cracks = candidates
     .filter(
       gap =>
@@ -205,6 +241,18 @@ export function* selectGaps(candidates, pieces, ink) {
         leaves.add(piece);
     }
   }
+  cracks.push(
+    ...candidates
+      .filter(
+        gap =>
+          gap.kind === 'axial' &&
+          gap.isSourceFree &&
+          gap.length <= MAX_SLIT &&
+          gap.source.length >= MIN_SLIT_SOURCE &&
+          isAvailable(gap),
+      )
+      .map(gap => ({ ...gap, isCrack: true })),
+  );
   const plain = scored.filter(
     gap => gap.length >= 0.55 && gap.length <= 1.3 && scoreJambs(gap) >= 0.55,
   );
@@ -221,15 +269,17 @@ export function* selectGaps(candidates, pieces, ink) {
   for (const gap of [...accepted]) {
     if (
       scoreJambs(gap) < MIN_INNER_JAMBS &&
-      scoreJambs(gap) + gap.swing.score < 1 &&
+      gap.length > MAX_CORNER_CRACK &&
+      gap.swing.score < 0.7 &&
       !getSideRegions(regions, gap).includes(OUTSIDE)
     )
       accepted.splice(accepted.indexOf(gap), 1);
   }
   const doubtful = scored.filter(
     gap =>
-      gap.score >= MIN_ENCLOSING_SCORE + (gap.isSourceFree ? 0 : 0.25) &&
-      isAvailable(gap),
+      gap.score >=
+        MIN_ENCLOSING_SCORE +
+          (gap.isSourceFree || gap.isTargetFree ? 0 : 0.25) && isAvailable(gap),
   );
   accepted.push(
     ...(yield* findEnclosingGaps(
@@ -239,7 +289,21 @@ export function* selectGaps(candidates, pieces, ink) {
     )),
   );
   return {
-    gaps: [...accepted.flatMap(gap => gap.parts ?? gap), ...cracks],
+    gaps: [
+      ...accepted.flatMap(
+        gap =>
+          gap.parts ?? {
+            ...gap,
+            isCrack:
+              (gap.kind === 'corner' && gap.length <= MAX_CORNER_CRACK) ||
+              (style === 'outlined' &&
+                gap.swing.score < 0.7 &&
+                gap.lines.length > 0 &&
+                (AS_WALL || gap.length < MAX_SLIT)),
+          },
+      ),
+      ...cracks,
+    ],
     pieces: pieces.filter(piece => !leaves.has(piece)),
   };
 }

@@ -80,8 +80,8 @@ export const scoreArc = (
   return 1 - missCount / count - getClutterPenalty(clutterCount / count);
 };
 
-/** Returns up to 1 for a line that runs from the pivot to `radius` and no further. */
-const scoreLeaf = (edges, pivot, ray, radius) => {
+/** Returns up to 1 for a line that runs from the pivot to `radius` . */
+export const scoreLeaf = (edges, pivot, ray, radius) => {
   let clutterCount = 0;
   for (let index = 0; index < LEAF_SHARES.length; index++) {
     const bits = readBits(edges, pivot, ray, LEAF_SHARES[index] * radius);
@@ -90,11 +90,20 @@ const scoreLeaf = (edges, pivot, ray, radius) => {
     }
     clutterCount += bits & ray.arcBit ? 1 : 0;
   }
-  return BEYOND_SHARES.every(
-    share => readBits(edges, pivot, ray, share * radius) & ray.leafBit,
+  return 1 - getClutterPenalty(clutterCount / LEAF_SHARES.length);
+};
+
+/** Returns the radius at which a line along the ray ends, searching from `minRadius`. */
+export const measureStroke = (edges, pivot, ray, minRadius) => {
+  let radius = minRadius;
+  while (
+    radius <= 2 * MAX_RADIUS &&
+    (readBits(edges, pivot, ray, radius + RADIUS_STEP) |
+      readBits(edges, pivot, ray, radius + 2 * RADIUS_STEP)) &
+      ray.leafBit
   )
-    ? 0
-    : 1 - getClutterPenalty(clutterCount / LEAF_SHARES.length);
+    radius += RADIUS_STEP;
+  return radius;
 };
 
 const NO_SYMBOL = { score: 0 };
@@ -120,7 +129,14 @@ const readSymbolAt = (edges, pivot, rays, span) => {
         score = arc + OPEN_LEAF_BONUS * leaf;
         angleDeg = 90;
       }
-    } else if (leaf) {
+    } else if (
+      leaf &&
+      !BEYOND_SHARES.every(
+        share =>
+          readBits(edges, pivot, rays[index], share * 0.9 * span) &
+          rays[index].leafBit,
+      )
+    ) {
       const hasArc =
         index >= MIN_AJAR_RAY_COUNT &&
         radii.some(
@@ -180,7 +196,7 @@ export const findSwing = (edges, gap) => {
     });
     readings.push(read('start', gap.length), read('end', gap.length));
     const first = read('start', gap.length / 2);
-    if (first.score > 0.5) {
+    if (first.score > 0.5 && gap.length <= 2.3) {
       const second = read('end', gap.length / 2);
       const isSymmetric = Math.abs(first.angleDeg - second.angleDeg) <= 16;
       readings.push({

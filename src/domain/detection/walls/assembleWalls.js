@@ -12,6 +12,7 @@ import {
   spanBands,
   turnBand,
 } from '../band.js';
+import { closeLeaks } from './closeLeaks.js';
 import { fitBands } from './growPieces.js';
 import { getAngle, getAxisDeviation } from './skew.js';
 
@@ -178,10 +179,15 @@ const findJoint = (wall, others) => {
   return joint ?? (next ? next.from + 0.01 : wall.length);
 };
 
-export function* assembleWalls(pieces, gaps, skew) {
+export function* assembleWalls(pieces, gaps, skew, mask) {
   const merged = yield* mergeCollinear(pieces, gaps);
   const walls = removeStubs(
-    keepMainGroups(merged.map(wall => squareWall(wall, skew))),
+    keepMainGroups(
+      yield* closeLeaks(
+        merged.map(wall => squareWall(wall, skew)),
+        mask,
+      ),
+    ),
   );
   return walls
     .map(wall => {

@@ -1,5 +1,9 @@
 import { sumBy } from '../../geometry/collections.js';
-import { sliceBand } from '../band.js';
+import {
+  getIntervalOverlap,
+  getLateralOffset,
+} from '../../geometry/segment.js';
+import { areParallel, getCentre, projectBand, sliceBand } from '../band.js';
 import { measureProfile } from '../profile.js';
 import { getWeightedQuantile } from '../statistics.js';
 import { getAxisDeviation } from './skew.js';
@@ -12,11 +16,13 @@ const MIN_THICKNESS_LINES = 1.5;
 const REF_LENGTH = 2;
 const REF_SUPPORT = 1.2;
 const REF_TOTAL = 4;
-const SURE_THICKNESS = 0.1;
-const SURE_INK = 9;
-const THICKNESS_RATIO = 0.85;
+const SURE_THICKNESS = 0.085;
+const SURE_INK = 1.5;
+const THICKNESS_RATIO = 0.75;
 const INK_RATIO = 0.75;
-const SUPPORT_SHARE = 0.2;
+const SUPPORT_SHARE = 0.12;
+const MAX_OUTLINE = 0.04;
+const TIGHT_RATIO = 0.4;
 const MIN_SUPPORT = 0.08;
 const MIN_OBLIQUE_SUPPORT = 0.3;
 
@@ -36,7 +42,13 @@ const findFace = (offsets, values) => {
     index > 0
       ? offsets[index] + share * (offsets[index - 1] - offsets[index])
       : offsets[Math.round(FACE_MARGIN / step)];
-  return { offset, peak, weight: (sumBy(near, value => value) * step) / 255 };
+  let last = index;
+  while (near[last + 1] > level) last++;
+  return {
+    offset,
+    width: (last - index + 1) * step,
+    weight: (sumBy(near, value => value) * step) / 255,
+  };
 };
 
 export const refineFaces = (piece, darkness) => {
@@ -48,6 +60,7 @@ export const refineFaces = (piece, darkness) => {
     thickness: Math.max(0.01, second.offset - first.offset),
     inkWidth:
       (sumBy(values, value => value) * darkness.metresPerPixel) / 2 / 255,
+    outlineWidth: Math.min(first.width, second.width),
     faceWeight: Math.min(first.weight, second.weight),
   };
 };
@@ -56,9 +69,11 @@ export function* selectOutlinedPieces(candidates, { darkness }, skew) {
   const pieces = [];
   for (const piece of candidates) {
     const minSupport =
-      Math.abs(getAxisDeviation(piece, skew)) < 0.05
+      Math.abs(getAxisDeviation(piece, skew)) < 0.03
         ? MIN_SUPPORT
-        : MIN_OBLIQUE_SUPPORT;
+        : Math.abs(getAxisDeviation(piece, skew)) < 0.3
+          ? 1.5
+          : MIN_OBLIQUE_SUPPORT;
     if (
       piece.support >=
       Math.max(
@@ -73,7 +88,7 @@ export function* selectOutlinedPieces(candidates, { darkness }, skew) {
   }
   const typicalWeight =
     getWeightedQuantile(
-      pieces.filter(piece => piece.support > 1),
+      pieces.filter(piece => !piece.isTight && piece.support > 1),
       0.5,
       piece => piece.faceWeight,
       piece => piece.support * piece.thickness,
@@ -85,9 +100,12 @@ export function* selectOutlinedPieces(candidates, { darkness }, skew) {
         Math.max(MIN_THICKNESS, MIN_THICKNESS_LINES * typicalWeight),
   );
   const references = outlined.filter(
-    piece => piece.length >= REF_LENGTH && piece.support >= REF_SUPPORT,
+    piece =>
+      !piece.isTight &&
+      piece.length >= REF_LENGTH &&
+      piece.support >= REF_SUPPORT,
   );
-  return outlined.filter(
+  const resembling = outlined.filter(
     piece =>
       sumBy(
         references.filter(
@@ -103,4 +121,30 @@ export function* selectOutlinedPieces(candidates, { darkness }, skew) {
         reference => reference.support,
       ) >= REF_TOTAL,
   );
+  const isDoubled = piece =>
+    resembling.some(
+      other =>
+        (piece.isTight === other.isTight
+          ? other.support > piece.support
+          : piece.isTight
+            ? other.support >= TIGHT_RATIO * piece.support
+            : piece.support < TIGHT_RATIO * other.support) &&
+        areParallel(piece, other) &&
+        Math.abs(getLateralOffset(other, getCentre(piece))) <
+          Math.max(piece.thickness, other.thickness) / 2 &&
+        getIntervalOverlap(
+          { from: 0, to: piece.length },
+          projectBand(piece, other),
+        ) > (piece.isTight ? 0.7 * piece.length : piece.length - 0.15),
+    );
+  return resembling
+    .filter(piece => !isDoubled(piece))
+    .map(piece => ({
+      ...piece,
+      thickness:
+        piece.thickness -
+        (piece.inkWidth < 0.8 * piece.thickness
+          ? Math.min(MAX_OUTLINE, piece.outlineWidth, 0.3 * piece.thickness)
+          : 0),
+    }));
 }

@@ -1,11 +1,15 @@
 /** Makes hollow and hatched walls solid, by filling the enclosed cells of paper that are too narrow to be rooms. */
+import { sumBy } from '../../geometry/collections.js';
+import { paintBand } from '../band.js';
+import { measureProfile } from '../profile.js';
 import {
   computeDistances,
   DISTANCE_UNITS_PER_PIXEL,
 } from '../raster/distanceTransform.js';
 import { fillRuns, findComponents } from '../raster/runs.js';
+import { traceBands } from './traceBands.js';
 
-const MAX_HATCH_CELL_METRES = 0.17;
+const MAX_HATCH_CELL_METRES = 0.2;
 const MAX_CAVITY_METRES = 0.48;
 const MIN_CAVITY_ELONGATION = 3;
 const MIN_CAVITY_EVENNESS = 0.55;
@@ -13,6 +17,11 @@ const MAX_OUTLINE_METRES = 0.06;
 const MIN_OUTLINE_WEIGHT_RATIO = 0.6;
 const ALIASING_WEIGHT = 200;
 const SURE_ELONGATION = 20;
+const MAX_CHANNEL = 0.4;
+const MIN_CHANNEL = 1.2;
+const CHANNEL_ELONGATION = 7;
+const CHANNEL_RATIO = 0.6;
+const MAX_TIGHT = 0.1;
 const MAX_TREAD_METRES = 1.8;
 const MAX_BORDER_CONTACT_METRES = 0.9;
 
@@ -93,6 +102,22 @@ const isCavity = (cell, ink) => {
   );
 };
 
+/** A cavity whose outline is broken, or cut by the crop, is no closed cell but still a long, narrow channel. */
+const isOpenCavity = (channel, darkness) => {
+  if (
+    channel.thickness > MAX_CHANNEL ||
+    channel.length <
+      Math.max(MIN_CHANNEL, CHANNEL_ELONGATION * channel.thickness)
+  )
+    return false;
+  const { values } = measureProfile(darkness, channel, MAX_OUTLINE_METRES, 0.5);
+  const weights = [
+    values.slice(0, values.length / 2),
+    values.slice(values.length / 2),
+  ].map(half => sumBy(half, value => value));
+  return Math.min(...weights) >= CHANNEL_RATIO * Math.max(...weights);
+};
+
 const isStairTread = (cell, wideCells) =>
   cell.length < MAX_TREAD_METRES &&
   wideCells.some(
@@ -107,6 +132,7 @@ export function* fillOutlines(ink) {
   const scale = lines.metresPerPixel;
   const distances = yield* computeDistances(lines);
   const filled = { ...lines, data: lines.data.slice() };
+  const tight = { ...lines, data: lines.data.slice() };
   const wideCells = [];
   for (const cell of yield* findComponents(lines, 0)) {
     const width = measureWidth(cell, distances, MAX_CAVITY_METRES);
@@ -116,6 +142,7 @@ export function* fillOutlines(ink) {
     ) {
       continue;
     }
+    if (width <= MAX_TIGHT) fillRuns(tight, cell.runs, 1);
     if (width <= MAX_HATCH_CELL_METRES) {
       fillRuns(filled, cell.runs, 1);
     } else {
@@ -134,5 +161,9 @@ export function* fillOutlines(ink) {
     }
     yield;
   }
-  return filled;
+  for (const channel of yield* traceBands(filled, 0)) {
+    if (isOpenCavity(channel, ink.darkness))
+      paintBand(filled, channel, 1, 1.5 * scale);
+  }
+  return { filled, tight };
 }

@@ -13,9 +13,10 @@ const LONG_LENGTH = 1.1;
 const MIN_CLUSTER_LENGTH = 2.5;
 const PARTITION_SHARE = 0.72;
 const MAX_MIN_THICKNESS = 0.09;
+const MIN_TIGHT_SUPPORT = 0.5;
 const SOLID_SHARE = 0.5;
 const MIN_OUTLINED_THICKNESS = 0.052;
-const MAX_OUTLINED_THICKNESS = 0.62;
+const MAX_OUTLINED_THICKNESS = 0.7;
 
 const getThickness = band => band.thickness;
 const getLength = band => band.length;
@@ -55,7 +56,7 @@ const measureWallArea = (fragments, minThickness) =>
   );
 
 export function* findPieces(ink) {
-  const filled = yield* fillOutlines(ink);
+  const { filled, tight } = yield* fillOutlines(ink);
   const solidFragments = yield* traceBands(ink.solid);
   const filledFragments = yield* traceBands(filled);
   const skew = estimateSkew(filledFragments);
@@ -91,10 +92,26 @@ export function* findPieces(ink) {
     maxThickness: MAX_OUTLINED_THICKNESS,
     skew,
   });
+  const partitions = yield* growPieces(yield* traceBands(tight), tight, {
+    minThickness: MIN_OUTLINED_THICKNESS,
+    maxThickness: MAX_OUTLINED_THICKNESS,
+    skew,
+  });
   return {
     style: 'outlined',
     skew,
     mask: filled,
-    pieces: selectPieces(yield* selectOutlinedPieces(pieces, ink, skew)),
+    pieces: selectPieces(
+      yield* selectOutlinedPieces(
+        [
+          ...pieces,
+          ...partitions
+            .filter(piece => piece.support >= MIN_TIGHT_SUPPORT)
+            .map(piece => ({ ...piece, isTight: true })),
+        ],
+        ink,
+        skew,
+      ),
+    ),
   };
 }

@@ -13,14 +13,14 @@ const MAX_TAPER = 0.25;
 const CHAINS_PER_SLICE = 100;
 
 /** Returns lists of runs, one run a row, whose two edges continue without a step. */
-function* findChains(mask) {
+function* findChains(mask, value) {
   const maxRunLength = MAX_RUN_METRES / mask.metresPerPixel;
   const chains = [];
   let openChains = [];
   yield* forEachRow(mask, (rowStart, rowEnd, y) => {
     const continuedChains = [];
     let index = 0;
-    for (const run of findRuns(mask, y, 1)) {
+    for (const run of findRuns(mask, y, value)) {
       if (run.end - run.start > maxRunLength) {
         continue;
       }
@@ -105,9 +105,9 @@ const fitBand = (runs, toMetres) => {
   );
 };
 
-function* traceRows(mask, toMetres) {
+function* traceRows(mask, value, toMetres) {
   const bands = [];
-  for (const [index, chain] of (yield* findChains(mask)).entries()) {
+  for (const [index, chain] of (yield* findChains(mask, value)).entries()) {
     bands.push(...splitAtBends(chain).map(runs => fitBand(runs, toMetres)));
     if (index % CHAINS_PER_SLICE === 0) {
       yield;
@@ -116,11 +116,12 @@ function* traceRows(mask, toMetres) {
   return bands.filter(Boolean);
 }
 
-export function* traceBands(mask) {
+/** Returns the bands of the pixels that hold `value`. */
+export function* traceBands(mask, value = 1) {
   const scale = mask.metresPerPixel;
   const transposed = yield* transposeMask(mask);
   return [
-    ...(yield* traceRows(mask, (x, y) => [x * scale, y * scale])),
-    ...(yield* traceRows(transposed, (y, x) => [x * scale, y * scale])),
+    ...(yield* traceRows(mask, value, (x, y) => [x * scale, y * scale])),
+    ...(yield* traceRows(transposed, value, (y, x) => [x * scale, y * scale])),
   ];
 }
