@@ -1,1 +1,20 @@
-export const filePicker = {};
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { readBinaryFile } from './binaryFiles.js';
+
+export const filePicker = {
+  /** Resolves to `{ name, size, uri, readBytes }`, or null when the user cancels. `uri` is a copy in the app's cache. */
+  pickFile: async ({ mimeTypes = ['*/*'] } = {}) => {
+    const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
+    if (canceled) {
+      return null;
+    }
+    const [{ name, size, uri }] = assets;
+    return {
+      name,
+      size,
+      uri,
+      readBytes: () => readBinaryFile(decodeURIComponent(uri)),
+    };
+  },
+};
