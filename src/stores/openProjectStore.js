@@ -121,6 +121,16 @@ export const createOpenProjectStore = ({ projectRepository }) =>
         return result;
       },
 
+      /** Saves top-level `changes` that undo must not revert, such as remembered export choices. */
+      updateWithoutHistory: changes => {
+        const { project, undoStack, redoStack } = get();
+        const applyChanges = version => ({ ...version, ...changes });
+        commitProject(applyChanges(project), {
+          undoStack: undoStack.map(applyChanges),
+          redoStack: redoStack.map(applyChanges),
+        });
+      },
+
       undo: () => {
         const { project, undoStack, redoStack } = get();
         if (undoStack.length > 0) {

@@ -70,6 +70,17 @@ test('redo applies an undone edit again', async () => {
   expect(getEditor().project.contingencyPct).toBe(5);
 });
 
+test('undo keeps a change made without history', async () => {
+  const { getEditor } = await openNewProject();
+  getEditor().applyEdit(setContingency(5));
+  getEditor().updateWithoutHistory({ name: 'Renamed' });
+  getEditor().undo();
+  expect(getEditor().project).toMatchObject({
+    name: 'Renamed',
+    contingencyPct: 10,
+  });
+});
+
 test('a refused edit adds no undo step', async () => {
   const { getEditor } = await openNewProject();
   getEditor().applyEdit(() => new Refusal('common:refusals.required'));
