@@ -2,6 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { createBackend } from '../api/createBackend.js';
 import { deviceServices } from '../device.js';
+import { assetFiles } from './assetFiles.js';
 import { filePicker } from './filePicker.js';
 import { imageSource } from './imageSource.js';
 import { mediaFiles } from './mediaFiles.js';
@@ -14,6 +15,7 @@ export const createPhoneServices = ({ serverUrl }) => ({
   ...deviceServices,
   database: createSqliteDatabase(() => openDatabaseAsync('lintel.db')),
   backend: createBackend({ serverUrl }),
+  assetFiles,
   filePicker,
   imageSource,
   mediaFiles,

@@ -1,5 +1,6 @@
 import { createBackend } from '../api/createBackend.js';
 import { deviceServices } from '../device.js';
+import { assetFiles } from './assetFiles.js';
 import { filePicker } from './filePicker.js';
 import { imageSource } from './imageSource.js';
 import { createIndexedDatabase } from './indexedDatabase.js';
@@ -15,6 +16,7 @@ export const createWebServices = ({ serverUrl }) => ({
   mediaFiles: createMediaFiles('lintel-media'),
   tabChannel: createTabChannel('lintel'),
   backend: createBackend({ serverUrl }),
+  assetFiles,
   filePicker,
   imageSource,
   network,
