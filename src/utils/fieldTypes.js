@@ -5,6 +5,7 @@ import { getDisplayUnit } from './units.js';
 
 const DEFAULT_RANGE = { min: 0, max: 1e12 };
 const AMBIGUOUS_SEPARATOR = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
+const LEADING_MINUS = /^\s*[-−–]/;
 // Half of the 1/8 inch to which imperial lengths are shown.
 const IMPERIAL_DISPLAY_TOLERANCE = 0.0016;
 
@@ -109,6 +110,23 @@ const length = {
     ),
 };
 
+/** A length that may be negative. Its `range` limits the magnitude. */
+const coordinate = {
+  ...length,
+  // The decimal keypad of iOS has no minus sign.
+  getInputMode: () => 'text',
+  parse: (input, field, formatter) => {
+    const magnitude = length.parse(
+      input.replace(LEADING_MINUS, ''),
+      field,
+      formatter,
+    );
+    return !isRefusal(magnitude) && LEADING_MINUS.test(input)
+      ? 0 - magnitude
+      : magnitude;
+  },
+};
+
 const amount = {
   getInputMode: () => 'decimal',
   getSuffix: formatter => formatter.currency,
@@ -122,4 +140,12 @@ const amount = {
   formatReading: (value, input, formatter) => formatter.formatUnitPrice(value),
 };
 
-export const FIELD_TYPES = { amount, area, choice, length, number, text };
+export const FIELD_TYPES = {
+  amount,
+  area,
+  choice,
+  coordinate,
+  length,
+  number,
+  text,
+};

@@ -16,6 +16,7 @@ const ScreenHeader = ({
   subtitle,
   isPlain = false,
   leading,
+  trailing,
   actions = [],
   onBack,
   maxWidth = sizes.contentWidth,
@@ -76,6 +77,7 @@ const ScreenHeader = ({
               </AppText>
             )}
           </View>
+          {trailing}
           {actions.map(action => (
             <IconButton
               key={action.label}

@@ -8,7 +8,7 @@ import {
 import { FIELD_TYPES } from '../../../src/utils/fieldTypes.js';
 import { createFormatter } from '../../../src/utils/format.js';
 
-const { amount, area, length, text } = FIELD_TYPES;
+const { amount, area, coordinate, length, text } = FIELD_TYPES;
 const metric = createFormatter({ language: 'en', currency: 'USD' });
 const imperial = createFormatter({ language: 'en', unitSystem: 'imperial' });
 
@@ -44,4 +44,8 @@ test('a required text of only spaces is refused', () => {
 
 test('pasted line breaks become spaces', () => {
   expect(text.parse(' Our\r\nhouse ', {})).toBe('Our house');
+});
+
+test('a coordinate may be negative', () => {
+  expect(coordinate.parse('-2,5', {}, metric)).toBe(-2.5);
 });
