@@ -1,13 +1,69 @@
 import { palette } from './theme.js';
 
-/** How each `style` of a drawing's shapes is painted. */
+// Pen widths and dash lengths are millimetres on paper.
+const PENS = { fine: 0.13, thin: 0.18, medium: 0.25, thick: 0.35, bold: 0.5 };
+const DASH = [1.4, 1];
+
+/** A screen paints each millimetre of pen width with this many pixels. */
+export const PIXELS_PER_PEN_MILLIMETRE = 4;
+
+const createFloor = fill => ({ layer: 'rooms', fill });
+
+const createPen = (layer, stroke, penWidth, fields) => ({
+  layer,
+  stroke,
+  penWidth,
+  ...fields,
+});
+
+const PAPER_FILL = { fill: palette.surface };
+const DASHED = { dash: DASH };
+
+/** How each `style` of a drawing's shapes is painted. A label's `font` is a key of `fontFamilies`. */
 export const drawingStyles = {
-  wall: { fill: palette.text },
-  living: { fill: '#FEF3C7' },
-  bedroom: { fill: '#DBEAFE' },
-  kitchen: { fill: '#FFE4D5' },
-  bath: { fill: '#CCFBF1' },
-  wc: { fill: '#CCFBF1' },
-  corridor: { fill: '#F3F4F6' },
-  other: { fill: '#F5F5F4' },
+  living: createFloor('#FEF3C7'),
+  bedroom: createFloor('#DBEAFE'),
+  kitchen: createFloor('#FFE4D5'),
+  bath: createFloor('#CCFBF1'),
+  wc: createFloor('#CCFBF1'),
+  corridor: createFloor('#F3F4F6'),
+  other: createFloor('#F5F1EA'),
+  outdoor: createFloor('#E9F2DF'),
+  courtyard: createFloor('#D5EDCB'),
+
+  wall: { layer: 'walls', fill: palette.text },
+  post: { layer: 'walls', fill: palette.text },
+  openWall: createPen('walls', palette.textHint, PENS.medium, DASHED),
+
+  threshold: { layer: 'doors', ...PAPER_FILL },
+  doorLeaf: createPen('doors', palette.text, PENS.thick),
+  doorSwing: createPen('doors', palette.textHint, PENS.thin),
+  passage: createPen('doors', palette.textHint, PENS.thin, DASHED),
+  windowFrame: createPen('windows', palette.text, PENS.thin, PAPER_FILL),
+  glazing: createPen('windows', palette.brand, PENS.thin),
+  invalidArea: createPen('marks', palette.danger, PENS.bold, {
+    fill: '#EF4444',
+  }),
+  invalidLine: createPen('marks', palette.danger, PENS.thick),
+
+  stair: createPen('stairs', palette.text, PENS.medium, PAPER_FILL),
+  stairTread: createPen('stairs', palette.textHint, PENS.fine),
+  stairArrow: createPen('stairs', palette.text, PENS.medium),
+  stairArrowHead: { layer: 'stairs', fill: palette.text },
+  stairVoid: createPen('stairs', palette.text, PENS.medium, PAPER_FILL),
+  stairVoidCross: createPen('stairs', palette.textHint, PENS.fine, DASHED),
+
+  furniture: createPen('furniture', '#A3ABB8', PENS.thin, PAPER_FILL),
+  furnitureDetail: createPen('furniture', '#A3ABB8', PENS.fine),
+
+  dimension: createPen('dimensions', palette.controlBorder, PENS.fine),
+  dimensionTick: createPen('dimensions', palette.textSecondary, PENS.medium),
+  dimensionText: {
+    layer: 'dimensions',
+    fill: palette.textSecondary,
+    font: 'regular',
+  },
+  roomName: { layer: 'labels', fill: palette.text, font: 'semibold' },
+  roomDetail: { layer: 'labels', fill: palette.textSecondary, font: 'regular' },
+  openingMark: { layer: 'marks', fill: palette.brandOnTint, font: 'semibold' },
 };

@@ -1,28 +1,23 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
-import { drawingStyles } from '../../constants/drawingTheme.js';
 import { spacing } from '../../constants/theme.js';
+import DrawingShapes from './DrawingShapes.js';
+
+// Thumbnails are stored to the centimetre.
+const UNITS_PER_METRE = 100;
 
 /** Fits `drawing` inside its parent view. */
 const Thumbnail = ({ drawing }) => {
   const { minX, minY, maxX, maxY } = drawing.bounds;
+  const viewBox = [minX, minY, maxX - minX, maxY - minY]
+    .map(metres => metres * UNITS_PER_METRE)
+    .join(' ');
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`${minX} ${minY} ${maxX - minX} ${maxY - minY}`}
-      >
-        {drawing.shapes.map(({ style, rings }, index) => (
-          <Path
-            key={index}
-            d={rings.map(ring => `M${ring.join('L')}Z`).join('')}
-            fillRule="evenodd"
-            {...drawingStyles[style]}
-          />
-        ))}
+      <Svg width="100%" height="100%" viewBox={viewBox}>
+        <DrawingShapes shapes={drawing.shapes} scale={UNITS_PER_METRE} />
       </Svg>
     </View>
   );

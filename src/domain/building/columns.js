@@ -120,24 +120,34 @@ export const getOpenEdges = memoizeByObject(level =>
   ),
 );
 
-/**
- * Returns a column at each corner, junction and free end, and enough more to
- * keep every gap within `maxSpacing`. Those along open edges have `isPost`.
- */
-export const getColumns = (level, maxSpacing = DEFAULT_COLUMN_SPACING) => {
-  const placeColumns = walls =>
-    groupIntoRuns(walls, level.wallsById).flatMap(run =>
-      placeRunColumns(run, maxSpacing),
-    );
-  const solidWalls = level.walls.filter(wall => !wall.isOpen);
+const placeColumns = (level, walls, maxSpacing) =>
+  groupIntoRuns(walls, level.wallsById).flatMap(run =>
+    placeRunColumns(run, maxSpacing),
+  );
+
+const getSolidWalls = level => level.walls.filter(wall => !wall.isOpen);
+
+/** Returns the columns that stand along open edges, clear of every wall. */
+export const getPosts = (level, maxSpacing = DEFAULT_COLUMN_SPACING) => {
+  const solidWalls = getSolidWalls(level);
   const openEdges = getOpenEdges(level);
   const needsPost = ({ point }) =>
     openEdges.some(
       ({ start, end }) => getSegmentDistance(point, start, end) <= TOLERANCE,
     ) &&
     !solidWalls.some(wall => getWallDistance(point, wall) <= wall.thickness);
-  const posts = placeColumns(
-    openEdges.map(edge => level.wallsById.get(edge.wallId)),
-  ).filter(needsPost);
-  return removeDuplicates([...placeColumns(solidWalls), ...posts]);
+  const openWalls = openEdges.map(edge => level.wallsById.get(edge.wallId));
+  return removeDuplicates(
+    placeColumns(level, openWalls, maxSpacing).filter(needsPost),
+  );
 };
+
+/**
+ * Returns a column at each corner, junction and free end, and enough more to
+ * keep every gap within `maxSpacing`. Those along open edges have `isPost`.
+ */
+export const getColumns = (level, maxSpacing = DEFAULT_COLUMN_SPACING) =>
+  removeDuplicates([
+    ...placeColumns(level, getSolidWalls(level), maxSpacing),
+    ...getPosts(level, maxSpacing),
+  ]);

@@ -21,8 +21,8 @@ const buildFootprint = (envelope, courtyards) => {
   return measureRegions(regions);
 };
 
-/** The part of a level that no other level affects. */
-const getLevelPlan = memoizeByObject(level => {
+/** Returns the part of a building level that depends on the document `level` alone: all but its stairs and elevation. */
+export const getLevelPlan = memoizeByObject(level => {
   const layout = getLayout(level.walls);
   const spaces = buildRooms(level, layout);
   const rooms = spaces.filter(room => !room.isCourtyard);

@@ -1,12 +1,18 @@
 /** The building's public interface. docs/building.md describes each result. */
-export { DEFAULT_COLUMN_SPACING, getColumns, getOpenEdges } from './columns.js';
-export { findRoomAt, getBuilding } from './getBuilding.js';
+export {
+  DEFAULT_COLUMN_SPACING,
+  getColumns,
+  getOpenEdges,
+  getPosts,
+} from './columns.js';
+export { findRoomAt, getBuilding, getLevelPlan } from './getBuilding.js';
 export { getMasonry, getRoomWallArea } from './masonry.js';
 export { findOpeningProblem } from './openings.js';
 export { reconcileLevelRooms, reconcileRooms } from './reconcileRooms.js';
 export { getFaceElevation } from './roof/faces.js';
 export { getRoof } from './roof/getRoof.js';
 export { findEnclosedSpaces, MIN_ROOM_WIDTH } from './spaces.js';
+export { buildStair } from './stairs.js';
 export {
   getGrownFootprint,
   getRoomCeiling,

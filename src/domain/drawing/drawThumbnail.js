@@ -1,13 +1,12 @@
-import { getBuilding, getWallSection } from '../building/index.js';
-import { getRings } from '../geometry/region.js';
+import { getBuilding } from '../building/index.js';
+import { drawFloors, drawSolidWalls } from './drawStructure.js';
 
 // Centimetres keep the stored summary small.
 const roundPoint = point => point.map(value => Math.round(value * 100) / 100);
 
-const createArea = (style, region) => ({
-  type: 'area',
-  style,
-  rings: getRings(region).map(ring => ring.map(roundPoint)),
+const roundArea = area => ({
+  ...area,
+  rings: area.rings.map(ring => ring.map(roundPoint)),
 });
 
 /** Returns a drawing of the lowest level that has walls, or null. */
@@ -20,9 +19,6 @@ export const drawThumbnail = project => {
   }
   return {
     bounds: level.bounds,
-    shapes: [
-      ...level.rooms.map(room => createArea(room.type, room.region)),
-      ...getWallSection(level).map(region => createArea('wall', region)),
-    ],
+    shapes: [...drawFloors(level), ...drawSolidWalls(level)].map(roundArea),
   };
 };

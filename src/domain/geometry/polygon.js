@@ -1,7 +1,8 @@
 /** Polygons, as arrays of points with no repeated closing point. */
 import { getBounds } from './bounds.js';
 import { maxBy } from './collections.js';
-import { dot, getDistance, getNormal, scale, TOLERANCE } from './point.js';
+import { fromFrame, getNearestXAxis, toFrame } from './frame.js';
+import { getDistance, getNormal, TOLERANCE } from './point.js';
 import {
   createAxis,
   getSegmentDistance,
@@ -116,23 +117,15 @@ export const getBoundaryDistance = (point, polygon) =>
  * along `xAxis`, the rectangle's direction nearest to +x.
  */
 export const getOrientedBox = polygon => {
-  const { direction, normal } = maxBy(
-    getPolygonEdges(polygon),
-    edge => edge.length,
-  );
-  const axis =
-    Math.abs(direction[0]) >= Math.abs(normal[0]) ? direction : normal;
-  const xAxis = scale(axis, Math.sign(axis[0]));
-  const yAxis = getNormal(xAxis);
+  const longestEdge = maxBy(getPolygonEdges(polygon), edge => edge.length);
+  const xAxis = getNearestXAxis(longestEdge.direction);
   const { minX, minY, maxX, maxY } = getBounds(
-    polygon.map(point => [dot(point, xAxis), dot(point, yAxis)]),
+    polygon.map(point => toFrame(point, xAxis)),
   );
-  const x = (minX + maxX) / 2;
-  const y = (minY + maxY) / 2;
   return {
-    center: [xAxis[0] * x + yAxis[0] * y, xAxis[1] * x + yAxis[1] * y],
+    center: fromFrame([(minX + maxX) / 2, (minY + maxY) / 2], xAxis),
     xAxis,
-    yAxis,
+    yAxis: getNormal(xAxis),
     width: maxX - minX,
     depth: maxY - minY,
   };

@@ -1,1 +1,3 @@
-export default {};
+export default {
+  marks: { door: 'D{{number}}', window: 'W{{number}}' },
+};

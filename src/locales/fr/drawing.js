@@ -1,1 +1,3 @@
-export default {};
+export default {
+  marks: { door: 'P{{number}}', window: 'F{{number}}' },
+};
