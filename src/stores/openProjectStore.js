@@ -105,7 +105,7 @@ export const createOpenProjectStore = ({ projectRepository }) =>
        * Applies `edit(project)` as one undo step and saves it. Returns the new
        * project, or the Refusal that left the project unchanged.
        */
-      applyEdit: edit => {
+      applyEdit: (edit, { clearsHistory = false } = {}) => {
         const { project, undoStack } = get();
         const editedProject = edit(project);
         if (isRefusal(editedProject) || editedProject === project) {
@@ -114,7 +114,9 @@ export const createOpenProjectStore = ({ projectRepository }) =>
         const result = checkDocumentSize(finalizeEdit(project, editedProject));
         if (!isRefusal(result)) {
           commitProject(result, {
-            undoStack: [...undoStack, project].slice(-MAX_UNDO_STEPS),
+            undoStack: clearsHistory
+              ? []
+              : [...undoStack, project].slice(-MAX_UNDO_STEPS),
             redoStack: [],
           });
         }

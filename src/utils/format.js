@@ -70,6 +70,7 @@ export const createFormatter = ({
     unitSystem,
     currency,
     formatNumber,
+    formatCurrency,
     formatDimension,
 
     formatLength: metres =>

@@ -151,3 +151,10 @@ test('does not open a document of a newer format', async () => {
   await getEditor().openProject(otherProjectId);
   expect(getEditor()).toMatchObject({ status: 'newerFormat', project: null });
 });
+
+test('an edit can clear the history', async () => {
+  const { getEditor } = await openNewProject();
+  getEditor().applyEdit(setContingency(5));
+  getEditor().applyEdit(setContingency(6), { clearsHistory: true });
+  expect(getEditor().undoStack).toEqual([]);
+});
