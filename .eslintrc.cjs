@@ -49,7 +49,7 @@ module.exports = {
   plugins: ['import'],
   parserOptions: { ecmaVersion: 'latest' },
   env: { es2022: true, 'shared-node-browser': true },
-  ignorePatterns: ['dist/', 'android/', 'ios/', '!.*.cjs'],
+  ignorePatterns: ['dist/', 'android/', 'ios/', 'web/public/pdfjs/', '!.*.cjs'],
   rules: {
     'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     'no-bitwise': 'off',

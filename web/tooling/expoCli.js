@@ -2,6 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
+import { copyPdfJs } from './copyPdfJs.js';
+
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 // Without the first four, the CLI contacts Expo's services.
@@ -13,11 +15,13 @@ const EXPO_ENVIRONMENT = {
   EXPO_PUBLIC_FOLDER: 'web/public',
 };
 
-export const spawnExpo = args =>
-  spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+export const spawnExpo = args => {
+  copyPdfJs(EXPO_ENVIRONMENT.EXPO_PUBLIC_FOLDER);
+  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
+};
 
 export const runExpo = async args => {
   const [exitCode] = await once(spawnExpo(args), 'exit');

@@ -1,1 +1,170 @@
-export default {};
+export default {
+  steps: {
+    source: 'Importer un plan',
+    crop: 'Recadrer et pivoter',
+    scale: 'Régler l’échelle',
+    review: 'Vérifier l’ébauche',
+    rooms: 'Nommer les pièces',
+    details: 'Hauteur et toit',
+  },
+  stepCount: 'Étape {{number}} sur {{total}}',
+  unfinished: {
+    message: 'Un import de plan n’est pas terminé.',
+    action: 'Reprendre',
+  },
+  leave: {
+    action: 'Fermer l’import',
+    title: 'Fermer l’import ?',
+    later: 'Terminer plus tard',
+    laterHint: 'Votre travail reste sur cet appareil',
+    discard: 'Abandonner cet import',
+    discardHint: 'L’image et vos corrections sont supprimées',
+  },
+  canvas: { zoomIn: 'Zoom avant', zoomOut: 'Zoom arrière' },
+  source: {
+    choose: 'Choisir une image ou un PDF',
+    drop: 'ou déposez ou collez le fichier ici',
+    formats: 'JPEG, PNG, WebP ou PDF, jusqu’à 50 Mo',
+    camera: 'Prendre une photo',
+    gallery: 'Ouvrir la galerie',
+    openSettings: 'Ouvrir les réglages',
+    opening: 'Ouverture du fichier…',
+    keepImage: 'Garder l’image actuelle',
+    privacy: 'Le plan est lu sur cet appareil, sans connexion.',
+    tipsTitle: 'Pour un bon résultat',
+    tips: {
+      flat: 'Posez la feuille à plat, bien éclairée',
+      above: 'Tenez le téléphone juste au-dessus',
+      length: 'Cadrez une longueur que vous connaissez',
+    },
+  },
+  pages: {
+    title: 'Sur quelle page est le plan ?',
+    page: 'Page {{number}}',
+    otherFile: 'Choisir un autre fichier',
+  },
+  crop: {
+    image: 'Image à recadrer',
+    hint: 'Faites glisser les coins autour d’un seul niveau, sans le cartouche ni les autres dessins.',
+    upperHint: 'Orientez-le comme le niveau du dessous.',
+    turn: 'Pivoter',
+    reset: 'Image entière',
+  },
+  scale: {
+    image: 'Image sur laquelle placer deux points',
+    hints: {
+      first: 'Touchez un bout d’une longueur connue, la plus grande possible.',
+      second: 'Touchez maintenant l’autre bout.',
+      adjust: 'Amenez chaque point sur son repère, puis saisissez la longueur.',
+    },
+    length: 'Longueur réelle',
+    units: { metric: 'm', imperial: 'pi' },
+    cropSize: 'L’image recadrée couvre {{width}} × {{depth}}.',
+    millimetres: 'Les cotes sont souvent en millimètres : 3600 vaut 3,60 m.',
+    detect: 'Détecter les murs',
+    corrections: {
+      title: 'Garder vos corrections ?',
+      keep: 'Garder mes corrections',
+      keepHint: 'L’ébauche est mise à la nouvelle échelle',
+      detect: 'Relancer la détection',
+      detectHint: 'Vos corrections et les noms des pièces sont perdus',
+    },
+  },
+  detection: {
+    title: 'Lecture du plan',
+    progress: 'Recherche des murs, portes et fenêtres…',
+    failedTitle: 'Pas d’ébauche',
+    noWalls: 'Aucun mur détecté — essayez une photo plus à plat et plus nette',
+    failedHint: 'Une échelle fausse peut aussi masquer les murs.',
+    otherImage: 'Essayer une autre image',
+    checkScale: 'Vérifier l’échelle',
+    drawManually: 'Dessiner sur l’image',
+  },
+  review: {
+    banner:
+      'Ébauche — vérifiez chaque cote. Les murs courbes et les photos de biais ne sont pas pris en charge.',
+    size: '{{width}} de large × {{depth}}',
+    noWalls: 'Aucun mur',
+    rooms_one: '{{count}} pièce',
+    rooms_other: '{{count}} pièces',
+    setScale: 'Régler à nouveau l’échelle',
+    setScaleHint: 'Si la largeur ou la profondeur est fausse',
+    adjust: 'Ajuster',
+    adjustTitle: 'Ajuster l’ébauche',
+    move: 'Aligner sur le niveau du dessous',
+    moveHint: 'Déplacer tout le niveau avec son image',
+    drawHint: 'Retirer les murs détectés et tracer les vôtres',
+    moves: {
+      left: 'Déplacer à gauche',
+      up: 'Déplacer vers le haut',
+      down: 'Déplacer vers le bas',
+      right: 'Déplacer à droite',
+    },
+    moveStep: 'Distance de chaque déplacement',
+  },
+  rooms: {
+    image: 'Pièces du plan',
+    position: 'Pièce {{number}} sur {{total}}',
+    previous: 'Pièce précédente',
+    next: 'Pièce suivante',
+    acceptRest: 'Tout accepter',
+    type: 'Quelle est cette pièce ?',
+    name: 'Nom (facultatif)',
+    empty: {
+      title: 'Aucune pièce fermée',
+      message:
+        'Une pièce apparaît quand des murs l’entourent. Fermez les vides maintenant, ou plus tard dans l’éditeur.',
+      action: 'Fermer les vides',
+    },
+  },
+  details: {
+    intro:
+      'Un plan ne montre pas ces deux éléments, et l’estimation en a besoin.',
+    wallHeight: 'Hauteur des murs',
+    wallHeightHint: 'Du sol au sommet du mur.',
+    roofType: 'Type de toit',
+    keepImage: 'Garder l’image sous le plan',
+    keepImageHint: 'Pour tracer ce qui manque encore',
+    confirm: 'Confirmer et ouvrir le plan',
+  },
+  refusals: {
+    cameraDenied:
+      'Lintel n’a pas accès à l’appareil photo. Vous pouvez choisir une photo dans la galerie.',
+    cameraUnavailable:
+      'L’appareil photo n’est pas disponible. Vous pouvez choisir une photo dans la galerie.',
+    galleryDenied:
+      'Lintel n’a pas accès à vos photos. Autorisez-le dans les réglages.',
+    galleryFailed:
+      'La galerie n’a pas pu fournir cette photo. Téléchargez-la sur cet appareil, ou choisissez-la comme fichier.',
+    fileTooLarge:
+      'Ce fichier dépasse 50 Mo. Enregistrez seulement la page du plan, ou faites-en une capture d’écran.',
+    emptyFile: 'Ce fichier est vide. Téléchargez-le à nouveau.',
+    unknownFormat:
+      'Ce fichier n’est ni une image ni un PDF. Choisissez un fichier JPEG, PNG, WebP ou PDF.',
+    cadFile: 'C’est un dessin de CAO (DWG ou DXF). Demandez-le en PDF.',
+    unsupportedFormat:
+      'Cet appareil ne lit pas les images {{format}}. Enregistrez-la en JPEG ou en PNG, ou faites-en une capture d’écran.',
+    damagedImage:
+      'Cette image est endommagée ou incomplète. Téléchargez-la à nouveau, ou reprenez la photo.',
+    damagedPdf:
+      'Ce PDF est endommagé ou incomplet. Téléchargez-le à nouveau, ou demandez une autre copie.',
+    lockedPdf:
+      'Ce PDF est protégé par un mot de passe. Demandez une copie non protégée, ou ouvrez-le et faites une capture d’écran du plan.',
+    tooManyPixels:
+      'Cette image dépasse {{limit}} mégapixels. Choisissez une copie plus petite.',
+    imageTooSmall:
+      'Cette image ne fait que {{width}} × {{height}} pixels. Choisissez une copie plus grande.',
+    blankImage: 'Cette image est vide. Choisissez-en une autre.',
+    blankPage:
+      'Cette page est vide, ou son scan est endommagé. Choisissez une autre page ou un autre fichier.',
+    pointsMissing: 'Touchez d’abord les deux bouts de la longueur sur l’image.',
+    pointsTooClose:
+      'Les deux points doivent être distants d’au moins {{limit}} px sur l’image. Choisissez une longueur plus grande.',
+    noWalls: 'Dessinez au moins un mur pour continuer.',
+    openingDoesNotFit:
+      'Une porte ou une fenêtre en rouge ne tient pas dans son mur. Redimensionnez-la ou supprimez-la.',
+    wallsTooLow:
+      'Les portes et les fenêtres demandent des murs d’au moins {{limit, length}}.',
+    tooManyLevels: 'Un projet ne peut pas avoir plus de {{limit}} niveaux.',
+  },
+};
