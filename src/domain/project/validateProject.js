@@ -12,14 +12,13 @@ import {
   WALL_THICKNESS_RANGE,
 } from '../../constants/limits.js';
 import { Refusal } from '../../utils/refusal.js';
+import { ESTIMATE_FIELD_SCHEMAS } from '../estimate/estimateSchemas.js';
 import { FORMAT_VERSION, isNewerFormat } from './entities.js';
 import {
   FINISH_KINDS,
   FINISH_LEVELS,
   FINISH_SURFACES,
-  LOTS,
   OPENING_TYPES,
-  PRICE_SOURCES,
   PROJECT_KINDS,
   RIDGE_DIRECTIONS,
   ROOF_TYPES,
@@ -146,19 +145,7 @@ const projectSchema = object({
     area: size,
     finishLevel: createEnumSchema(FINISH_LEVELS),
   }),
-  priceItems: createListSchema({
-    code: id,
-    price: amount,
-    source: createEnumSchema(PRICE_SOURCES),
-  }),
-  estimateLines: createListSchema({
-    id,
-    lot: createEnumSchema(LOTS),
-    quantity: amount,
-    unitPrice: amount,
-  }),
-  materialRows: createListSchema({}),
-  estimateSettings: object().required(),
+  ...ESTIMATE_FIELD_SCHEMAS,
   exportSettings: object().required(),
 }).required();
 

@@ -1,0 +1,165 @@
+/** Edits of estimate lines. Each writes a line's `overrides`; `refreshEstimate` derives the rest. */
+import { createId } from '../../../utils/createId.js';
+import { sumBy } from '../../geometry/collections.js';
+import { listWorkMaterials, listWorkWages } from '../catalog/works.js';
+import { findLine, getCatalogUnit, getFinishFactor } from '../lines.js';
+import { getPriceItem } from '../prices.js';
+import { getEstimateSettings } from '../settings.js';
+import { updateItem } from './priceEdits.js';
+
+const PRICE_KEYS = ['unitPrice', 'includesMaterials', 'isPriceUnconfirmed'];
+
+/** The overrides that resetting a field removes. A quantity and a price mean nothing without their unit. */
+const RESET_KEYS = {
+  description: ['description'],
+  quantity: ['quantity'],
+  unit: ['unit', 'quantity', ...PRICE_KEYS],
+  unitPrice: PRICE_KEYS,
+  lot: ['lot'],
+};
+
+const omitKeys = (object, keys) =>
+  Object.fromEntries(
+    Object.entries(object).filter(([key]) => !keys.includes(key)),
+  );
+
+const replaceLine = (project, lineId, changes) => ({
+  ...project,
+  estimateLines: project.estimateLines.map(line =>
+    line.id === lineId ? { ...line, ...changes } : line,
+  ),
+});
+
+const removeOverrides = (project, lineId, keys) =>
+  replaceLine(project, lineId, {
+    overrides: omitKeys(findLine(project, lineId).overrides, keys),
+  });
+
+const getResetKeys = (line, field) =>
+  RESET_KEYS[field].filter(key => !line.isCustom || key !== 'quantity');
+
+const mergeOverrides = (line, changes) => {
+  const isCatalogUnit = changes.unit === getCatalogUnit(line);
+  const keptOverrides =
+    isCatalogUnit && line.overrides.unit
+      ? omitKeys(line.overrides, getResetKeys(line, 'unit'))
+      : line.overrides;
+  return omitKeys({ ...keptOverrides, ...changes }, [
+    isCatalogUnit && 'unit',
+    changes.description === '' && 'description',
+    changes.includesMaterials === false && 'includesMaterials',
+    'unitPrice' in changes && 'isPriceUnconfirmed',
+  ]);
+};
+
+/**
+ * `changes` may hold description, quantity, unit, unitPrice, includesMaterials and
+ * lot, and `kind` for a custom line. A price typed on an item's line edits the item.
+ */
+export const editLine = (project, lineId, { kind, ...changes }) => {
+  const line = findLine(project, lineId);
+  const overrides = mergeOverrides(line, changes);
+  const isItemPrice =
+    line.kind === 'material' &&
+    line.code !== null &&
+    !overrides.unit &&
+    'unitPrice' in overrides;
+  if (!isItemPrice) {
+    return replaceLine(project, lineId, { kind: kind ?? line.kind, overrides });
+  }
+  return updateItem(
+    replaceLine(project, lineId, {
+      overrides: omitKeys(overrides, PRICE_KEYS),
+    }),
+    line.code,
+    { price: overrides.unitPrice, source: 'user' },
+  );
+};
+
+/** `fields` holds kind, lot and quantity, and either an item's `code` or description, unit and unitPrice. */
+export const addLine = (
+  project,
+  { id = createId(), code = null, ...fields },
+) => {
+  const line = {
+    id,
+    kind: fields.kind,
+    isCustom: true,
+    code,
+    variant: null,
+    finishLevel: null,
+    overrides: {},
+  };
+  const estimateLines = [...project.estimateLines, line];
+  return editLine({ ...project, estimateLines }, id, fields);
+};
+
+/** Returns the fields of a generated line that the user has changed. */
+export const listResettableFields = ({ isCustom, overrides }) => {
+  const fields = overrides.unit
+    ? ['description', 'unit', 'lot']
+    : Object.keys(RESET_KEYS);
+  return isCustom ? [] : fields.filter(field => field in overrides);
+};
+
+export const resetLineField = (project, lineId, field) =>
+  removeOverrides(project, lineId, RESET_KEYS[field]);
+
+/** Takes the line out of the totals. It can be restored. */
+export const deleteLine = (project, lineId) =>
+  editLine(project, lineId, { isDeleted: true });
+
+export const restoreLine = (project, lineId) =>
+  removeOverrides(project, lineId, ['isDeleted']);
+
+/** Forgets a custom or orphaned line. */
+export const discardLine = (project, lineId) => ({
+  ...project,
+  estimateLines: project.estimateLines.filter(line => line.id !== lineId),
+});
+
+/** Turns an orphaned line into a custom one, which counts in the totals again. */
+export const adoptLine = (project, lineId, description) => {
+  const line = findLine(project, lineId);
+  const { kind, lot, quantity, unit } = line;
+  const finishFactor = getFinishFactor(line);
+  const pricing =
+    line.priceCode && finishFactor === 1
+      ? { code: line.priceCode }
+      : { unit, unitPrice: line.unitPrice * finishFactor };
+  const id = createId();
+  const adoptedProject = addLine(discardLine(project, lineId), {
+    ...line.overrides,
+    ...pricing,
+    id,
+    kind,
+    lot,
+    description,
+    quantity,
+  });
+  return line.estimated && !pricing.code
+    ? editLine(adoptedProject, id, { isPriceUnconfirmed: true })
+    : adoptedProject;
+};
+
+/**
+ * Returns the argument of `rescalePrices` that a line's typed price implies, or
+ * null when the line has no base price to compare it with.
+ */
+export const getLineCalibration = (project, lineId) => {
+  const line = findLine(project, lineId);
+  if (line.unit !== getCatalogUnit(line) || line.unitPrice === 0) {
+    return null;
+  }
+  const listLabourParts = () => [
+    ...listWorkWages(line),
+    ...(line.overrides.includesMaterials
+      ? listWorkMaterials(line, getEstimateSettings(project))
+      : []),
+  ];
+  const basePrice = sumBy(
+    line.priceCode ? [{ code: line.priceCode, amount: 1 }] : listLabourParts(),
+    ({ code, amount }) => amount * getPriceItem(project, code).basePrice,
+  );
+  return { factor: line.unitPrice / basePrice, referenceCode: line.priceCode };
+};

@@ -1,0 +1,40 @@
+/** The estimate's public interface. docs/estimating.md describes the method. */
+export * from './edits/convertToPlan.js';
+export * from './edits/lineEdits.js';
+export {
+  calibratePrices,
+  changeCurrency,
+  copyPrices,
+  countTypedPrices,
+  getCalibrationFactor,
+  getQuoteUnitPrice,
+  rescalePrices,
+  resetItemPrice,
+  setItemPrice,
+} from './edits/priceEdits.js';
+export * from './edits/quickRoomEdits.js';
+export * from './edits/settingsEdits.js';
+export { isWage } from './catalog/items.js';
+export {
+  findLine,
+  FINISH_FACTORS,
+  getCatalogUnit,
+  getLineTotal,
+  hasOwnPrice,
+  LINE_KINDS,
+} from './lines.js';
+export * from './materials.js';
+export {
+  getItemName,
+  getLineDescription,
+  getUnitLabel,
+} from './present/names.js';
+export * from './present/presentBasis.js';
+export * from './present/presentEstimate.js';
+export * from './present/presentMaterials.js';
+export * from './present/presentPrices.js';
+export * from './present/presentWorking.js';
+export { getPriceItem, isCalibrated } from './prices.js';
+export * from './refreshEstimate.js';
+export * from './settings.js';
+export { listPricesToCheck, summarizeEstimate } from './summarizeEstimate.js';

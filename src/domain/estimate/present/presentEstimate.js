@@ -1,0 +1,119 @@
+/** The estimate as it is read, on screen and in every export. */
+import { getCurrencyDecimals } from '../../../utils/currencyDecimals.js';
+import { getDisplayUnit } from '../../../utils/units.js';
+import { getReaderSummary } from '../foldMargin.js';
+import { getFinishFactor, getLineTotal, LINE_KINDS } from '../lines.js';
+import { multiplyMoney, removeFloatError, roundHalfUp } from '../rounding.js';
+import { getLineDescription, presentQuantity } from './names.js';
+
+const MAX_EXTRA_RATE_DECIMALS = 2;
+
+/** Prices are stored unrounded, so a rate shows the fewest decimals with which the line multiplies out. */
+const formatRate = (
+  { quantity, unitPrice, finishFactor, total },
+  formatter,
+) => {
+  const { currency } = formatter;
+  const minDecimals = getCurrencyDecimals(currency);
+  const multipliesOut = decimalCount =>
+    multiplyMoney(
+      [quantity, roundHalfUp(unitPrice, decimalCount), finishFactor],
+      currency,
+    ) === total;
+  let decimals = minDecimals;
+  while (
+    decimals < minDecimals + MAX_EXTRA_RATE_DECIMALS &&
+    !multipliesOut(decimals)
+  ) {
+    decimals += 1;
+  }
+  return formatter.formatCurrency(unitPrice, decimals);
+};
+
+/** Numbers are in the formatter's unit system; `source` is the stored line. */
+export const presentLine = (project, line, context) => {
+  const { formatter } = context;
+  const { metricPerUnit } = getDisplayUnit(line.unit, formatter.unitSystem);
+  const figures = {
+    ...presentQuantity(line, context),
+    unitPrice: removeFloatError(line.unitPrice * metricPerUnit),
+    finishFactor: getFinishFactor(line),
+    total: line.total ?? getLineTotal(line, project.currency),
+  };
+  return {
+    ...figures,
+    id: line.id,
+    kind: line.kind,
+    source: line,
+    // Imperial quantities are rounded for display; this one gives the total.
+    exactQuantity: line.quantity / metricPerUnit,
+    description: getLineDescription(project, line, context),
+    unitPriceText: formatRate(figures, formatter),
+    finishFactorText:
+      figures.finishFactor === 1
+        ? null
+        : `× ${formatter.formatNumber(figures.finishFactor)}`,
+    totalText: formatter.formatMoney(figures.total),
+    estimated: line.estimated,
+  };
+};
+
+/** Returns a lot's presented `lines` under their headings. */
+export const groupLines = (lines, { t }) =>
+  LINE_KINDS.map(kind => ({
+    kind,
+    name: t(`estimate:costKinds.${kind}`),
+    lines: lines.filter(line => line.kind === kind),
+  })).filter(group => group.lines.length > 0);
+
+/** The lots, totals and cost split of `summary`, with the lines left as they are stored. */
+export const presentSummary = (summary, { t, formatter }) => {
+  const { formatMoney, formatPercent } = formatter;
+  const createTotal = (key, pct = null) => ({
+    key,
+    pct,
+    label: t(`estimate:totals.${key}`, { pct: formatPercent(pct ?? 0, 4) }),
+    amount: summary[key],
+    text: formatMoney(summary[key]),
+  });
+  return {
+    summary,
+    lots: summary.lots.map(lot => ({
+      ...lot,
+      name: t(`common:lots.${lot.lot}`),
+      subtotalText: formatMoney(lot.subtotal),
+      shareText: formatPercent(lot.sharePct),
+    })),
+    totals: [
+      createTotal('subtotal'),
+      summary.marginPct > 0 && createTotal('margin', summary.marginPct),
+      createTotal('contingency', summary.contingencyPct),
+      summary.taxPct > 0 && createTotal('tax', summary.taxPct),
+      createTotal('grandTotal'),
+    ].filter(Boolean),
+    costSplit: summary.costSplit.map(part => ({
+      ...part,
+      name: t(`estimate:costKinds.${part.kind}`),
+      text: formatMoney(part.amount),
+      shareText: formatPercent(part.sharePct),
+    })),
+  };
+};
+
+/** With `isMarginFolded`, the rates include the margin and it has no row: a client's copy. */
+export const presentEstimate = (project, { isMarginFolded, ...context }) => {
+  const presentation = presentSummary(
+    getReaderSummary(project, isMarginFolded),
+    context,
+  );
+  return {
+    ...presentation,
+    lots: presentation.lots.map(lot => {
+      const groups = groupLines(
+        lot.lines.map(line => presentLine(project, line, context)),
+        context,
+      );
+      return { ...lot, groups, lines: groups.flatMap(group => group.lines) };
+    }),
+  };
+};

@@ -1,0 +1,48 @@
+/** The project's price list. */
+import { memoizeByObject } from '../building/memoize.js';
+import { ITEM_CODES, ITEMS } from './catalog/items.js';
+import { removeFloatError } from './rounding.js';
+import { getEstimateSettings, REFERENCE_BAG_KG } from './settings.js';
+
+const indexByCode = memoizeByObject(
+  priceItems => new Map(priceItems.map(item => [item.code, item])),
+);
+
+export const getPriceItem = (project, code) =>
+  indexByCode(project.priceItems).get(code);
+
+export const getBasePrice = (code, { cementBagKg }) =>
+  code === 'cement'
+    ? (ITEMS.cement.basePrice * cementBagKg) / REFERENCE_BAG_KG
+    : ITEMS[code].basePrice;
+
+/** Whether the list has been scaled to a local price in the project's currency. */
+export const isCalibrated = project =>
+  getEstimateSettings(project).priceFactor !== null &&
+  project.priceItems.every(item => item.source !== 'default');
+
+/** Returns the item as it is while the user has typed no price for it. */
+export const createEstimatedItem = (project, code) => {
+  const settings = getEstimateSettings(project);
+  const basePrice = getBasePrice(code, settings);
+  return {
+    code,
+    unit: ITEMS[code].unit,
+    basePrice,
+    price: removeFloatError(basePrice * (settings.priceFactor ?? 1)),
+    source: isCalibrated(project) ? 'scaled' : 'default',
+    pack: null,
+  };
+};
+
+/** Returns `project` with every catalog item in its price list. */
+export const completePriceList = project =>
+  ITEM_CODES.every(code => getPriceItem(project, code))
+    ? project
+    : {
+        ...project,
+        priceItems: ITEM_CODES.map(
+          code =>
+            getPriceItem(project, code) ?? createEstimatedItem(project, code),
+        ),
+      };

@@ -1,0 +1,122 @@
+/** Reads one building level into the plain numbers that the take-off rules use. */
+import {
+  getColumns,
+  getMasonry,
+  getOpenEdges,
+  getRoomCeiling,
+  getRoomFloor,
+  getRoomWallArea,
+  getSlab,
+  getSoffitArea,
+} from '../../building/index.js';
+import { createDependencyCache } from '../../building/memoize.js';
+import { isOpenSided } from '../../building/rooms.js';
+import { sumBy } from '../../geometry/collections.js';
+import { SPLASH_HEIGHTS } from './allowances.js';
+
+const sumLengths = items => sumBy(items, item => item.length);
+
+const measureWall = (masonry, level) => {
+  const { wall, netLength, externalLength } = masonry;
+  const internalLength = netLength - externalLength;
+  return {
+    material: wall.material,
+    thickness: wall.thickness,
+    height: wall.height,
+    length: netLength,
+    hasBeam: !isOpenSided(wall, level.floorHeight),
+    facadeArea: masonry.facadeArea,
+    external: {
+      length: externalLength,
+      openingArea: externalLength * wall.height - masonry.externalArea,
+    },
+    internal: {
+      length: internalLength,
+      openingArea: internalLength * wall.height - masonry.internalArea,
+    },
+  };
+};
+
+const isInSolidWall = opening => opening.thickness > 0;
+
+const measureOpening = (opening, level) => ({
+  type: opening.type,
+  isExternal: opening.isExternal,
+  width: opening.width,
+  height: opening.height,
+  thickness: opening.thickness,
+  hasLintel:
+    opening.sillHeight + opening.height <
+    level.wallsById.get(opening.wallId).height,
+});
+
+const measureRoom = (room, level) => {
+  const openings = room.openings.filter(isInSolidWall);
+  const doorways = openings.filter(opening => opening.sillHeight === 0);
+  const splashHeight = SPLASH_HEIGHTS[room.type];
+  return {
+    id: room.id,
+    type: room.type,
+    finishLevel: room.finishLevel,
+    isOutdoor: room.isOutdoor,
+    area: room.area,
+    length: Math.max(room.width, room.depth),
+    floorArea: getRoomFloor(level, room).area,
+    ceilingArea: getRoomCeiling(level, room).area,
+    wallLength: sumLengths(room.edges.filter(edge => !edge.isOpen)),
+    wallArea: getRoomWallArea(level, room),
+    splashArea: splashHeight ? getRoomWallArea(level, room, splashHeight) : 0,
+    doorwayWidth: sumBy(doorways, ({ width }) => width),
+    // Each side of an opening takes half of the wall's thickness.
+    thresholdArea:
+      sumBy(doorways, ({ width, thickness }) => width * thickness) / 2,
+    revealArea:
+      sumBy(
+        openings,
+        ({ width, height, thickness }) => (width + 2 * height) * thickness,
+      ) / 2,
+  };
+};
+
+const measureOwnParts = (level, columnSpacing) => {
+  const columns = getColumns(level, columnSpacing);
+  const { area, perimeter } = getSlab(level);
+  return {
+    floorHeight: level.floorHeight,
+    slab: { area, perimeter },
+    walls: getMasonry(level).map(masonry => measureWall(masonry, level)),
+    columns: columns
+      .filter(column => !column.isPost)
+      .map(column => level.wallsById.get(column.wallId))
+      .map(({ thickness, height }) => ({ count: 1, thickness, height })),
+    postCount: columns.filter(column => column.isPost).length,
+    openEdgeLength: sumLengths(getOpenEdges(level)),
+    openings: level.openings
+      .filter(isInSolidWall)
+      .map(opening => measureOpening(opening, level)),
+    stairs: level.stairs,
+    rooms: level.rooms.map(room => measureRoom(room, level)),
+    courtyardCount: level.courtyards.length,
+  };
+};
+
+const getCachedOwnParts = createDependencyCache();
+const getCachedSoffitAreas = createDependencyCache();
+
+export const measureLevel = (building, level, { columnSpacing }) => {
+  const ownParts = getCachedOwnParts(level, [columnSpacing], () =>
+    measureOwnParts(level, columnSpacing),
+  );
+  const soffitAreas = getCachedSoffitAreas(
+    level,
+    [building.levels[level.index + 1]],
+    () => level.rooms.map(room => getSoffitArea(building, level, room)),
+  );
+  return {
+    ...ownParts,
+    rooms: ownParts.rooms.map((room, index) => ({
+      ...room,
+      soffitArea: Math.min(soffitAreas[index], room.ceilingArea),
+    })),
+  };
+};

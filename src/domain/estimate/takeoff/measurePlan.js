@@ -1,0 +1,76 @@
+/** The measurements of a drawn plan. measureQuickRooms.js returns the same shape. */
+import {
+  getBuilding,
+  getGrownFootprint,
+  getRoof,
+  getStrip,
+} from '../../building/index.js';
+import { createDependencyCache } from '../../building/memoize.js';
+import { sumBy } from '../../geometry/collections.js';
+import { MIN_FOUNDATION_WALL_THICKNESS } from './allowances.js';
+import { measureLevel } from './measureLevel.js';
+
+const CLEARING_MARGIN = 2;
+const STRIPPING_MARGIN = 1;
+
+const measureGround = (level, walls, trenchWidth) => {
+  const meanWallThickness =
+    sumBy(walls, wall => wall.length * wall.thickness) /
+    sumBy(walls, wall => wall.length);
+  const foundationWallThickness = Math.max(
+    MIN_FOUNDATION_WALL_THICKNESS,
+    meanWallThickness || 0,
+  );
+  const foundationWall = getStrip(level, foundationWallThickness);
+  return {
+    area: level.footprint.area,
+    perimeter: level.footprint.perimeter,
+    clearedArea: getGrownFootprint(level, CLEARING_MARGIN).area,
+    strippedArea: getGrownFootprint(level, STRIPPING_MARGIN).area,
+    trenchLength: getStrip(level, trenchWidth).length,
+    foundationWallThickness,
+    foundationWallLength: foundationWall.length,
+    innerArea: foundationWall.innerArea,
+  };
+};
+
+const measureRoof = (roof, building) => {
+  const measureRoofWall = ({ levelId, wallId, thickness, area }) => ({
+    material: building.levelsById.get(levelId).wallsById.get(wallId).material,
+    thickness,
+    area,
+  });
+  return {
+    isFlat: roof.type === 'flat',
+    planArea: roof.planArea,
+    slopeArea: roof.slopeArea,
+    edgeLengths: roof.edgeLengths,
+    // The walls under the eaves are shorter than the eaves by an overhang at each outer corner.
+    wallPlateLength: Math.max(
+      0,
+      roof.edgeLengths.eave - roof.overhang * (roof.type === 'hip' ? 8 : 4),
+    ),
+    parapetLength: roof.parapetLength,
+    gables: roof.gables.map(measureRoofWall),
+    parapets: roof.parapets.map(measureRoofWall),
+  };
+};
+
+const getCachedGround = createDependencyCache();
+
+export const measurePlan = (project, settings) => {
+  const building = getBuilding(project);
+  const levels = building.levels.map(level =>
+    measureLevel(building, level, settings),
+  );
+  const [groundLevel] = building.levels;
+  return {
+    builtArea: building.builtArea,
+    height: building.height,
+    levels,
+    ground: getCachedGround(groundLevel, [settings.trenchWidth], () =>
+      measureGround(groundLevel, levels[0].walls, settings.trenchWidth),
+    ),
+    roof: measureRoof(getRoof(project), building),
+  };
+};
