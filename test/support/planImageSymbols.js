@@ -18,6 +18,7 @@ const THIN_LINE = 0.014;
 const OUTLINE = 0.024;
 const PEN_LINE = 0.04;
 const PEN_WOBBLE = 0.015;
+const PEN_DRIFT = 0.12;
 const PEN_STEP = 0.5;
 const HATCH_SPACING = 0.12;
 const DASH_PERIOD = 0.15;
@@ -71,17 +72,19 @@ const drawHatchedWalls = (canvas, level, { metresPerPixel }) => {
 
 const drawPenWalls = (canvas, level, { random }) => {
   for (const wall of level.walls.filter(({ isOpen }) => !isOpen)) {
+    const slant = ((2 * random() - 1) * PEN_DRIFT) / wall.length;
     const cuts = [...wall.cuts].sort((a, b) => a.from - b.from);
     [0, ...cuts.map(cut => cut.to)].forEach((from, cutIndex) => {
       const length = (cuts[cutIndex]?.from ?? wall.length) - from;
       const stepCount = Math.max(1, Math.round(length / PEN_STEP));
-      const points = Array.from({ length: stepCount + 1 }, (_, index) =>
-        getAxisPoint(
+      const points = Array.from({ length: stepCount + 1 }, (_, index) => {
+        const offset = from + (index * length) / stepCount;
+        return getAxisPoint(
           wall,
-          from + (index * length) / stepCount,
-          (2 * random() - 1) * PEN_WOBBLE,
-        ),
-      );
+          offset,
+          slant * (offset - wall.length / 2) + (2 * random() - 1) * PEN_WOBBLE,
+        );
+      });
       canvas.strokePath(points, PEN_LINE);
     });
   }

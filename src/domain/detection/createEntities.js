@@ -25,6 +25,9 @@ export const toWallEntity = ({ start, end, thickness }) =>
     ),
   });
 
+export const buildLevel = walls =>
+  getBuilding({ levels: [createLevel({ walls })] }).levels[0];
+
 /** Returns the longest part of `span` that no obstacle covers. */
 const findClearSpan = (span, obstacles) => {
   const starts = [
@@ -73,7 +76,7 @@ export function* createEntities(bands) {
     ({ length }) => length >= WALL_LENGTH_RANGE.min,
   );
   const walls = longBands.map(toWallEntity);
-  const [level] = getBuilding({ levels: [createLevel({ walls })] }).levels;
+  const level = buildLevel(walls);
   yield;
   const openings = [];
   const placedGaps = [];

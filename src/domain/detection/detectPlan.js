@@ -1,8 +1,7 @@
 import { toDegrees } from '../geometry/point.js';
-import { paintBand } from './band.js';
 import { createEntities } from './createEntities.js';
 import { measureDarkness } from './ink/darkness.js';
-import { findEdgeDirections } from './ink/edgeDirections.js';
+import { findSymbolEdges } from './ink/edgeDirections.js';
 import { createInkMasks } from './ink/masks.js';
 import { classifyGaps } from './openings/classifyGaps.js';
 import { findGaps } from './openings/findGaps.js';
@@ -11,6 +10,8 @@ import { selectGaps } from './openings/selectGaps.js';
 import { assembleWalls } from './walls/assembleWalls.js';
 import { findPieces } from './walls/findPieces.js';
 import { pruneWalls } from './walls/pruneWalls.js';
+import { sealJoints } from './walls/sealJoints.js';
+import { squareWalls } from './walls/squareWalls.js';
 
 const HALFWAY_SLICE_COUNT = 80;
 
@@ -31,26 +32,25 @@ function* readInk(image, metresPerPixel) {
   return { darkness, ...masks, sourceMetresPerPixel: metresPerPixel };
 }
 
-function* buildWalls(ink, { pieces: candidates, skew, style, mask }) {
-  const edges = yield* findEdgeDirections(ink.darkness);
-  candidates
-    .filter(piece => piece.length > 1.3)
-    .forEach(piece => paintBand(edges, piece, 0, 1.5 * edges.metresPerPixel));
+function* findWalls(masonry, ink) {
+  const edges = yield* findSymbolEdges(ink.darkness, masonry.pieces);
+  const plan = { ...ink, ...masonry, edges };
   const { gaps, pieces } = yield* selectGaps(
-    yield* findGaps(candidates, style),
-    candidates,
-    { ...ink, edges },
-    style,
+    yield* findGaps(plan.pieces, plan.style),
+    plan.pieces,
+    plan,
+    plan.style,
   );
-  const walls = yield* assembleWalls(pieces, gaps, skew, mask);
+  const assembled = yield* assembleWalls(pieces, gaps, plan);
+  const walls = yield* pruneWalls(assembled, plan.style);
   return yield* classifyGaps(
-    yield* findInlineOpenings(
-      yield* pruneWalls(walls, style),
-      { ...ink, edges },
-      style,
-    ),
-    ink,
+    yield* findInlineOpenings(walls, plan, plan.style),
+    plan,
   );
+}
+
+function* finishWalls(walls, masonry) {
+  return yield* createEntities(yield* sealJoints(squareWalls(walls, masonry)));
 }
 
 /**
@@ -61,7 +61,7 @@ function* buildWalls(ink, { pieces: candidates, skew, style, mask }) {
 export function* detectPlan(image, { metresPerPixel }) {
   const ink = yield* reportProgress(readInk(image, metresPerPixel), 0, 0.3);
   const masonry = yield* reportProgress(findPieces(ink), 0.3, 0.6);
-  const walls = yield* reportProgress(buildWalls(ink, masonry), 0.6, 1);
-  const entities = yield* reportProgress(createEntities(walls), 1, 1);
+  const walls = yield* reportProgress(findWalls(masonry, ink), 0.6, 0.95);
+  const entities = yield* reportProgress(finishWalls(walls, masonry), 0.95, 1);
   return { ...entities, skewDeg: toDegrees(masonry.skew) };
 }

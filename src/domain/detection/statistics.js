@@ -18,3 +18,7 @@ export const listSteps = (first, last, step) => {
   }
   return values;
 };
+
+/** Returns at most `maxCount` evenly spread items. */
+export const thinOut = (items, maxCount) =>
+  items.filter((_, index) => index % Math.ceil(items.length / maxCount) === 0);

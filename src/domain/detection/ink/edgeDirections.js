@@ -2,6 +2,7 @@
  * A raster whose bits tell which ways the edges near each pixel run, so that testing for a stroke
  * of a given direction is one lookup.
  */
+import { paintBand } from '../band.js';
 import { forEachRow } from '../raster/raster.js';
 
 const BIN_COUNT = 16;
@@ -12,7 +13,7 @@ const MIN_EDGE_CONTRAST = 16;
 export const getDirectionBit = (dx, dy) =>
   1 << (Math.round(Math.atan2(dy, dx) * BINS_PER_RADIAN) & (BIN_COUNT - 1));
 
-export function* findEdgeDirections(darkness) {
+function* findEdgeDirections(darkness) {
   const directions = {
     ...darkness,
     data: new Uint16Array(darkness.data.length),
@@ -43,4 +44,20 @@ export function* findEdgeDirections(darkness) {
     }
   });
   return directions;
+}
+
+// A shorter piece may be a door leaf.
+const MIN_ERASED_LENGTH = 1.3;
+const ERASED_MARGIN_PIXELS = 1.5;
+
+/** Returns the edge directions without those of the walls, which would pass for door leaves. */
+export function* findSymbolEdges(darkness, pieces) {
+  const edges = yield* findEdgeDirections(darkness);
+  for (const piece of pieces.filter(
+    ({ length }) => length > MIN_ERASED_LENGTH,
+  )) {
+    paintBand(edges, piece, 0, ERASED_MARGIN_PIXELS * edges.metresPerPixel);
+    yield;
+  }
+  return edges;
 }

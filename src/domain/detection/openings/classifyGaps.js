@@ -1,11 +1,14 @@
 import { getSideRegions, mapRegions, OUTSIDE } from '../regions.js';
 
-const classifyGap = ({ swing, lines, length }, isExterior) => {
-  if (lines.length === 0)
-    return swing.score > 0 || length < 1.1 ? 'door' : 'passage';
-  if (!isExterior)
-    return swing.score < 0.6 && lines.length > 2 ? 'window' : 'door';
-  return swing.score >= 0.87 && swing.leafCount === 1 ? 'door' : 'window';
+const classifyGap = ({ swing, lines, isDashed }, isExterior) => {
+  const hasSymbol = swing.score >= 0.5;
+  if (isDashed && !hasSymbol && !isExterior) return 'passage';
+  if (lines.length === 0) return 'door';
+  if (!isExterior) return !hasSymbol && lines.length > 2 ? 'window' : 'door';
+  const isCasement =
+    swing.leafCount === 2 ||
+    (lines.length >= 2 && (swing.angleDeg < 90 || swing.radius < 0.68));
+  return swing.score >= 0.75 && !isCasement ? 'door' : 'window';
 };
 
 export function* classifyGaps(walls, { darkness }) {

@@ -19,6 +19,7 @@ export function* findInlineOpenings(walls, { darkness, edges }, style) {
         ? (yield* findInlineDoors(wall, edges, MIN_SWING)).filter(
             door =>
               door.length >= 0.55 &&
+              door.swing.hasArc &&
               wall.gaps.every(
                 gap =>
                   getIntervalOverlap(
@@ -31,7 +32,13 @@ export function* findInlineOpenings(walls, { darkness, edges }, style) {
               ),
           )
         : [];
-    const gaps = [...wall.gaps, ...doors.map(door => ({ ...door, lines: [] }))];
+    const gaps = [
+      ...wall.gaps,
+      ...doors.map(door => ({
+        ...door,
+        lines: findLinesInGap(darkness, door),
+      })),
+    ];
     const taken = [
       ...gaps.map(gap => projectBand(wall, gap)),
       ...walls

@@ -2,7 +2,7 @@
 import { maxBy, sumBy } from '../../geometry/collections.js';
 import { clamp } from '../../geometry/segment.js';
 import { samplePixel } from '../band.js';
-import { getWeightedQuantile, listSteps } from '../statistics.js';
+import { getWeightedQuantile, listSteps, thinOut } from '../statistics.js';
 
 const STATION_STEP = 0.04;
 const SMOOTHING_METRES = 0.2;
@@ -81,9 +81,6 @@ export function* measureStations(darkness, wall) {
   yield;
   return stations;
 }
-
-const thinOut = (items, maxCount) =>
-  items.filter((_, index) => index % Math.ceil(items.length / maxCount) === 0);
 
 /** Masonry is the section that is commonest on walls of this thickness, and that is found beside the corners. */
 const findMasonry = (stations, otherStations) => {

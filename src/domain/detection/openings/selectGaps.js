@@ -22,10 +22,11 @@ const MIN_INNER_JAMBS = 0.41;
 const MAX_CORNER_CRACK = 0.55;
 const MAX_SLIT = 0.45;
 const MIN_SLIT_SOURCE = 1;
-const AS_WALL = true;
 const SHARE_LINED = 0.45;
 const SHARE_BLANK = 0.7;
 const THRESHOLD_BONUS = 0.11;
+const ARC_CONVENTION = 0.75;
+const OPEN_JAMBS = 0.55;
 const MIN_DOOR = 0.45;
 const MIN_ENCLOSING_SCORE = 0.55;
 
@@ -61,7 +62,13 @@ const scoreGap = gap => {
       : 0;
   const window =
     kind === 'oblique' ? 0 : [0, 0.56, 0.8, 0.87][Math.min(3, lines.length)];
-  return scoreJambs(gap) + Math.max(door, window, gap.isDashed ? 0.6 : 0);
+  return (
+    scoreJambs(gap) -
+    (!gap.isMatched && gap.thickness > 0.3 && gap.lines.length === 0
+      ? gap.thickness - 0.3
+      : 0) +
+    Math.max(door, window, gap.isDashed ? 0.6 : 0)
+  );
 };
 
 export const findLinesInGap = (darkness, gap) =>
@@ -78,7 +85,9 @@ export const findLinesInGap = (darkness, gap) =>
 
 /** Returns the doors and windows that share one gap, as in a wardrobe front or a glazed wall, or null. */
 function* splitGap(gap, edges) {
-  const doors = yield* findInlineDoors(gap, edges, 0.75);
+  const doors = (yield* findInlineDoors(gap, edges, 0.75)).filter(
+    door => door.length >= 0.55 && (gap.lines.length < 2 || door.swing.hasArc),
+  );
   const doorShare = sumBy(doors, door => door.length) / gap.length;
   const isWindow = gap.lines.length > 0 && scoreGap(gap) >= 1;
   if (
@@ -133,6 +142,20 @@ function* scoreGaps(candidates, ink) {
     scored.push({ ...measured, score: scoreGap(measured) });
     yield;
   }
+  const sure = scored.filter(
+    gap => scoreJambs(gap) >= 0.4 && gap.swing.score >= 0.75,
+  );
+  if (
+    sure.filter(gap => gap.swing.hasArc).length >
+    ARC_CONVENTION * sure.length
+  ) {
+    for (const gap of scored.filter(
+      ({ swing }) => !swing.hasArc && swing.leafCount === 1,
+    )) {
+      gap.swing = { ...gap.swing, score: 0.7 * gap.swing.score };
+      gap.score = scoreGap(gap);
+    }
+  }
   return scored.sort((a, b) => b.score - a.score);
 }
 
@@ -145,7 +168,11 @@ export const shareSymbol = ({ swing: first }, { swing: second }) =>
   first.score > 0 &&
   second.score > 0.7 &&
   getDistance(first.centre, second.centre) <
-    0.55 * Math.max(first.radius, second.radius);
+    0.55 * Math.max(first.radius, second.radius) &&
+  (!first.hasArc ||
+    !second.hasArc ||
+    first.leafCount !== second.leafCount ||
+    getDistance(first.pivot, second.pivot) < 0.45);
 
 /** A leaf drawn with a thick line is traced as a piece of wall. */
 const isDoorLeaf = (piece, door, pieces) => {
@@ -299,7 +326,7 @@ export function* selectGaps(candidates, pieces, ink, style) {
               (style === 'outlined' &&
                 gap.swing.score < 0.7 &&
                 gap.lines.length > 0 &&
-                (AS_WALL || gap.length < MAX_SLIT)),
+                (scoreJambs(gap) < OPEN_JAMBS || gap.length < MAX_SLIT)),
           },
       ),
       ...cracks,

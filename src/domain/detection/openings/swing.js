@@ -1,6 +1,6 @@
 /** Recognises door symbols: a leaf that starts at a jamb, and the arc that its tip draws. */
 import { maxBy } from '../../geometry/collections.js';
-import { addScaled, toRadians } from '../../geometry/point.js';
+import { addScaled, rotatePoint, toRadians } from '../../geometry/point.js';
 import { getAxisPoint } from '../../geometry/segment.js';
 import { getDirectionBit } from '../ink/edgeDirections.js';
 import { listSteps } from '../statistics.js';
@@ -21,6 +21,9 @@ const CLUTTER_PENALTY = 0.8;
 const FREE_CLUTTER = 0.2;
 
 const OPEN_LEAF_BONUS = 0.15;
+const TIP_CLEARANCE = 0.12;
+const TIP_COUNT = 0;
+const OPEN_LEAF_SCORE = 0.48;
 const AJAR_SCORE = 0.9;
 const SLANTED_LEAF_SCORE = 0.78;
 
@@ -106,6 +109,25 @@ export const measureStroke = (edges, pivot, ray, minRadius) => {
   return radius;
 };
 
+/** A leaf ends in open floor, where the side of a fitting or a floor tile runs into other lines. */
+const hasFreeTip = (edges, pivot, rays, index, span) => {
+  const ray = rays[index];
+  const tip = addScaled(
+    pivot,
+    [ray.x, ray.y],
+    measureStroke(edges, pivot, ray, 0.8 * span),
+  );
+  const directions = listSteps(-90, 90, 20).map(degrees =>
+    rotatePoint([ray.x, ray.y], degrees),
+  );
+  return (
+    directions.filter(
+      ([x, y]) =>
+        readBits(edges, tip, { x, y }, TIP_CLEARANCE) & getDirectionBit(x, y),
+    ).length <= TIP_COUNT
+  );
+};
+
 const NO_SYMBOL = { score: 0 };
 
 const readSymbolAt = (edges, pivot, rays, span) => {
@@ -119,15 +141,24 @@ const readSymbolAt = (edges, pivot, rays, span) => {
   }
   let score = arc;
   let angleDeg = 90;
+  let isArcDrawn = arc > 0;
   for (let index = 0; index < rays.length; index++) {
     const { degrees } = rays[index];
     const leaf =
       toRadians(degrees) * span >= MIN_LEAF_TRAVEL &&
       scoreLeaf(edges, pivot, rays[index], 0.9 * span);
     if (leaf && degrees > MAX_AJAR_ANGLE_DEG) {
-      if (arc + OPEN_LEAF_BONUS * leaf > score) {
-        score = arc + OPEN_LEAF_BONUS * leaf;
+      const openScore =
+        arc > 0
+          ? arc + OPEN_LEAF_BONUS * leaf
+          : leaf *
+            (measureStroke(edges, pivot, rays[index], 0.8 * span) < 1.15 * span
+              ? OPEN_LEAF_SCORE
+              : 0);
+      if (openScore > score) {
+        score = openScore;
         angleDeg = 90;
+        isArcDrawn = arc > 0;
       }
     } else if (
       leaf &&
@@ -143,14 +174,23 @@ const readSymbolAt = (edges, pivot, rays, span) => {
           radius =>
             scoreArc(edges, pivot, rays, radius, 0.75, index) > MIN_ARC_SHARE,
         );
-      const ajarScore = leaf * (hasArc ? AJAR_SCORE : SLANTED_LEAF_SCORE);
+      const ajarScore =
+        leaf *
+        (hasArc
+          ? AJAR_SCORE
+          : hasFreeTip(edges, pivot, rays, index, span)
+            ? SLANTED_LEAF_SCORE
+            : 0);
       if (ajarScore > score) {
         score = ajarScore;
         angleDeg = degrees;
+        isArcDrawn = hasArc;
       }
     }
   }
-  return score > 0 ? { score, angleDeg, pivot, radius: span } : NO_SYMBOL;
+  return score > 0
+    ? { score, angleDeg, hasArc: isArcDrawn, pivot, radius: span }
+    : NO_SYMBOL;
 };
 
 /** Returns the best door symbol of about `span` whose hinge is near one end of the gap. */

@@ -10,27 +10,24 @@ import {
   reverseBand,
   sliceBand,
   spanBands,
-  turnBand,
 } from '../band.js';
 import { closeLeaks } from './closeLeaks.js';
 import { fitBands } from './growPieces.js';
-import { getAngle, getAxisDeviation } from './skew.js';
 
 const FACE_TOLERANCE = 0.04;
 const FACE_TOLERANCE_SHARE = 0.15;
 const MERGE_REACH = 0.1;
 const JOIN_REACH = 0.1;
 const MAX_OVERSHOOT = 0.1;
-const SQUARE_TOLERANCE = 0.06;
 const MIN_GROUP_SHARE = 0.15;
 const MIN_STUB = 0.15;
 
-const isCollinear = (wall, band) => {
+const isCollinear = (wall, band, style) => {
   if (!areParallel(wall, band)) return false;
   const { from, to } = projectBand(wall, band);
   if (from > wall.length + MERGE_REACH || to < -MERGE_REACH) return false;
   const tolerance = Math.max(
-    FACE_TOLERANCE,
+    style === 'pen' ? 0.2 : FACE_TOLERANCE,
     FACE_TOLERANCE_SHARE * wall.thickness,
   );
   const offset = Math.max(
@@ -43,7 +40,7 @@ const isCollinear = (wall, band) => {
   return offset + (isMinor ? growth : Math.abs(growth)) <= tolerance;
 };
 
-function* mergeCollinear(pieces, gaps) {
+function* mergeCollinear(pieces, gaps, style) {
   const byLength = (a, b) => b.length - a.length;
   const unused = new Set([...[...pieces].sort(byLength), ...gaps]);
   const walls = [];
@@ -53,7 +50,7 @@ function* mergeCollinear(pieces, gaps) {
     for (
       let next = seed;
       next;
-      next = [...unused].find(band => isCollinear(wall, band))
+      next = [...unused].find(band => isCollinear(wall, band, style))
     ) {
       unused.delete(next);
       members.push(next);
@@ -72,14 +69,6 @@ function* mergeCollinear(pieces, gaps) {
   }
   return walls;
 }
-
-const squareWall = (wall, skew) => {
-  const deviation = getAxisDeviation(wall, skew);
-  return Math.abs(deviation) * wall.length <= SQUARE_TOLERANCE &&
-    Math.abs(deviation) < 0.15
-    ? turnBand(wall, getAngle(wall) - deviation)
-    : wall;
-};
 
 const keepMainGroups = walls => {
   const unvisited = new Set(walls);
@@ -179,16 +168,9 @@ const findJoint = (wall, others) => {
   return joint ?? (next ? next.from + 0.01 : wall.length);
 };
 
-export function* assembleWalls(pieces, gaps, skew, mask) {
-  const merged = yield* mergeCollinear(pieces, gaps);
-  const walls = removeStubs(
-    keepMainGroups(
-      yield* closeLeaks(
-        merged.map(wall => squareWall(wall, skew)),
-        mask,
-      ),
-    ),
-  );
+export function* assembleWalls(pieces, gaps, { mask, style }) {
+  const merged = yield* mergeCollinear(pieces, gaps, style);
+  const walls = removeStubs(keepMainGroups(yield* closeLeaks(merged, mask)));
   return walls
     .map(wall => {
       const others = walls.filter(other => other !== wall);

@@ -103,8 +103,7 @@ const alignWithPage = (band, skew, tolerance) => {
     : band;
 };
 
-const growSeed = (seed, unused, mask, skew) => {
-  const tolerance = TOLERANCE_PIXELS * mask.metresPerPixel;
+const growSeed = (seed, unused, mask, { skew, tolerance }) => {
   const thicknessTolerance = Math.max(
     tolerance,
     THICKNESS_TOLERANCE * seed.thickness,
@@ -190,7 +189,12 @@ const trimExtensions = (candidate, candidates) => {
 export function* growPieces(
   fragments,
   mask,
-  { minThickness, maxThickness = MAX_THICKNESS, skew },
+  {
+    minThickness,
+    maxThickness = MAX_THICKNESS,
+    skew,
+    tolerance = TOLERANCE_PIXELS * mask.metresPerPixel,
+  },
 ) {
   const unused = new Set(
     fragments
@@ -204,7 +208,7 @@ export function* growPieces(
   for (const seed of unused) {
     unused.delete(seed);
     if (seed.length >= MIN_SEED_LENGTH) {
-      const candidate = growSeed(seed, unused, mask, skew);
+      const candidate = growSeed(seed, unused, mask, { skew, tolerance });
       if (candidate.core.isSquare || candidate.support >= MIN_OBLIQUE_LENGTH) {
         candidates.push({
           ...candidate,

@@ -4,7 +4,7 @@ import { sumBy } from '../../geometry/collections.js';
 import { containsPoint } from '../band.js';
 import { toWallEntity } from '../createEntities.js';
 
-const MIN_ROOM_AREA = 0.9;
+const MIN_ROOM_AREA = 0.75;
 const MAX_SPUR_LENGTH = 0.95;
 const MAX_FITTING_LENGTH = 1.9;
 const hasFreeEnd = (wall, walls) =>

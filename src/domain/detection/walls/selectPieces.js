@@ -1,12 +1,14 @@
 /** Drops the short pieces that letters, arrowheads and furniture leave, and keeps door nibs and window piers. */
 import { sumBy } from '../../geometry/collections.js';
 import { areTouching } from '../band.js';
+import { filterInSlices, mapInSlices } from '../slices.js';
 
 const MIN_MAJOR_LENGTH = 0.55;
 const MIN_MAJOR_SUPPORT = 0.3;
 const MIN_MAJOR_ELONGATION = 1.5;
 const MIN_TYPICAL_LENGTH = 1.5;
 const MIN_PIER_SIDE = 0.09;
+const MIN_PILASTER_SIDE = 0.15;
 const TOUCH_MARGIN = 0.02;
 
 export const haveSameThickness = (first, second) =>
@@ -16,27 +18,32 @@ const isMajor = ({ length, thickness, support }) =>
   length >= Math.max(MIN_MAJOR_LENGTH, MIN_MAJOR_ELONGATION * thickness) &&
   support >= MIN_MAJOR_SUPPORT;
 
-export const selectPieces = pieces => {
+/** Returns the long pieces, and the plausible short ones marked `isMinor` and, if they touch no long one, `isDetached`. */
+export function* selectPieces(pieces) {
   const majors = pieces.filter(isMajor);
   const isTypical = thickness =>
     sumBy(
       majors.filter(major => haveSameThickness(major.thickness, thickness)),
       major => major.support,
     ) >= MIN_TYPICAL_LENGTH;
-  const minors = pieces
-    .filter(piece => !isMajor(piece))
-    .map(piece => ({
+  const minors = yield* mapInSlices(
+    pieces.filter(piece => !isMajor(piece)),
+    piece => ({
       ...piece,
       isMinor: true,
       isDetached: !majors.some(major =>
         areTouching(piece, major, TOUCH_MARGIN),
       ),
-    }))
-    .filter(({ length, thickness, isDetached }) =>
+    }),
+  );
+  const plausible = yield* filterInSlices(
+    minors,
+    ({ length, thickness, isDetached }) =>
       isDetached
         ? Math.min(length, thickness) >= MIN_PIER_SIDE &&
           (isTypical(thickness) || isTypical(length))
-        : isTypical(thickness) || Math.min(length, thickness) >= 0.15,
-    );
-  return [...majors, ...minors];
-};
+        : Math.min(length, thickness) >= MIN_PILASTER_SIDE ||
+          isTypical(thickness),
+  );
+  return [...majors, ...plausible];
+}

@@ -1,0 +1,48 @@
+/** Reads walls that are drawn as single lines, which may wander and vary in width. */
+import { paintBand } from '../band.js';
+import { createRaster } from '../raster/raster.js';
+import { mapInSlices } from '../slices.js';
+import { getWeightedQuantile } from '../statistics.js';
+import { refineFaces } from './faces.js';
+import { growPieces } from './growPieces.js';
+
+// A line says nothing of the wall's thickness, so it gets that of a common block.
+const PEN_WALL_THICKNESS = 0.15;
+const WOBBLE = 0.07;
+const MIN_WEIGHT_SHARE = 0.52;
+const MIN_FRAGMENT_LENGTH = 0.08;
+
+export function* findPenPieces({ filledFragments, skew }, { darkness }) {
+  const measured = yield* mapInSlices(
+    filledFragments.filter(
+      ({ length, thickness }) =>
+        length >= Math.max(MIN_FRAGMENT_LENGTH, thickness),
+    ),
+    fragment => refineFaces(fragment, darkness),
+  );
+  const penWidth = getWeightedQuantile(
+    measured,
+    0.5,
+    ({ inkWidth }) => inkWidth,
+    ({ length, inkWidth }) => length * inkWidth,
+  );
+  const strokes = measured
+    .filter(
+      ({ inkWidth, thickness }) =>
+        inkWidth >= MIN_WEIGHT_SHARE * Math.max(penWidth, thickness),
+    )
+    .map(stroke => ({ ...stroke, thickness: WOBBLE }));
+  const mask = createRaster(darkness);
+  strokes.forEach(stroke =>
+    paintBand(mask, { ...stroke, thickness: 3 * WOBBLE }, 1, 0.02),
+  );
+  const pieces = yield* growPieces(strokes, mask, {
+    minThickness: 0,
+    skew,
+    tolerance: WOBBLE,
+  });
+  return {
+    mask,
+    pieces: pieces.map(piece => ({ ...piece, thickness: PEN_WALL_THICKNESS })),
+  };
+}
