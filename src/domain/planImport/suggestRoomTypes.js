@@ -4,7 +4,9 @@ import { maxBy } from '../geometry/collections.js';
 // Areas are in m² and widths in metres.
 const MAX_CUPBOARD_AREA = 1;
 const MAX_WC_AREA = 2.6;
-const MAX_BATH_AREA = 6.2;
+const MIN_BEDROOM_AREA = 6.2;
+const MIN_BEDROOM_WIDTH = 2.25;
+const MAX_BATH_AREA = 9;
 const MIN_LIVING_AREA = 24;
 const MAX_CORRIDOR_WIDTH = 1.6;
 const MAX_HALL_WIDTH = 2.5;
@@ -31,7 +33,9 @@ const suggestFromShape = room => {
   ) {
     return 'corridor';
   }
-  if (room.area <= MAX_BATH_AREA) {
+  if (
+    room.area <= (width < MIN_BEDROOM_WIDTH ? MAX_BATH_AREA : MIN_BEDROOM_AREA)
+  ) {
     return room.area <= MAX_WC_AREA ? 'wc' : 'bath';
   }
   if (room.area >= MIN_LIVING_AREA || doorCount >= 4) {

@@ -29,7 +29,9 @@ export default {
     gallery: 'Open gallery',
     openSettings: 'Open settings',
     opening: 'Opening the file…',
-    keepImage: 'Keep the current image',
+    galleryShort: 'Gallery',
+    replacesImage: 'A new image starts the import again.',
+    keepImage: 'Keep the current one',
     privacy: 'The plan is read on this device, with no connection.',
     tipsTitle: 'For a good result',
     tips: {
@@ -73,7 +75,7 @@ export default {
   detection: {
     title: 'Reading the plan',
     progress: 'Finding walls, doors and windows…',
-    failedTitle: 'No draft yet',
+
     noWalls: 'No walls detected — try a flatter, sharper photo',
     failedHint: 'A wrong scale can also hide the walls.',
     otherImage: 'Try another image',

@@ -29,7 +29,9 @@ export default {
     gallery: 'Ouvrir la galerie',
     openSettings: 'Ouvrir les réglages',
     opening: 'Ouverture du fichier…',
-    keepImage: 'Garder l’image actuelle',
+    galleryShort: 'Galerie',
+    replacesImage: 'Une nouvelle image recommence l’import.',
+    keepImage: 'Garder l’actuelle',
     privacy: 'Le plan est lu sur cet appareil, sans connexion.',
     tipsTitle: 'Pour un bon résultat',
     tips: {
@@ -73,7 +75,7 @@ export default {
   detection: {
     title: 'Lecture du plan',
     progress: 'Recherche des murs, portes et fenêtres…',
-    failedTitle: 'Pas d’ébauche',
+
     noWalls: 'Aucun mur détecté — essayez une photo plus à plat et plus nette',
     failedHint: 'Une échelle fausse peut aussi masquer les murs.',
     otherImage: 'Essayer une autre image',

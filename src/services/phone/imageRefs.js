@@ -4,6 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 
 import { listResizeSteps } from '../../domain/planImport/imageSize.js';
 import { readBinaryFile } from './binaryFiles.js';
+import { toFilePath } from './toFilePath.js';
 
 /**
  * Resolves to a native image of `source`, a URI or another native image, after
@@ -47,7 +48,7 @@ export const transformImage = (image, { quarterTurns, crop, size }) =>
 
 /** Resolves to the bytes of `image`, saved with the manipulator's `saveOptions`. */
 export const encodeImage = async (image, saveOptions) => {
-  const path = decodeURIComponent((await image.saveAsync(saveOptions)).uri);
+  const path = toFilePath((await image.saveAsync(saveOptions)).uri);
   const bytes = await readBinaryFile(path);
   await unlink(path);
   return bytes;

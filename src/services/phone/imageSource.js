@@ -12,6 +12,7 @@ import {
 import { Refusal } from '../../utils/refusal.js';
 import { measureImage, openImage } from './imageDecoder.js';
 import { openPdf } from './pdfRenderer.js';
+import { toFilePath } from './toFilePath.js';
 
 const CAMERA = {
   launch: launchCamera,
@@ -60,7 +61,7 @@ export const imageSource = {
   openSettings: () => openSettings('application'),
 
   readHeader: async (uri, length) =>
-    toByteArray(await read(decodeURIComponent(uri), length, 0, 'base64')),
+    toByteArray(await read(toFilePath(uri), length, 0, 'base64')),
 
   measureImage,
   openImage,

@@ -5,6 +5,7 @@ import { SaveFormat } from 'expo-image-manipulator';
 import { Refusal } from '../../utils/refusal.js';
 import { readBinaryFile, writeBinaryFile } from './binaryFiles.js';
 import { consumeImage, renderImage } from './imageRefs.js';
+import { toFilePath } from './toFilePath.js';
 
 // The library's largest scale; `maxDimension` then sets the size.
 const PAGE_SCALE = 10;
@@ -60,8 +61,7 @@ const loadPdf = async path => {
 
 /** `uri` must be the file picker's copy in the app's cache, because iOS may rewrite the file. */
 export const openPdf = async uri => {
-  // On Android the library does not decode a file URI.
-  const path = decodeURIComponent(uri.replace('file://', ''));
+  const path = toFilePath(uri);
   const { angles, pageCount } = await loadPdf(path);
 
   return {
