@@ -1,7 +1,53 @@
-import { Screen, ScreenHeader } from '../components/Common/index.js';
+import { useState } from 'react';
 
-const PriceListScreen = ({ route }) => (
-  <Screen header={<ScreenHeader title={route.name} />} />
-);
+import {
+  ChipGroup,
+  Screen,
+  ScreenHeader,
+  ScreenScroll,
+  SearchBar,
+} from '../components/Common/index.js';
+import PriceGroups, {
+  PRICE_FILTERS,
+} from '../components/Prices/PriceGroups.js';
+import PriceListActions from '../components/Prices/PriceListActions.js';
+import { useEstimate } from '../hooks/useEstimate.js';
+
+const PriceListScreen = () => {
+  const { project, t } = useEstimate();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(PRICE_FILTERS[0]);
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('estimate:prices.title')}
+          subtitle={project.name}
+        >
+          <SearchBar
+            label={t('estimate:prices.search')}
+            value={query}
+            onChange={setQuery}
+          />
+        </ScreenHeader>
+      }
+    >
+      <ScreenScroll>
+        {query === '' && <PriceListActions />}
+        <ChipGroup
+          isLabelHidden
+          label={t('estimate:prices.filter')}
+          options={PRICE_FILTERS.map(value => ({
+            value,
+            label: t(`estimate:prices.filters.${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
+        <PriceGroups filter={filter} query={query} />
+      </ScreenScroll>
+    </Screen>
+  );
+};
 
 export default PriceListScreen;

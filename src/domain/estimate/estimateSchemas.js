@@ -14,6 +14,7 @@ import { LINE_KINDS, LINE_STATUSES, listPriceParts } from './lines.js';
 import {
   CEMENT_BAG_WEIGHTS,
   DRAINAGE_TYPES,
+  OPTIONAL_SETTINGS,
   ROOF_COVERINGS,
   SETTING_RANGES,
 } from './settings.js';
@@ -92,8 +93,6 @@ const materialRow = object({
   lot: lot.required(),
   quantity: amount.required(),
 });
-
-const OPTIONAL_SETTINGS = ['marginPct', 'taxPct', 'budget'];
 
 const numericSettings = Object.fromEntries(
   Object.entries(SETTING_RANGES).map(([name, { min, max }]) => {

@@ -1,6 +1,9 @@
 /** The estimate's public interface. docs/estimating.md describes the method. */
+export { isWage } from './catalog/items.js';
+export { hasMaterials } from './catalog/works.js';
 export * from './edits/convertToPlan.js';
 export * from './edits/lineEdits.js';
+export * from './edits/lineInput.js';
 export {
   calibratePrices,
   changeCurrency,
@@ -14,7 +17,6 @@ export {
 } from './edits/priceEdits.js';
 export * from './edits/quickRoomEdits.js';
 export * from './edits/settingsEdits.js';
-export { isWage } from './catalog/items.js';
 export {
   findLine,
   FINISH_FACTORS,
@@ -34,7 +36,12 @@ export * from './present/presentEstimate.js';
 export * from './present/presentMaterials.js';
 export * from './present/presentPrices.js';
 export * from './present/presentWorking.js';
-export { getPriceItem, isCalibrated } from './prices.js';
+export { getPriceItem, isCalibrated, isUnusualPrice } from './prices.js';
 export * from './refreshEstimate.js';
+export { sumDecimals } from './rounding.js';
 export * from './settings.js';
-export { listPricesToCheck, summarizeEstimate } from './summarizeEstimate.js';
+export {
+  listPricesToCheck,
+  previewGrandTotal,
+  summarizeEstimate,
+} from './summarizeEstimate.js';

@@ -4,6 +4,8 @@ import { ITEM_CODES, ITEMS } from './catalog/items.js';
 import { removeFloatError } from './rounding.js';
 import { getEstimateSettings, REFERENCE_BAG_KG } from './settings.js';
 
+const MAX_USUAL_PRICE_RATIO = 5;
+
 const indexByCode = memoizeByObject(
   priceItems => new Map(priceItems.map(item => [item.code, item])),
 );
@@ -20,6 +22,12 @@ export const getBasePrice = (code, { cementBagKg }) =>
 export const isCalibrated = project =>
   getEstimateSettings(project).priceFactor !== null &&
   project.priceItems.every(item => item.source !== 'default');
+
+/** Whether a typed price is so far from a scaled one that its unit or a digit is probably wrong. */
+export const isUnusualPrice = (item, price) =>
+  item.source === 'scaled' &&
+  price > 0 &&
+  Math.max(price / item.price, item.price / price) > MAX_USUAL_PRICE_RATIO;
 
 /** Returns the item as it is while the user has typed no price for it. */
 export const createEstimatedItem = (project, code) => {

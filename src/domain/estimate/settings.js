@@ -21,6 +21,9 @@ export const DEFAULT_METHOD = {
   dwellingCount: 1,
 };
 
+/** These are null until the user adds them. */
+export const OPTIONAL_SETTINGS = ['budget', 'marginPct', 'taxPct'];
+
 const DEFAULT_SETTINGS = {
   ...DEFAULT_METHOD,
   marginPct: null,
@@ -48,9 +51,10 @@ export const SETTING_RANGES = {
 };
 
 export const ITEM_PRICE_RANGE = { min: 0, max: 1e9 };
+export const CALIBRATION_PRICE_RANGE = { ...ITEM_PRICE_RANGE, min: 0.01 };
 export const LINE_PRICE_RANGE = { min: 0, max: 1e11 };
 export const LINE_QUANTITY_RANGE = { min: 0, max: 1e6 };
-export const PACK_SIZE_RANGE = { min: 0.1, max: 1000 };
+export const PACK_SIZE_RANGE = { min: 0.1, max: 5000 };
 export const QUICK_ROOM_AREA_RANGE = { min: 1, max: 500 };
 export const MAX_LINE_TOTAL = 1e12;
 export const MAX_DESCRIPTION_LENGTH = 200;

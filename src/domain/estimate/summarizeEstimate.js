@@ -10,6 +10,7 @@ import {
   listPriceParts,
 } from './lines.js';
 import { getPriceItem, isCalibrated } from './prices.js';
+import { refreshEstimate } from './refreshEstimate.js';
 import {
   apportion,
   multiplyMoney,
@@ -160,6 +161,10 @@ export const summarizeEstimate = memoizeByObject(project => {
         : null,
   };
 });
+
+/** Returns the grand total that `editedProject` will have once it is refreshed. */
+export const previewGrandTotal = editedProject =>
+  summarizeEstimate(refreshEstimate(editedProject)).grandTotal;
 
 /** Returns the weights of the prices that the user has not confirmed, the costliest first. */
 export const listPricesToCheck = project =>

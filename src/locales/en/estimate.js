@@ -87,7 +87,8 @@ export default {
     item: 'Priced from',
     ownPrice: 'A price of my own',
     total: 'Line total',
-    finishFactor: '{{level}} finish {{factor}}',
+    finishFactor: '{{level}} finish',
+    confirmPrice: 'This price is right',
     sharedPrice: 'This price applies wherever the item is used.',
     quote: 'Type the price as it is quoted',
     priceCovers: 'Does this price include the materials?',
@@ -229,6 +230,8 @@ export default {
       flatSlab: 'Concrete slab with bitumen membrane',
     },
     drainageTypes: { septicTank: 'Septic tank', sewer: 'Sewer' },
+    dwellingHint:
+      'Each flat or house gets its own water tank, mains, meter and board.',
     usual: 'Usually {{value}}.',
   },
   materials: {
@@ -258,6 +261,8 @@ export default {
     rooms: 'Rooms',
     byLot: 'Totals by lot',
     showLines: 'See every line',
+    showLinesHint: 'Check and edit each quantity and price',
+    editRoom: 'Edit room',
     addRoom: 'Add a room',
     type: 'Room type',
     area: 'Area',
@@ -301,7 +306,7 @@ export default {
   },
   refusals: {
     lineTooLarge: 'Quantity × price is too large. Check both.',
-    zeroPrice: 'Enter a price above zero.',
+    notCalibrated: 'That project has no local prices yet.',
     tooManyRooms: 'A quick estimate holds up to {{limit}} rooms.',
   },
 };

@@ -88,7 +88,8 @@ export default {
     item: 'Origine du prix',
     ownPrice: 'Mon propre prix',
     total: 'Montant de la ligne',
-    finishFactor: 'Finition {{level}} {{factor}}',
+    finishFactor: 'Finition {{level}}',
+    confirmPrice: 'Ce prix est le bon',
     sharedPrice: 'Ce prix s’applique partout où l’article est utilisé.',
     quote: 'Saisir le prix tel qu’il est annoncé',
     priceCovers: 'Ce prix comprend-il les fournitures ?',
@@ -232,6 +233,8 @@ export default {
       flatSlab: 'Dalle en béton et étanchéité bitumineuse',
     },
     drainageTypes: { septicTank: 'Fosse septique', sewer: 'Tout-à-l’égout' },
+    dwellingHint:
+      'Chaque logement a son réservoir, ses arrivées, son compteur et son tableau.',
     usual: 'Valeur courante : {{value}}.',
   },
   materials: {
@@ -261,6 +264,8 @@ export default {
     rooms: 'Pièces',
     byLot: 'Totaux par lot',
     showLines: 'Voir toutes les lignes',
+    showLinesHint: 'Vérifier et modifier chaque quantité et chaque prix',
+    editRoom: 'Modifier la pièce',
     addRoom: 'Ajouter une pièce',
     type: 'Type de pièce',
     area: 'Surface',
@@ -306,7 +311,7 @@ export default {
   refusals: {
     lineTooLarge:
       'Quantité × prix donne un montant trop élevé. Vérifiez les deux.',
-    zeroPrice: 'Saisissez un prix supérieur à zéro.',
+    notCalibrated: 'Ce projet n’a pas encore de prix locaux.',
     tooManyRooms: 'Une estimation rapide compte au plus {{limit}} pièces.',
   },
 };

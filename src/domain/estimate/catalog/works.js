@@ -25,6 +25,9 @@ const listRecipeParts = ({ code, variant }) => {
 
 export const needsVariant = code => typeof WORKS[code].recipe === 'function';
 
+export const hasMaterials = work =>
+  listRecipeParts(work).some(({ code }) => !isWage(code));
+
 /** Returns `{ code, amount }` for the days of each wage in one unit of `work`. */
 export const listWorkWages = work =>
   listRecipeParts(work).filter(({ code }) => isWage(code));

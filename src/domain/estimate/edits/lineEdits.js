@@ -5,7 +5,7 @@ import { listWorkMaterials, listWorkWages } from '../catalog/works.js';
 import { findLine, getCatalogUnit, getFinishFactor } from '../lines.js';
 import { getPriceItem } from '../prices.js';
 import { getEstimateSettings } from '../settings.js';
-import { updateItem } from './priceEdits.js';
+import { resetItemPrice, updateItem } from './priceEdits.js';
 
 const PRICE_KEYS = ['unitPrice', 'includesMaterials', 'isPriceUnconfirmed'];
 
@@ -94,16 +94,30 @@ export const addLine = (
   return editLine({ ...project, estimateLines }, id, fields);
 };
 
+const hasTypedItemPrice = (project, line) =>
+  getPriceItem(project, line.priceCode)?.source === 'user';
+
 /** Returns the fields of a generated line that the user has changed. */
-export const listResettableFields = ({ isCustom, overrides }) => {
-  const fields = overrides.unit
+export const listResettableFields = (project, line) => {
+  if (line.isCustom) {
+    return [];
+  }
+  const fields = line.overrides.unit
     ? ['description', 'unit', 'lot']
     : Object.keys(RESET_KEYS);
-  return isCustom ? [] : fields.filter(field => field in overrides);
+  return fields.filter(
+    field =>
+      field in line.overrides ||
+      (field === 'unitPrice' && hasTypedItemPrice(project, line)),
+  );
 };
 
-export const resetLineField = (project, lineId, field) =>
-  removeOverrides(project, lineId, RESET_KEYS[field]);
+export const resetLineField = (project, lineId, field) => {
+  const { priceCode } = findLine(project, lineId);
+  return field === 'unitPrice' && priceCode
+    ? resetItemPrice(project, priceCode)
+    : removeOverrides(project, lineId, RESET_KEYS[field]);
+};
 
 /** Takes the line out of the totals. It can be restored. */
 export const deleteLine = (project, lineId) =>

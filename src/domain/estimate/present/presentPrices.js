@@ -3,6 +3,7 @@ import { getDisplayUnit } from '../../../utils/units.js';
 import { ITEMS, listPacks } from '../catalog/items.js';
 import { removeFloatError } from '../rounding.js';
 import { getEstimateSettings } from '../settings.js';
+import { summarizeEstimate } from '../summarizeEstimate.js';
 import {
   getFixedPackSize,
   getItemName,
@@ -36,6 +37,10 @@ export const presentPriceItem = (project, item, context) => {
   const quoteUnits = listQuoteUnits(project, item, context);
   const { size, label } =
     quoteUnits.find(({ name }) => name === item.pack?.name) ?? quoteUnits[0];
+  const weight = summarizeEstimate(project).priceWeights.find(
+    entry => entry.item === item,
+  );
+  const weightPct = Math.round(100 * (weight?.fraction ?? 0));
   return {
     code: item.code,
     source: item.source,
@@ -45,5 +50,11 @@ export const presentPriceItem = (project, item, context) => {
       removeFloatError(item.price * size),
     ),
     unit: label,
+    weightText:
+      weightPct > 0
+        ? context.t('estimate:checks.weight', {
+            pct: context.formatter.formatPercent(weightPct),
+          })
+        : null,
   };
 };

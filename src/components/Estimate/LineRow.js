@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { palette, sizes, spacing } from '../../constants/theme.js';
+import { AppText, Badge, Touchable } from '../Common/index.js';
+import Figure from './Figure.js';
+import FigureRow from './FigureRow.js';
+import Wrap from './Wrap.js';
+
+/** Returns "109.60 m² × $3.63 × 1.3" for a presented line. */
+export const formatCalculation = line =>
+  [line.quantityText, line.unit, '×', line.unitPriceText, line.finishFactorText]
+    .filter(Boolean)
+    .join(' ');
+
+const LineRow = ({ line, onPress }) => {
+  const { t } = useTranslation();
+  const { quantityOverridden, isCustom, overrides } = line.source;
+  return (
+    <Touchable onPress={onPress} style={lineStyles.row}>
+      <FigureRow trailing={<Figure>{line.totalText}</Figure>}>
+        <AppText variant="label">{line.description}</AppText>
+      </FigureRow>
+      <Wrap>
+        <AppText color="textSecondary">{formatCalculation(line)}</AppText>
+        {line.estimated && (
+          <Badge tone="warning" label={t('estimate:badges.estimated')} />
+        )}
+        {quantityOverridden && !isCustom && (
+          <Badge tone="info" label={t('estimate:badges.ownQuantity')} />
+        )}
+        {overrides.includesMaterials && (
+          <Badge tone="info" label={t('estimate:badges.withMaterials')} />
+        )}
+      </Wrap>
+    </Touchable>
+  );
+};
+
+export const lineStyles = StyleSheet.create({
+  row: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: palette.border,
+  },
+});
+
+export default LineRow;

@@ -1,0 +1,130 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, sizes, spacing } from '../../constants/theme.js';
+import { groupLines, presentLine } from '../../domain/estimate/index.js';
+import { useEstimate } from '../../hooks/useEstimate.js';
+import {
+  AppText,
+  Card,
+  Icon,
+  SectionTitle,
+  Touchable,
+} from '../Common/index.js';
+import ExcludedLineRow from './ExcludedLineRow.js';
+import Figure from './Figure.js';
+import FigureRow from './FigureRow.js';
+import LineRow from './LineRow.js';
+import LotMarker from './LotMarker.js';
+import Note from './Note.js';
+
+const EMPTY_LOT = { lines: [], subtotal: 0, sharePct: 0 };
+
+const GroupHeading = ({ children }) => (
+  <View style={styles.groupHeading}>
+    <SectionTitle>{children}</SectionTitle>
+  </View>
+);
+
+const LotLines = ({ lines, excludedLines, onEditLine }) => {
+  const { project, context, t } = useEstimate();
+  const presentLines = storedLines =>
+    storedLines.map(line => presentLine(project, line, context));
+  return (
+    <>
+      {groupLines(presentLines(lines), context).map(group => (
+        <Fragment key={group.kind}>
+          <GroupHeading>{group.name}</GroupHeading>
+          {group.lines.map(line => (
+            <LineRow
+              key={line.id}
+              line={line}
+              onPress={() => onEditLine(line.id)}
+            />
+          ))}
+        </Fragment>
+      ))}
+      {excludedLines.length > 0 && (
+        <GroupHeading>{t('estimate:lots.excluded')}</GroupHeading>
+      )}
+      {presentLines(excludedLines).map(line => (
+        <ExcludedLineRow key={line.id} line={line} />
+      ))}
+    </>
+  );
+};
+
+const LotCard = ({ lot, isOpen, onToggle, onEditLine }) => {
+  const { project, summary, t, formatter } = useEstimate();
+  const name = t(`common:lots.${lot}`);
+  const { lines, subtotal, sharePct } =
+    summary.lots.find(entry => entry.lot === lot) ?? EMPTY_LOT;
+  const excludedLines = project.estimateLines.filter(
+    line => line.lot === lot && line.status !== 'active',
+  );
+  const counts = Object.entries({
+    lineCount: lines.length,
+    estimatedCount: lines.filter(line => line.estimated).length,
+    excludedCount: excludedLines.length,
+  })
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(`estimate:lots.${key}`, { count }));
+
+  return (
+    <Card isFlush role="region" aria-label={name}>
+      <Touchable
+        aria-expanded={isOpen}
+        onPress={() => onToggle(!isOpen)}
+        style={styles.header}
+      >
+        <LotMarker lot={lot} />
+        <FigureRow
+          style={styles.titles}
+          trailing={
+            <>
+              <Figure variant="subheading">
+                {formatter.formatMoney(subtotal)}
+              </Figure>
+              <Note>{formatter.formatPercent(sharePct)}</Note>
+            </>
+          }
+        >
+          <AppText variant="subheading">{name}</AppText>
+          <Note>{counts.join(' · ')}</Note>
+        </FigureRow>
+        <Icon
+          name={isOpen ? 'chevron-up' : 'chevron-down'}
+          size={sizes.iconSmall}
+          color="textHint"
+        />
+      </Touchable>
+      {isOpen && (
+        <LotLines
+          lines={lines}
+          excludedLines={excludedLines}
+          onEditLine={onEditLine}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  titles: { flex: 1, marginLeft: spacing.xs },
+  groupHeading: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderTopWidth: sizes.border,
+    borderTopColor: palette.border,
+    backgroundColor: palette.page,
+  },
+});
+
+export default LotCard;

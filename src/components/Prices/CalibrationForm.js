@@ -1,0 +1,110 @@
+import {
+  calibratePrices,
+  CALIBRATION_PRICE_RANGE,
+  getCalibrationFactor,
+  getItemName,
+  getPriceItem,
+  previewGrandTotal,
+} from '../../domain/estimate/index.js';
+import { useEstimate } from '../../hooks/useEstimate.js';
+import { useQuoteForm } from '../../hooks/useQuoteForm.js';
+import { useSubmitEdit } from '../../hooks/useSubmitEdit.js';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  PinnedBar,
+  ScreenScroll,
+  SectionTitle,
+  SelectField,
+} from '../Common/index.js';
+import AmountRow from '../Estimate/AmountRow.js';
+import { BagWeightField } from '../Estimate/MethodChoices.js';
+import TintBox from '../Estimate/TintBox.js';
+import ProjectCurrencyField from './ProjectCurrencyField.js';
+import QuoteFields from './QuoteFields.js';
+
+const CalibrationPreview = ({ form }) => {
+  const { project, summary, t, formatter } = useEstimate();
+  const { formatMoney, formatNumber } = formatter;
+  const { item, quote, quoteUnit } = form;
+  const basePrice = item.basePrice * (quote?.pack ?? quoteUnit).size;
+  const factor = quote && getCalibrationFactor(project, item.code, quote);
+  const newTotal =
+    quote && previewGrandTotal(calibratePrices(project, item.code, quote));
+  return (
+    <TintBox>
+      <SectionTitle>{t('estimate:calibration.preview')}</SectionTitle>
+      <AmountRow
+        label={t('estimate:calibration.basePrice')}
+        text={formatNumber(basePrice, 4)}
+      />
+      <AmountRow
+        label={t('estimate:calibration.factor')}
+        text={quote ? `× ${formatNumber(factor, 4)}` : '–'}
+      />
+      <AmountRow
+        label={t('estimate:calibration.currentTotal')}
+        detail={summary.isReferencePriced && t('common:referencePrices')}
+        text={formatMoney(summary.grandTotal)}
+      />
+      <AmountRow
+        isStrong
+        label={t('estimate:calibration.newTotal')}
+        text={quote ? formatMoney(newTotal) : '–'}
+      />
+    </TintBox>
+  );
+};
+
+/** The body of the calibration screen, for the item `code`. */
+const CalibrationForm = ({ code, onSelectItem, onApplied }) => {
+  const { project, context, t } = useEstimate();
+  const submitEdit = useSubmitEdit();
+  const form = useQuoteForm({
+    item: getPriceItem(project, code),
+    range: CALIBRATION_PRICE_RANGE,
+    onSubmit: quote =>
+      submitEdit(current => calibratePrices(current, code, quote), onApplied),
+  });
+
+  const handleSelectItem = newCode => {
+    form.reset();
+    form.selectQuoteUnit(getPriceItem(project, newCode).pack?.name);
+    onSelectItem(newCode);
+  };
+
+  return (
+    <>
+      <ScreenScroll>
+        <AppText color="textSecondary">
+          {t('estimate:calibration.intro')}
+        </AppText>
+        <Card>
+          <ProjectCurrencyField />
+          <SelectField
+            label={t('estimate:calibration.item')}
+            options={project.priceItems.map(item => ({
+              value: item.code,
+              label: getItemName(project, item.code, context),
+            }))}
+            value={code}
+            onChange={handleSelectItem}
+          />
+          {code === 'cement' && <BagWeightField />}
+          <QuoteFields form={form} />
+          <CalibrationPreview form={form} />
+        </Card>
+      </ScreenScroll>
+      <PinnedBar>
+        {form.submitError && (
+          <Banner tone="danger" message={form.submitError} />
+        )}
+        <Button label={t('common:actions.apply')} onPress={form.submit} />
+      </PinnedBar>
+    </>
+  );
+};
+
+export default CalibrationForm;

@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { spacing } from '../../constants/theme.js';
+import { AppText, Badge, Touchable } from '../Common/index.js';
+import Figure from '../Estimate/Figure.js';
+import FigureRow from '../Estimate/FigureRow.js';
+import Note from '../Estimate/Note.js';
+import Wrap from '../Estimate/Wrap.js';
+
+const SOURCE_BADGES = {
+  default: { tone: 'neutral' },
+  scaled: { tone: 'warning' },
+  user: { tone: 'success', icon: 'checkmark' },
+};
+
+/** `price` is a presented price item. */
+const PriceRow = ({ price, onEdit }) => {
+  const { t } = useTranslation();
+  return (
+    <Touchable onPress={() => onEdit(price.code)} style={styles.row}>
+      <FigureRow trailing={<Figure color="brand">{price.priceText}</Figure>}>
+        <AppText variant="label">{price.name}</AppText>
+      </FigureRow>
+      <FigureRow
+        trailing={
+          <Note>{t('estimate:prices.perUnit', { unit: price.unit })}</Note>
+        }
+      >
+        <Wrap>
+          <Badge
+            label={t(`estimate:prices.sources.${price.source}`)}
+            {...SOURCE_BADGES[price.source]}
+          />
+          {price.weightText && <Note>{price.weightText}</Note>}
+        </Wrap>
+      </FigureRow>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});
+
+export default memo(PriceRow);

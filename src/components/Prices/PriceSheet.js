@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import {
+  getCalibrationFactor,
+  getPriceItem,
+  isCalibrated,
+  ITEM_PRICE_RANGE,
+  presentPriceItem,
+  resetItemPrice,
+  setItemPrice,
+} from '../../domain/estimate/index.js';
+import { useEstimate } from '../../hooks/useEstimate.js';
+import { useQuoteForm } from '../../hooks/useQuoteForm.js';
+import { useRunEdit, useSubmitEdit } from '../../hooks/useSubmitEdit.js';
+import { useTotalToast } from '../../hooks/useTotalToast.js';
+import { AppText, Button, FormSheet } from '../Common/index.js';
+import QuoteFields from './QuoteFields.js';
+import RescaleDialog from './RescaleDialog.js';
+
+/** Edits or resets the price of one item. */
+const PriceSheet = ({ code, onSaved, onClose }) => {
+  const { project, context, t } = useEstimate();
+  const submitEdit = useSubmitEdit();
+  const runEdit = useRunEdit();
+  const showTotal = useTotalToast('estimate:prices.saved');
+  const [calibration, setCalibration] = useState(null);
+  const item = getPriceItem(project, code);
+  const { name, priceText, unit } = presentPriceItem(project, item, context);
+
+  const handleSaved = (savedProject, quote) => {
+    onSaved?.();
+    if (isCalibrated(savedProject) || quote.price === 0) {
+      showTotal(savedProject);
+      onClose();
+    } else {
+      const factor = getCalibrationFactor(savedProject, code, quote);
+      setCalibration({ factor, referenceCode: code });
+    }
+  };
+
+  const form = useQuoteForm({
+    item,
+    range: ITEM_PRICE_RANGE,
+    onSubmit: quote =>
+      submitEdit(
+        current => setItemPrice(current, code, quote),
+        savedProject => handleSaved(savedProject, quote),
+      ),
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={name}
+      onClose={onClose}
+      secondaryAction={
+        item.source === 'user' && (
+          <Button
+            variant="neutral"
+            label={t('common:actions.reset')}
+            onPress={() =>
+              runEdit(current => resetItemPrice(current, code), onClose)
+            }
+          />
+        )
+      }
+    >
+      <AppText color="textSecondary">
+        {t(`estimate:prices.sourceHints.${item.source}`, {
+          price: priceText,
+          unit,
+        })}
+      </AppText>
+      <QuoteFields autoFocus form={form} />
+      {calibration && (
+        <RescaleDialog calibration={calibration} onClose={onClose} />
+      )}
+    </FormSheet>
+  );
+};
+
+export default PriceSheet;
