@@ -1,0 +1,113 @@
+/** A level's schedules of openings and of rooms. Each is a list of blocks, empty if it has no rows. */
+import { textStyles } from '../../../constants/documentTheme.js';
+import { palette } from '../../../constants/theme.js';
+import { ROOM_TYPES } from '../../project/enums.js';
+import { getRoomName } from '../../project/names.js';
+import { keepWithNext, repeatHeader } from '../layout/paginate.js';
+import { createFigureColumn, createTable } from '../layout/table.js';
+
+const CELL_PADDING = 2;
+const NO_VALUE = '–';
+
+// Feet and inches with fractions need wider columns.
+export const SCHEDULE_WIDTHS = {
+  metric: { table: 194, size: 56, sill: 30, area: 46 },
+  imperial: { table: 236, size: 88, sill: 40, area: 50 },
+};
+
+const createNumberColumn = (title, width) => ({
+  ...createFigureColumn(title, textStyles.sheetFigure),
+  width,
+});
+
+const createSchedule = (fonts, { title, columns, rows, totalRow, width }) => {
+  if (rows.length === 0) {
+    return [];
+  }
+  const table = createTable({ fonts, columns, width, padding: CELL_PADDING });
+  const header = table.createHeaderRow(textStyles.smallLabel);
+  const createUnruledRow = (cells, style) =>
+    table.createRow(cells, { style, rule: null });
+  return [
+    keepWithNext(
+      createUnruledRow(
+        [{ text: title, span: columns.length }],
+        textStyles.strong,
+      ),
+    ),
+    keepWithNext(header),
+    ...repeatHeader(header, [
+      ...rows.map(cells => table.createRow(cells)),
+      ...(totalRow ? [createUnruledRow(totalRow, textStyles.sheetStrong)] : []),
+    ]),
+  ];
+};
+
+export const createOpeningSchedule = (context, level, width) => {
+  const { fonts, t, formatter, openingSchedule } = context;
+  const { formatDimension } = formatter;
+  const widths = SCHEDULE_WIDTHS[formatter.unitSystem];
+  const openingIds = new Set(level.openings.map(opening => opening.id));
+  const levelRows = openingSchedule.rows
+    .map(row => ({
+      ...row,
+      count: row.openingIds.filter(id => openingIds.has(id)).length,
+    }))
+    .filter(row => row.count > 0);
+
+  return createSchedule(fonts, {
+    width,
+    title: t('documents:schedule.openings'),
+    columns: [
+      {
+        title: t('documents:schedule.mark'),
+        width: 22,
+        style: { ...textStyles.sheetStrong, color: palette.brandOnTint },
+      },
+      { title: t('documents:schedule.type'), style: textStyles.sheetText },
+      createNumberColumn(t('documents:schedule.openingSize'), widths.size),
+      createNumberColumn(t('documents:schedule.sill'), widths.sill),
+      createNumberColumn(t('documents:schedule.count'), 22),
+    ],
+    rows: levelRows.map(row => [
+      row.mark,
+      t(
+        `documents:schedule.${row.type}.${row.isExternal ? 'external' : 'internal'}`,
+      ),
+      [row.width, row.height].map(formatDimension).join(' × '),
+      row.type === 'window' ? formatDimension(row.sillHeight) : NO_VALUE,
+      formatter.formatNumber(row.count),
+    ]),
+  });
+};
+
+const sortRooms = rooms =>
+  [...rooms].sort(
+    (first, second) =>
+      ROOM_TYPES.indexOf(first.type) - ROOM_TYPES.indexOf(second.type) ||
+      first.nameNumber - second.nameNumber ||
+      second.area - first.area,
+  );
+
+export const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
+  const widths = SCHEDULE_WIDTHS[formatter.unitSystem];
+  return createSchedule(fonts, {
+    width,
+    title: t('documents:schedule.rooms'),
+    columns: [
+      { title: t('documents:columns.room'), style: textStyles.sheetText },
+      createNumberColumn(t('documents:schedule.roomSize'), widths.size),
+      createNumberColumn(t('documents:columns.area'), widths.area),
+    ],
+    rows: sortRooms(level.rooms).map(room => [
+      getRoomName(room, t),
+      (room.isRectangular ? '' : '≤ ') +
+        [room.width, room.depth].map(formatter.formatDimension).join(' × '),
+      formatter.formatArea(room.area),
+    ]),
+    totalRow: [
+      { text: t('documents:sheet.floorArea'), span: 2 },
+      formatter.formatArea(level.floorArea),
+    ],
+  });
+};
