@@ -12,6 +12,7 @@ import {
   Segments,
   UnitSystemField,
 } from '../components/Common/index.js';
+import BackupSection from '../components/Export/BackupSection.js';
 import { useSettingsStore } from '../hooks/useAppContext.js';
 import { useToast } from '../hooks/useToast.js';
 import { LANGUAGES } from '../locales/createI18n.js';
@@ -57,6 +58,8 @@ const PreferencesScreen = () => {
             {t('settings:newProjectsHint')}
           </AppText>
         </Card>
+
+        <BackupSection />
 
         <SectionTitle>{t('settings:beforeYouBuild')}</SectionTitle>
         <Banner message={t('common:disclaimer')} />

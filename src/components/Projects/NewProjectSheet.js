@@ -16,6 +16,7 @@ import {
   UnitSystemField,
 } from '../Common/index.js';
 import { createNameField } from './nameField.js';
+import OpenFileButton from './OpenFileButton.js';
 import TemplatePicker from './TemplatePicker.js';
 
 const DEFAULT_TEMPLATE_ID = 'bedroom3';
@@ -84,6 +85,7 @@ const NewProjectSheet = ({ onCreated, onClose }) => {
             />
           ))}
         </RowGroup>
+        <OpenFileButton onFinished={onClose} />
       </FormSheet>
     );
   }
