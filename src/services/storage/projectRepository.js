@@ -1,7 +1,7 @@
 /**
  * Projects on the device. Each has a document and a row:
- * `{ id, summary, saveId, updatedAt, deleted, syncState, ownerId, baseRevision }`.
- * `saveId` changes whenever the stored document does.
+ * `{ id, summary, saveId, updatedAt, deleted, syncState, isConflictCopy }` with the
+ * fields of ../sync/projectRows.js. `saveId` changes whenever the stored document does.
  */
 import { summarizeProject } from '../../domain/editing/summarizeProject.js';
 import {
@@ -11,15 +11,38 @@ import {
 import { createEmitter } from '../../utils/createEmitter.js';
 import { createId } from '../../utils/createId.js';
 import { Refusal } from '../../utils/refusal.js';
+import { ACCOUNT_KEY, markUnsynced, NEW_ROW } from '../sync/projectRows.js';
 import { TABLES } from './tables.js';
 
-const NEW_ROW = { deleted: false, baseRevision: 0 };
+const markEdited = row =>
+  markUnsynced({
+    ...row,
+    updatedAt: new Date().toISOString(),
+    isConflictCopy: false,
+  });
 
-const markEdited = row => ({
-  ...row,
-  updatedAt: new Date().toISOString(),
-  syncState: row.ownerId ? 'pending' : 'local',
-});
+/** Stores `document` as a new project `id`, with the owner, summary and date of `row`. */
+export const storeConflictCopy = async (
+  { putDocument, putRow },
+  { id, row: { ownerId, summary, updatedAt }, document },
+) => {
+  const copy = copyProject(document, { id, suffix: CONFLICT_COPY_SUFFIX });
+  await putDocument(copy);
+  await putRow(
+    markUnsynced({
+      ...NEW_ROW,
+      id,
+      ownerId,
+      updatedAt,
+      isConflictCopy: true,
+      saveId: createId(),
+      summary: { ...summary, name: copy.name },
+    }),
+  );
+};
+
+export const isSameDocument = (first, second) =>
+  JSON.stringify(first) === JSON.stringify(second);
 
 export const createProjectRepository = ({
   database,
@@ -27,8 +50,12 @@ export const createProjectRepository = ({
   createUuid,
 }) => {
   const changeEmitter = createEmitter();
+  const editEmitter = createEmitter();
   // Only browsers have other tabs.
-  tabChannel?.subscribe(changeEmitter.emit);
+  tabChannel?.subscribe(
+    ({ projectChanges }) =>
+      projectChanges && changeEmitter.emit(projectChanges),
+  );
 
   /** Runs `callback` in one transaction, then reports the rows that it changed. */
   const transact = async callback => {
@@ -39,6 +66,7 @@ export const createProjectRepository = ({
       getDocument: id => get(TABLES.documents, id),
       getValue: key => get(TABLES.values, key),
       setValue: (key, value) => put(TABLES.values, key, value),
+      removeValue: key => remove(TABLES.values, key),
       putDocument: document => put(TABLES.documents, document.id, document),
       putRow: row => {
         changes.push({ id: row.id, row });
@@ -60,29 +88,22 @@ export const createProjectRepository = ({
       });
     if (changes.length > 0) {
       changeEmitter.emit(changes);
-      tabChannel?.publish(changes);
+      tabChannel?.publish({ projectChanges: changes });
     }
     return result;
   };
 
-  const storeConflictCopy = async (
-    { getDocument, putDocument, putRow },
-    row,
-  ) => {
-    const copy = copyProject(await getDocument(row.id), {
-      id: createUuid(),
-      suffix: CONFLICT_COPY_SUFFIX,
-    });
-    await putDocument(copy);
-    await putRow(
-      markEdited({
-        ...NEW_ROW,
-        id: copy.id,
-        ownerId: row.ownerId,
-        saveId: createId(),
-        summary: { ...row.summary, name: copy.name },
-      }),
-    );
+  const transactEdit = async callback => {
+    const result = await transact(callback);
+    editEmitter.emit();
+    return result;
+  };
+
+  const keepReplacedVersion = async (operations, row, newDocument) => {
+    const document = await operations.getDocument(row.id);
+    if (!isSameDocument(document, newDocument)) {
+      await storeConflictCopy(operations, { id: createUuid(), row, document });
+    }
   };
 
   return {
@@ -90,6 +111,9 @@ export const createProjectRepository = ({
 
     /** `listener` receives `[{ id, row }]`, with a null row for a removed project. */
     subscribe: changeEmitter.subscribe,
+
+    /** `listener` is called after each save, deletion or restoration made in this tab. */
+    subscribeToEdits: editEmitter.subscribe,
 
     listRows: () => transact(({ listRows }) => listRows()),
 
@@ -103,18 +127,19 @@ export const createProjectRepository = ({
     /**
      * `baseSaveId` is the `saveId` that the edit started from. A version stored
      * since then, by sync or by another tab, is kept as a conflict copy.
-     * `ownerId` applies to a new project only.
+     * `ownerId` applies to a new project only, and defaults to the device's account.
      */
     saveProject: async (document, { baseSaveId, ownerId = null } = {}) => {
       const summary = summarizeProject(document);
-      return transact(async operations => {
+      return transactEdit(async operations => {
+        const account = await operations.getValue(ACCOUNT_KEY);
         const storedRow = await operations.getRow(document.id);
         if (storedRow && storedRow.saveId !== baseSaveId) {
-          await storeConflictCopy(operations, storedRow);
+          await keepReplacedVersion(operations, storedRow, document);
         }
         const row = markEdited({
           ...NEW_ROW,
-          ownerId,
+          ownerId: ownerId ?? account?.userId ?? null,
           ...storedRow,
           id: document.id,
           summary,
@@ -130,7 +155,7 @@ export const createProjectRepository = ({
     },
 
     setDeleted: (id, deleted) =>
-      transact(async ({ getRow, putRow }) =>
+      transactEdit(async ({ getRow, putRow }) =>
         putRow(markEdited({ ...(await getRow(id)), deleted })),
       ),
   };
