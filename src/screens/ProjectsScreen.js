@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import SyncNotice from '../components/Account/SyncNotice.js';
 import Logo from '../components/App/Logo.js';
 import {
   Button,
@@ -95,6 +96,7 @@ const ProjectsScreen = ({ navigation }) => {
   }
   return (
     <Screen header={header}>
+      <SyncNotice />
       {rows?.length > 0 && (
         <ProjectList rows={rows} onOpen={openRow} onShowMenu={setMenuRow} />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import SyncBadge from '../Account/SyncBadge.js';
 import {
   AppText,
   Badge,
@@ -13,13 +14,6 @@ import {
   Touchable,
 } from '../Common/index.js';
 import Thumbnail from '../Drawing/Thumbnail.js';
-
-const SYNC_BADGES = {
-  local: { tone: 'neutral', icon: 'phone-portrait-outline' },
-  pending: { tone: 'info', icon: 'cloud-upload-outline' },
-  synced: { tone: 'success', icon: 'cloud-done-outline' },
-  conflict: { tone: 'danger', icon: 'git-compare-outline' },
-};
 
 const ProjectCard = ({ row, onOpen, onShowMenu }) => {
   const { t } = useTranslation();
@@ -60,14 +54,13 @@ const ProjectCard = ({ row, onOpen, onShowMenu }) => {
           <AppText variant="caption" color="textHint">
             {t('projects:edited', { date: formatDateTime(row.updatedAt) })}
           </AppText>
-          <AppText variant="subheading" color="brand">
-            {formatMoney(summary.grandTotal)}
-          </AppText>
+          {!summary.isNewerFormat && (
+            <AppText variant="subheading" color="brand">
+              {formatMoney(summary.grandTotal)}
+            </AppText>
+          )}
           <View style={styles.badges}>
-            <Badge
-              label={t(`projects:syncStates.${row.syncState}`)}
-              {...SYNC_BADGES[row.syncState]}
-            />
+            <SyncBadge row={row} />
             {summary.isReferencePriced && summary.grandTotal > 0 && (
               <Badge tone="warning" label={t('common:referencePrices')} />
             )}

@@ -21,7 +21,6 @@ const createStoredRow = document => ({
   deleted: false,
   syncState: 'local',
   ownerId: null,
-  baseRevision: 0,
 });
 
 /** Writes `projects` to IndexedDB before the app first loads. */
