@@ -85,6 +85,15 @@ export const createFormatter = ({
 
     formatMoney: amount => formatCurrency(amount, 0),
 
+    /** An approximate amount, with no minor unit. */
+    formatRoundMoney: amount =>
+      formatWithOptions(amount, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: 0,
+        maximumFractionDigits: 0,
+      }),
+
     /** Prices are stored unrounded, so a small one keeps more decimals than a total. */
     formatUnitPrice: price => {
       if (price < 1) {
