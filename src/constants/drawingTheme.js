@@ -67,3 +67,61 @@ export const drawingStyles = {
   roomDetail: { layer: 'labels', fill: palette.textSecondary, font: 'regular' },
   openingMark: { layer: 'marks', fill: palette.brandOnTint, font: 'semibold' },
 };
+
+/** Over an imported image, floors and walls let it show through. */
+export const tracingStyles = Object.fromEntries(
+  Object.entries(drawingStyles).map(([name, style]) => [
+    name,
+    { ...style, fillOpacity: { rooms: 0.35, walls: 0.8 }[style.layer] },
+  ]),
+);
+
+/** Sizes on the editor's canvas, in pixels at every zoom. */
+export const canvasSizes = {
+  text: 11,
+  wideText: 13,
+  tagText: 12,
+  tagHeight: 22,
+  measureOffset: 18,
+  measureTick: 4,
+  handleRadius: 7,
+  markerRadius: 5,
+  highlightMargin: 2,
+  fingerRadius: 48,
+  dragThreshold: 8,
+  overscan: 160,
+};
+
+const createScreenPen = (stroke, pixels, fields) => ({
+  stroke,
+  penWidth: pixels / PIXELS_PER_PEN_MILLIMETRE,
+  ...fields,
+});
+
+const createTag = color =>
+  createScreenPen(color, canvasSizes.tagHeight, { lineCap: 'round' });
+
+/** The styles of what only the editor draws. */
+export const editorStyles = {
+  gridMinor: createScreenPen('#F0F3F7', 1),
+  gridMajor: createScreenPen('#E1E7EF', 1),
+  wall: { fill: palette.text, fillOpacity: 0.14 },
+  hover: { fill: palette.brandAccent, fillOpacity: 0.55 },
+  hoverArea: { fill: palette.brandAccent, fillOpacity: 0.07 },
+  selection: { fill: palette.brandAccent },
+  selectionArea: createScreenPen(palette.brandAccent, 2, {
+    fill: palette.brandAccent,
+    fillOpacity: 0.12,
+  }),
+  refusal: { fill: drawingStyles.invalidArea.fill, fillOpacity: 0.45 },
+  refusalArea: createScreenPen(palette.danger, 2, {
+    fill: palette.danger,
+    fillOpacity: 0.12,
+  }),
+  guide: createScreenPen('#DB2777', 1, DASHED),
+  measure: createScreenPen(palette.brand, 1),
+  handle: createScreenPen(palette.brand, 2, PAPER_FILL),
+  tag: createTag(palette.text),
+  editableTag: createTag(palette.brand),
+  tagText: { fill: palette.textInverse, font: 'semibold' },
+};

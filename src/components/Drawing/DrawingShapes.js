@@ -19,6 +19,7 @@ const StyledPath = memo(({ paint, pathData }) => (
   <Path
     d={pathData}
     fill={paint.fill ?? 'none'}
+    fillOpacity={paint.fillOpacity}
     stroke={paint.stroke}
     strokeWidth={toPixels(paint.penWidth ?? 0)}
     strokeDasharray={paint.dash?.map(toPixels)}

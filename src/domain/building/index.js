@@ -6,13 +6,13 @@ export {
   getPosts,
 } from './columns.js';
 export { findRoomAt, getBuilding, getLevelPlan } from './getBuilding.js';
+export { MAX_JOIN_GAP, MIN_CROSSING_SINE } from './joins.js';
 export { getMasonry, getRoomWallArea } from './masonry.js';
 export { findOpeningProblem } from './openings.js';
 export { reconcileLevelRooms, reconcileRooms } from './reconcileRooms.js';
 export { getFaceElevation } from './roof/faces.js';
 export { getRoof } from './roof/getRoof.js';
 export { findEnclosedSpaces, MIN_ROOM_WIDTH } from './spaces.js';
-export { buildStair } from './stairs.js';
 export {
   getGrownFootprint,
   getRoomCeiling,

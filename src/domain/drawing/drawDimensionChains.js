@@ -91,7 +91,9 @@ const getRoomSpans = (level, side, facadesByWallId) =>
 /** Returns the edges of the openings that face the side, also from behind a veranda. */
 const getOpeningStops = (level, side) => {
   const walls = level.walls.filter(
-    wall => wall.outerSide * dot(wall.normal, side.normal) > MIN_ALIGNED_COSINE,
+    wall =>
+      !wall.isOpen &&
+      wall.outerSide * dot(wall.normal, side.normal) > MIN_ALIGNED_COSINE,
   );
   const openings = walls
     .flatMap(wall => wall.openings)

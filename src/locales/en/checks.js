@@ -1,4 +1,9 @@
 export default {
+  title: 'Plan checks',
+  button_one: 'Plan checks: {{count}} thing to fix',
+  button_other: 'Plan checks: {{count}} things to fix',
+  buttonPassed: 'Plan checks: all passed',
+  allPassed: 'Nothing to fix: the walls close, and every room can be reached.',
   wallNotClosed: {
     title: 'A wall does not close',
     hint: 'Drag its end onto another wall. A space left open is not counted as a room.',

@@ -1,1 +1,202 @@
-export default {};
+export default {
+  canvas: 'Plan: {{level}}',
+  toolBar: 'Tools',
+  selection: 'Selection',
+  import: 'Import',
+  turn: 'Turn 90°',
+  tools: {
+    select: 'Select',
+    wall: 'Wall',
+    room: 'Room',
+    door: 'Door',
+    window: 'Window',
+    stair: 'Stair',
+    measure: 'Measure',
+  },
+  hints: {
+    emptyLevel: 'Start with the Room or Wall tool.',
+    select: { idle: 'Tap anything to edit it. Drag a wall to move it.' },
+    wall: {
+      idle: 'Drag a wall, or tap where it starts.',
+      drawing: 'Tap the next corner, or type a length.',
+    },
+    room: {
+      idle: 'Drag a rectangle, or type its inside size.',
+      sizing: 'Tap the opposite corner.',
+      placing: 'Now tap the plan where the room goes.',
+    },
+    door: { idle: 'Tap a wall where the doorway goes.' },
+    window: { idle: 'Tap a wall where the window goes.' },
+    stair: { idle: 'Drag from the first step towards the top.' },
+    measure: {
+      idle: 'Drag between two points, or tap the first.',
+      measuring: 'Tap the second point.',
+      measured: 'Drag or tap to measure again.',
+    },
+  },
+  settings: { wall: 'New walls', door: 'New doors', window: 'New windows' },
+  variants: { wall: 'Open side', room: 'Veranda', door: 'Passage' },
+  drawTowards: {
+    left: 'Draw left',
+    up: 'Draw up',
+    down: 'Draw down',
+    right: 'Draw right',
+  },
+  newRoom: {
+    width: 'Width of the new room',
+    depth: 'Depth of the new room',
+    add: 'Add the room',
+  },
+  view: {
+    furniture: 'Show furniture',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    fit: 'Fit to screen',
+  },
+  destinations: { Viewer: '3D', Estimate: 'Estimate', Export: 'Export' },
+  live: {
+    floorArea: 'Floor area',
+    total: 'Total cost',
+    referenceTotal: 'In reference prices',
+  },
+  dimension: { title: 'Change this dimension', label: 'New length' },
+  fields: {
+    name: 'Name',
+    type: 'Type',
+    finishLevel: 'Finish level',
+    material: 'Material',
+    length: 'Length',
+    width: 'Width',
+    depth: 'Depth',
+    height: 'Height',
+    thickness: 'Thickness',
+    sillHeight: 'Sill height',
+    steps: 'Steps',
+    rotation: 'Angle (°)',
+    x: 'Centre X',
+    y: 'Centre Y',
+    x1: 'Start X',
+    y1: 'Start Y',
+    x2: 'End X',
+    y2: 'End Y',
+  },
+  distanceFrom: {
+    left: 'From left',
+    right: 'From right',
+    top: 'From top',
+    bottom: 'From bottom',
+  },
+  wall: {
+    outer: 'Outside wall',
+    inner: 'Inside wall',
+    open: 'Open side',
+    summary: '{{area}} without its openings',
+    openSummary: 'The edge of a room, with no wall',
+    split: 'Split',
+    splitTitle: 'Split the wall',
+    centreLine: 'Centre line',
+    add: {
+      door: 'Add a door',
+      window: 'Add a window',
+      passage: 'Add a passage',
+    },
+  },
+  opening: {
+    outside: 'Outside',
+    threshold: 'Threshold height',
+    flipHinge: 'Flip hinge',
+    flipSide: 'Flip side',
+    doesNotFit: 'It does not fit its wall. Move it or make it smaller.',
+  },
+  stair: {
+    summary: 'Riser {{rise}} · Going {{going}}',
+    reverse: 'Reverse',
+    steep:
+      'These steps are steep. Make the stair longer, or change the number of steps.',
+    noLevelAbove:
+      'There is no level above yet. Add one for this stair to reach.',
+  },
+  room: {
+    summary: '{{area}} · Perimeter {{perimeter}}',
+    overallWidth: 'Overall width',
+    overallDepth: 'Overall depth',
+    courtyard: 'Courtyard',
+    courtyardHint: 'Open to the sky: no slab, roof or floor area',
+    contents: 'In this room',
+    walls: {
+      left: 'Left wall',
+      right: 'Right wall',
+      top: 'Top wall',
+      bottom: 'Bottom wall',
+    },
+    resetFurniture: 'Place the furniture again',
+  },
+  levels: {
+    title: 'Levels',
+    options: 'Level options',
+    add: 'Add a level',
+    summary: '{{area}} · {{height}} floor to floor',
+    rooms_one: '{{count}} room',
+    rooms_other: '{{count}} rooms',
+    emptyHint:
+      'Draw one room, then the next against it: they share a wall. Sizes are inside sizes, from wall face to wall face.',
+    floorHeight: 'Floor height',
+    floorHeightHint: 'Floor to floor. Full-height walls and stairs follow it.',
+    showUnderlay: 'Show the imported image',
+    removeUnderlay: 'Remove the imported image',
+    delete: 'Delete level',
+    deleteTitle: 'Delete “{{level}}”?',
+    deleteMessage:
+      'Its walls, rooms and stairs go with it. Undo brings it back.',
+    contents: {
+      outerWalls: {
+        title: 'From the outer walls',
+        hint: 'The outline of “{{level}}”, ready to divide',
+      },
+      copy: {
+        title: 'As a copy',
+        hint: 'The rooms of “{{level}}”. Outside doors become windows',
+      },
+      empty: { title: 'Empty', hint: 'Draw it over the level below' },
+      image: {
+        title: 'From an image',
+        hint: 'A photo, a scan or a PDF of its plan',
+      },
+    },
+  },
+  refusals: {
+    wallTooShort: 'A wall must be at least {{limit, length}} long.',
+    wallTooLong: 'A wall cannot be longer than {{limit, length}}.',
+    wallExists: 'There is already a wall here.',
+    tooManyWalls: 'A level cannot have more than {{limit, number}} walls.',
+    tooManyLevels: 'A project cannot have more than {{limit}} levels.',
+    lastLevel: 'A project needs at least one level.',
+    outsideSheet: 'The plan must stay within {{limit, length}} of its origin.',
+    selfCrossing: 'The walls of a room cannot cross each other.',
+    roomLost:
+      'That would leave no space for a room. To remove the room, delete its wall.',
+    roomTooSmall: 'A room must be at least {{limit, length}} each way.',
+    roomExists: 'There is already a room here.',
+    roomOverlaps:
+      'Rooms cannot overlap. Place it against a wall, or wholly inside a room.',
+    roomWallsShared:
+      'Other rooms need all of these walls. Delete one wall to merge this room with its neighbour.',
+    sizeUnreachable:
+      'This shape cannot take that size. Move its walls one at a time.',
+    splitOutsideWall:
+      'Split the wall between its ends. It is {{wallLength, length}} long.',
+    splitInOpening: 'A wall cannot be split through a door or a window.',
+    openingNeedsWall: 'Doors and windows go in a wall. Tap one.',
+    opening: {
+      openWall:
+        'An open side cannot hold a door or a window. Delete them first.',
+      tooWide:
+        'An opening {{width, length}} wide does not fit in a wall {{wallLength, length}} long.',
+      outsideWall: 'A door or window would run past the end of its wall.',
+      tooTall:
+        'An opening that reaches {{top, length}} does not fit in a wall {{wallHeight, length}} high.',
+      crossesWall: 'A wall would run into a door or window.',
+      overlapsOpening: 'Two openings would overlap.',
+    },
+  },
+};

@@ -1,4 +1,10 @@
 export default {
+  title: 'Contrôles du plan',
+  button_one: 'Contrôles du plan : {{count}} point à corriger',
+  button_other: 'Contrôles du plan : {{count}} points à corriger',
+  buttonPassed: 'Contrôles du plan : rien à corriger',
+  allPassed:
+    'Rien à corriger : les murs sont fermés et chaque pièce est accessible.',
   wallNotClosed: {
     title: 'Un mur n’est pas raccordé',
     hint: 'Faites glisser son extrémité sur un autre mur. Un espace ouvert ne compte pas comme une pièce.',

@@ -1,5 +1,6 @@
 /** Finds what would make the estimate wrong or the house unusable. */
 import { findRoomAt, getBuilding } from '../../building/index.js';
+import { memoizeByObject } from '../../building/memoize.js';
 import { maxBy } from '../../geometry/collections.js';
 import { findReachableRooms } from './reachability.js';
 import { findUnclosedEnds } from './unclosedWalls.js';
@@ -60,12 +61,7 @@ const checkRequiredRooms = levels => {
     : [];
 };
 
-/**
- * Returns `{ code, levelId, elementId, point, params }` for each finding.
- * `elementId` is null when it concerns a whole level or the whole house.
- */
-export const checkPlan = project => {
-  const building = getBuilding(project);
+const checkBuilding = memoizeByObject(building => {
   const { levels } = building;
   const stairlessLevels = levels.filter((level, index) =>
     lacksStair(level, levels[index - 1]),
@@ -104,4 +100,10 @@ export const checkPlan = project => {
     ),
     ...checkRequiredRooms(levels),
   ];
-};
+});
+
+/**
+ * Returns `{ code, levelId, elementId, point, params }` for each finding.
+ * `elementId` is null when it concerns a whole level or the whole house.
+ */
+export const checkPlan = project => checkBuilding(getBuilding(project));

@@ -1,0 +1,92 @@
+/**
+ * People draw inside sizes, but walls are stored by centre line. A draft wall is
+ * one that the Wall tool drew in the open and that bounds no room yet: once it
+ * does, it moves out so that the drawn line is its inside face.
+ */
+import { findRoomAt, getLevelPlan } from '../../building/index.js';
+import { TOLERANCE } from '../../geometry/point.js';
+import { getBoundaryDistance } from '../../geometry/polygon.js';
+import { getAxisPoint } from '../../geometry/segment.js';
+import { offsetWalls } from '../edits/offsetWalls.js';
+import {
+  getSine,
+  getWallDistance,
+  isOnLine,
+  isParallel,
+} from '../wallGeometry.js';
+
+/** Also true for the walls of a room that has been opened, which have moved out already. */
+const hasBoundedRoom = (wall, documentRooms) =>
+  wall.faces.some(face => face.roomId !== null) ||
+  [1, -1].some(side => {
+    const facePoint = getAxisPoint(
+      wall,
+      wall.length / 2,
+      (side * wall.thickness) / 2,
+    );
+    return documentRooms.some(
+      ({ polygon }) => getBoundaryDistance(facePoint, polygon) <= TOLERANCE,
+    );
+  });
+
+/** Splits the walls into `draftWalls` and `fixedWalls`, which include those of the level below. */
+export const classifyWalls = ({ level, levelBelow, draftWallIds }) => {
+  const { rooms, underlay } = level.source;
+  // The first outline of a house is a draft even if the app was closed halfway round it.
+  const isFirstOutline = rooms.length === 0 && !underlay && !levelBelow;
+  const isDraft = wall =>
+    isFirstOutline ||
+    (draftWallIds.includes(wall.id) && !hasBoundedRoom(wall, rooms));
+  return {
+    draftWalls: level.walls.filter(isDraft),
+    fixedWalls: [
+      ...level.walls.filter(wall => !isDraft(wall)),
+      ...(levelBelow?.walls ?? []),
+    ],
+  };
+};
+
+/** True for a partition, and for a wall traced over an image: both are drawn by their middle. */
+export const isDrawnByCentre = (level, axis) =>
+  Boolean(
+    level.source.underlay?.isVisible ||
+    findRoomAt(level, getAxisPoint(axis, axis.length / 2)),
+  );
+
+export const isInLineWith = (axis, walls) =>
+  walls.some(wall => isOnLine(axis.start, wall) && isOnLine(axis.end, wall));
+
+const getInset = (axis, walls) =>
+  Math.max(
+    0,
+    ...walls
+      .filter(wall => !isParallel(axis, wall))
+      .map(wall => wall.thickness / 2 / getSine(axis, wall)),
+  );
+
+/** Returns how much of a new wall's `axis` is inside the fixed wall that it starts on. */
+export const getStartInset = (axis, fixedWalls) =>
+  getInset(
+    axis,
+    fixedWalls.filter(wall => getWallDistance(axis.start, wall) <= TOLERANCE),
+  );
+
+/** The same for its end, which may be on a fixed wall's line where the next wall will continue it. */
+export const getEndInset = (axis, fixedWalls) =>
+  getInset(
+    axis,
+    fixedWalls.filter(wall => isOnLine(axis.end, wall)),
+  );
+
+/** Moves out those of `wallIds` that have become outer walls of the document `level`. */
+export const moveOutClosedWalls = (level, wallIds) =>
+  offsetWalls(
+    level,
+    new Map(
+      getLevelPlan(level)
+        .walls.filter(
+          wall => wallIds.includes(wall.id) && wall.outerSide && !wall.isOpen,
+        )
+        .map(wall => [wall.id, (wall.outerSide * wall.thickness) / 2]),
+    ),
+  );
