@@ -1,7 +1,22 @@
-import { Screen, ScreenHeader } from '../components/Common/index.js';
+import PlanEditor from '../components/Plan/PlanEditor.js';
+import PlanEditorProvider from '../components/Plan/PlanEditorProvider.js';
+import { useStores } from '../hooks/useAppContext.js';
+import { useProject } from '../hooks/useProject.js';
 
-const PlanEditorScreen = ({ route }) => (
-  <Screen header={<ScreenHeader title={route.name} />} />
-);
+const PlanEditorScreen = () => {
+  const project = useProject();
+  const { applyEdit, undo, redo } = useStores().openProject.getState();
+  return (
+    <PlanEditorProvider
+      project={project}
+      applyEdit={applyEdit}
+      undo={undo}
+      redo={redo}
+      initialToolName={project.levels[0].walls.length > 0 ? 'select' : 'room'}
+    >
+      <PlanEditor />
+    </PlanEditorProvider>
+  );
+};
 
 export default PlanEditorScreen;

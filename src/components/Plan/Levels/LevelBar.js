@@ -1,0 +1,116 @@
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import LayersPlus from 'lucide-react-native/icons/layers-plus';
+import { useTranslation } from 'react-i18next';
+
+import { sizes, spacing } from '../../../constants/theme.js';
+import { getLevelName } from '../../../domain/project/names.js';
+import { Chip, IconButton } from '../../Common/index.js';
+import ChecksButton from '../ChecksButton.js';
+import { useEditorActions, useEditorContext } from '../usePlanEditor.js';
+import AddLevelSheet from './AddLevelSheet.js';
+import LevelSheet from './LevelSheet.js';
+
+const LevelChips = () => {
+  const { t } = useTranslation();
+  const { project, level: openLevel } = useEditorContext();
+  const { setLevel } = useEditorActions();
+  const scrollRef = useRef(null);
+
+  // A level that has just been added is at the far end.
+  const scrollToChip = ({ nativeEvent }) =>
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - sizes.touchTarget),
+    });
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+    >
+      <View
+        role="radiogroup"
+        aria-label={t('plan:levels.title')}
+        style={styles.chips}
+      >
+        {project.levels.map((level, index) => (
+          <Chip
+            key={level.id}
+            role="radio"
+            aria-checked={level.id === openLevel.id}
+            label={getLevelName(level, index, t)}
+            isSelected={level.id === openLevel.id}
+            onLayout={event => level.id === openLevel.id && scrollToChip(event)}
+            onPress={() => setLevel(level.id)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+};
+
+/** The level switcher, with the plan checks or, on a blank sheet, the way to import a plan. */
+const LevelBar = ({ onImport }) => {
+  const { t } = useTranslation();
+  const { project } = useEditorContext();
+  const { savePendingEdit } = useEditorActions();
+  const [sheetName, setSheetName] = useState(null);
+  const isBlank = project.levels.every(level => level.walls.length === 0);
+
+  const openSheet = name => {
+    savePendingEdit();
+    setSheetName(name);
+  };
+  const closeSheet = () => setSheetName(null);
+
+  return (
+    <View style={styles.bar}>
+      <LevelChips />
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant="surface"
+        label={t('plan:levels.options')}
+        onPress={() => openSheet('level')}
+      />
+      <IconButton
+        icon={LayersPlus}
+        variant="surface"
+        label={t('plan:levels.add')}
+        onPress={() => openSheet('add')}
+      />
+      <View style={styles.end}>
+        {isBlank ? (
+          <Chip
+            icon="image-outline"
+            label={t('plan:import')}
+            onPress={onImport}
+          />
+        ) : (
+          <ChecksButton />
+        )}
+      </View>
+      {sheetName === 'level' && <LevelSheet onClose={closeSheet} />}
+      {sheetName === 'add' && (
+        <AddLevelSheet onImport={onImport} onClose={closeSheet} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  chips: { flexDirection: 'row', gap: spacing.xs },
+  end: { marginLeft: 'auto' },
+});
+
+export default LevelBar;

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+
+import { updateItem } from '../../../domain/plan/edits/document.js';
+import {
+  findBay,
+  getOpeningTypeFields,
+} from '../../../domain/plan/edits/openings.js';
+import {
+  getStartSideName,
+  roundMetres,
+} from '../../../domain/plan/wallGeometry.js';
+import { OPENING_TYPES } from '../../../domain/project/enums.js';
+import { getRoomName } from '../../../domain/project/names.js';
+import { createLevelEdit } from '../../../stores/planEditorStore.js';
+import { Banner, Chip, Segments } from '../../Common/index.js';
+import FieldRow from '../FieldRow.js';
+import {
+  createLengthField,
+  createOpeningFields,
+  createOptions,
+} from '../sizeFields.js';
+import { useEditorContext } from '../usePlanEditor.js';
+import ChipRow from './ChipRow.js';
+import PanelFrame from './PanelFrame.js';
+import { usePanelForm } from './usePanelForm.js';
+
+const OpeningPanel = ({ element: opening }) => {
+  const { t } = useTranslation();
+  const { level } = useEditorContext();
+  const { id, type, offset, width, hinge, swingSide } = opening;
+  const bay = findBay(level.wallsById.get(opening.wallId), offset + width / 2);
+
+  const form = usePanelForm(
+    {
+      ...createOpeningFields(opening),
+      clearOffset: createLengthField(roundMetres(offset - bay.from)),
+    },
+    ({ clearOffset, ...changes }) =>
+      createLevelEdit(source =>
+        updateItem(source, 'openings', id, {
+          ...changes,
+          ...(clearOffset !== undefined && {
+            offset: roundMetres(bay.from + clearOffset),
+          }),
+        }),
+      ),
+  );
+
+  const getSideName = roomId =>
+    roomId
+      ? getRoomName(level.roomsById.get(roomId), t)
+      : t('plan:opening.outside');
+
+  return (
+    <PanelFrame
+      form={form}
+      title={t(`common:openingTypes.${type}`)}
+      summary={[opening.frontRoomId, opening.backRoomId]
+        .map(getSideName)
+        .join(' · ')}
+    >
+      {opening.problem && (
+        <Banner tone="danger" message={t('plan:opening.doesNotFit')} />
+      )}
+      <FieldRow
+        form={form}
+        names={['width', 'height', 'clearOffset']}
+        labels={{
+          clearOffset: t(
+            `plan:distanceFrom.${getStartSideName(opening.direction)}`,
+          ),
+        }}
+      />
+      {type === 'door' && (
+        <ChipRow>
+          <Chip
+            icon="swap-horizontal"
+            label={t('plan:opening.flipHinge')}
+            onPress={() =>
+              form.applyChanges({ hinge: hinge === 'end' ? 'start' : 'end' })
+            }
+          />
+          <Chip
+            icon="swap-vertical"
+            label={t('plan:opening.flipSide')}
+            onPress={() => form.applyChanges({ swingSide: -swingSide })}
+          />
+        </ChipRow>
+      )}
+      {type === 'window' && <FieldRow form={form} names={['sillHeight']} />}
+      <Segments
+        isLabelHidden
+        label={t('plan:fields.type')}
+        options={createOptions(OPENING_TYPES, 'common:openingTypes', t)}
+        value={type}
+        onChange={newType =>
+          form.applyChanges(getOpeningTypeFields(opening, newType))
+        }
+      />
+      {type !== 'window' && (
+        <FieldRow
+          form={form}
+          names={['sillHeight']}
+          labels={{ sillHeight: t('plan:opening.threshold') }}
+        />
+      )}
+    </PanelFrame>
+  );
+};
+
+export default OpeningPanel;

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { updateItem } from '../../../domain/plan/edits/document.js';
+import { isStairSteep } from '../../../domain/plan/edits/stairs.js';
+import {
+  ROTATION_RANGE,
+  STAIR_LENGTH_RANGE,
+  STAIR_WIDTH_RANGE,
+  STEP_COUNT_RANGE,
+} from '../../../domain/plan/ranges.js';
+import { useFormatter } from '../../../hooks/useFormatter.js';
+import { createLevelEdit } from '../../../stores/planEditorStore.js';
+import { Banner, Chip } from '../../Common/index.js';
+import FieldRow from '../FieldRow.js';
+import { createCoordinateFields, createLengthField } from '../sizeFields.js';
+import ChipRow from './ChipRow.js';
+import PanelFrame from './PanelFrame.js';
+import { usePanelForm } from './usePanelForm.js';
+
+const StairPanel = ({ element: stair }) => {
+  const { t } = useTranslation();
+  const { formatLength } = useFormatter();
+  const { id, x, y, rotation } = stair;
+
+  const form = usePanelForm(
+    {
+      width: createLengthField(stair.width, STAIR_WIDTH_RANGE),
+      length: createLengthField(stair.length, STAIR_LENGTH_RANGE),
+      steps: {
+        type: 'number',
+        value: stair.steps,
+        range: STEP_COUNT_RANGE,
+        isInteger: true,
+      },
+      rotation: { type: 'number', value: rotation, range: ROTATION_RANGE },
+      ...createCoordinateFields({ x, y }),
+    },
+    changes =>
+      createLevelEdit(source => updateItem(source, 'stairs', id, changes)),
+  );
+  const turnBy = degrees =>
+    form.applyChanges({ rotation: (rotation + degrees) % 360 });
+
+  return (
+    <PanelFrame
+      form={form}
+      title={t('plan:tools.stair')}
+      summary={t('plan:stair.summary', {
+        rise: formatLength(stair.rise),
+        going: formatLength(stair.going),
+      })}
+    >
+      <FieldRow form={form} names={['width', 'length', 'steps']} />
+      <ChipRow>
+        <Chip
+          icon="refresh"
+          label={t('plan:turn')}
+          onPress={() => turnBy(90)}
+        />
+        <Chip
+          icon="swap-vertical"
+          label={t('plan:stair.reverse')}
+          onPress={() => turnBy(180)}
+        />
+      </ChipRow>
+      {isStairSteep(stair) && <Banner message={t('plan:stair.steep')} />}
+      {!stair.toLevelId && <Banner message={t('plan:stair.noLevelAbove')} />}
+      <FieldRow form={form} names={['x', 'y', 'rotation']} />
+    </PanelFrame>
+  );
+};
+
+export default StairPanel;
