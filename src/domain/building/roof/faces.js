@@ -4,16 +4,24 @@ import { intersectRegions, simplifyRegions } from '../../geometry/clipping.js';
 import { groupBy } from '../../geometry/collections.js';
 import { dot, scale, toDegrees, toRadians } from '../../geometry/point.js';
 import {
+  clipSegment,
   createRegion,
   getRegionArea,
   getRegionEdges,
 } from '../../geometry/region.js';
-import { getLateralOffset } from '../../geometry/segment.js';
+import { getAxisPoint, getLateralOffset } from '../../geometry/segment.js';
 import { isAbutting } from './sections.js';
 import { createSlopes } from './slopes.js';
 
 // A wing's roof may climb this fraction of the storey that it abuts, which keeps it under the upper eaves.
 const MAX_ABUTMENT_FRACTION = 0.75;
+
+// The roof's thickness and its flashing need this much height under a sill.
+const SILL_CLEARANCE = 0.3;
+const SILL_PROBE_DISTANCE = 0.01;
+
+// A flatter roof would not drain, so a lower sill does not flatten it further.
+const MIN_WING_GRADIENT = Math.tan(toRadians(5));
 
 /** Returns the elevation of the plane of `face` above a plan `point`. */
 export const getFaceElevation = ({ plane }, point) =>
@@ -55,7 +63,35 @@ const getAbutmentRun = (pieces, upperRegions) =>
     ),
   );
 
-/** `upperStorey` is `{ regions, height }`. Each plane passes through the wall top at the outer wall face. */
+/** Returns, for each upper window over a slope, the steepest gradient that passes under its sill. */
+const listSillGradients = (pieces, sills, baseElevation, overhang) =>
+  sills.flatMap(sill =>
+    [-1, 1].flatMap(side => {
+      const face = {
+        ...sill,
+        start: getAxisPoint(
+          sill,
+          0,
+          side * (sill.thickness / 2 + SILL_PROBE_DISTANCE),
+        ),
+        length: sill.width,
+      };
+      const rise = sill.elevation - SILL_CLEARANCE - baseElevation;
+      return pieces
+        .flatMap(({ eave, region }) =>
+          clipSegment(region, face)
+            .flatMap(({ from, to }) => [from, to])
+            .map(
+              offset =>
+                getLateralOffset(eave, getAxisPoint(face, offset)) - overhang,
+            ),
+        )
+        .filter(run => run > 0)
+        .map(run => Math.max(rise / run, MIN_WING_GRADIENT));
+    }),
+  );
+
+/** `upperStorey` is `{ regions, height, sills }`. Each plane passes through the wall top at the outer wall face. */
 export const createFaces = (
   { outline, cover, baseElevation },
   roof,
@@ -84,6 +120,12 @@ export const createFaces = (
     abutmentRun > 0
       ? (MAX_ABUTMENT_FRACTION * upperStorey.height) / abutmentRun
       : Infinity,
+    ...listSillGradients(
+      pieces,
+      upperStorey.sills,
+      baseElevation,
+      roof.overhang,
+    ),
   );
   return pieces.map(({ eave, region }) =>
     createFace(region, {

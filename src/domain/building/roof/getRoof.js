@@ -14,6 +14,12 @@ const buildLevelSections = (level, levelsAbove, roof) => {
       levelsAbove.flatMap(({ footprint }) => footprint.regions),
     ),
     height: levelsAbove[0]?.floorHeight ?? 0,
+    sills: (levelsAbove[0]?.openings ?? [])
+      .filter(({ type, isExternal }) => type === 'window' && isExternal)
+      .map(opening => ({
+        ...opening,
+        elevation: levelsAbove[0].elevation + opening.sillHeight,
+      })),
   };
   const addLevelId = items =>
     items.map(item => ({ ...item, levelId: level.id }));

@@ -27,6 +27,10 @@ const MAX_SKELETON_VERTEX_COUNT = 120;
 // An outline that fills this much of its bounding rectangle is gabled with a single ridge.
 const SINGLE_RIDGE_FILL_RATIO = 0.88;
 
+// One ridge over a wider span, eave to eave, would tower over a house with wings.
+const MAX_RIDGE_SPAN = 13;
+const MIN_RIDGE_SPAN = 3.5;
+
 // The two sides of a gabled wing are within about 30° of parallel.
 const MAX_WING_SIDE_COSINE = -0.85;
 
@@ -48,18 +52,53 @@ const getRidgeRectangle = (
   );
 };
 
-const createSingleRidgeSlopes = rectangle => {
-  const [firstEave, verge, secondEave] = getPolygonEdges(rectangle);
-  const run = verge.length / 2;
-  return [firstEave, secondEave].map(eave => ({
-    eave,
-    polygon: [
-      eave.start,
-      eave.end,
-      getAxisPoint(eave, eave.length, run),
-      getAxisPoint(eave, 0, run),
-    ],
-  }));
+/** Splits a wide span at the corner nearest its middle, until each part is narrow enough. Returns the valley offsets. */
+const findValleyOffsets = (from, to, cornerOffsets) => {
+  const offset =
+    to - from > MAX_RIDGE_SPAN &&
+    maxBy(
+      cornerOffsets.filter(
+        each => each - from >= MIN_RIDGE_SPAN && to - each >= MIN_RIDGE_SPAN,
+      ),
+      each => -Math.abs(each - (from + to) / 2),
+    );
+  return offset
+    ? [
+        ...findValleyOffsets(from, offset, cornerOffsets),
+        offset,
+        ...findValleyOffsets(offset, to, cornerOffsets),
+      ]
+    : [];
+};
+
+/** Returns two slopes for each ridge. The ridges are parallel, and a valley between two lies at the wall top. */
+const createParallelRidgeSlopes = (rectangle, corners, overhang) => {
+  const [firstEave, verge] = getPolygonEdges(rectangle);
+  const getLine = offset =>
+    [0, firstEave.length].map(along => getAxisPoint(firstEave, along, offset));
+  const createSlope = (eaveLine, from, to) => ({
+    eave: createAxis(...eaveLine),
+    polygon: [...getLine(from), ...getLine(to).reverse()],
+  });
+  const stops = [
+    0,
+    ...findValleyOffsets(
+      0,
+      verge.length,
+      corners.map(corner => getLateralOffset(firstEave, corner)),
+    ),
+    verge.length,
+  ];
+  return stops.slice(1).flatMap((to, index) => {
+    const from = stops[index];
+    const nearEave = index === 0 ? from : from - overhang;
+    const farEave = to === verge.length ? to : to + overhang;
+    const ridge = (nearEave + farEave) / 2;
+    return [
+      createSlope(getLine(nearEave), from, ridge),
+      createSlope(getLine(farEave).reverse(), ridge, to),
+    ];
+  });
 };
 
 /** Replaces the triangular hip at the end of each wing by extending the slopes on its two sides. */
@@ -134,7 +173,7 @@ const computeCrossGableSlopes = (outline, box) => {
 };
 
 /** Returns slopes that cover `outline` once. They may extend beyond it. */
-export const createSlopes = (outline, { type, ridgeDirection }) => {
+export const createSlopes = (outline, { type, ridgeDirection, overhang }) => {
   const box = getOrientedBox(outline.outer);
   const rectangle = getRidgeRectangle(box, ridgeDirection);
   if (type === 'hip') {
@@ -147,5 +186,8 @@ export const createSlopes = (outline, { type, ridgeDirection }) => {
     ridgeDirection === 'crosswise'
       ? null
       : computeCrossGableSlopes(outline, box);
-  return wingSlopes ?? createSingleRidgeSlopes(rectangle);
+  return (
+    wingSlopes ??
+    createParallelRidgeSlopes(rectangle, getRings(outline).flat(), overhang)
+  );
 };

@@ -19,7 +19,10 @@ import {
   createRegion,
   getTotalArea,
 } from '../../../../src/domain/geometry/region.js';
-import { createRoom } from '../../../../src/domain/project/entities.js';
+import {
+  createOpening,
+  createRoom,
+} from '../../../../src/domain/project/entities.js';
 import {
   angleArbitrary,
   outlineArbitrary,
@@ -151,6 +154,60 @@ test('a steep wing roof stays below the top of the upper storey', () => {
   expect(
     Math.max(...wing.faces.flatMap(face => face.points).map(point => point[2])),
   ).toBeLessThan(6);
+});
+
+test('a wing roof passes under an upper window', () => {
+  const upperWalls = createWallLoop(UPPER_STOREY);
+  const [wing] = getRoof(
+    createPlanProject(
+      [
+        { walls: createWallLoop(RECTANGLE) },
+        {
+          walls: upperWalls,
+          openings: [
+            createOpening({
+              wallId: upperWalls[1].id,
+              type: 'window',
+              offset: 2.3,
+              sillHeight: 0.9,
+            }),
+          ],
+        },
+      ],
+      { pitchDeg: 30 },
+    ),
+  ).sections;
+  expect(wing.edges.find(edge => edge.kind === 'ridge').start[2]).toBeCloseTo(
+    3.6,
+  );
+});
+
+test('a crosswise gable on a long L has a ridge for each wing, with the valley at the wall top', () => {
+  const { edges } = buildRoof([parsePolygon('0,0 18,0 18,6 8,6 8,13 0,13')], {
+    type: 'gable',
+    ridgeDirection: 'crosswise',
+  });
+  expect(edges.filter(edge => edge.kind === 'ridge')).toHaveLength(2);
+  expect(edges.find(edge => edge.kind === 'valley').start[2]).toBeCloseTo(3);
+});
+
+test('an outline with over 120 corners gets the hip roof of its bounding rectangle, with its walls raised', () => {
+  const teeth = Array.from({ length: 31 }, (_, index) => [
+    [2 * index, 0],
+    [2 * index + 1, 0],
+    [2 * index + 1, 1],
+    [2 * index + 2, 1],
+  ]).flat();
+  const project = createHouse([[...teeth, [62, 8], [0, 8]]], {
+    type: 'hip',
+    overhang: 0,
+  });
+  const roof = getRoof(project);
+  expect(
+    new Set(roof.faces.map(face => String(face.plane.gradient))).size,
+  ).toBe(4);
+  expect(roof.planArea).toBeCloseTo(getBuilding(project).builtArea, 1);
+  expect(roof.gableArea).toBeGreaterThan(30 * 0.8 * TANGENT);
 });
 
 test('an empty plan has no roof', () => {
