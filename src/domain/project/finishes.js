@@ -1,4 +1,8 @@
 /** Finish lookup, shared by the 3D scene and the estimate. */
+import {
+  defaultFinishColors,
+  finishPalettes,
+} from '../../constants/sceneTheme.js';
 import { createId } from '../../utils/createId.js';
 
 /** The `targetId` of a finish that applies to the whole house. */
@@ -11,7 +15,7 @@ const DEFAULT_FINISHES = {
   facade: { kind: 'paint', color: null },
 };
 
-const findFinish = (project, targetId, surface) =>
+export const findFinish = (project, targetId, surface) =>
   project.finishes.find(
     finish => finish.targetId === targetId && finish.surface === surface,
   );
@@ -21,6 +25,12 @@ export const resolveFinish = (project, surface, targetId = HOUSE_TARGET_ID) =>
   findFinish(project, targetId, surface) ??
   findFinish(project, HOUSE_TARGET_ID, surface) ??
   DEFAULT_FINISHES[surface];
+
+/** Returns the key in `finishPalettes` of the colour that `finish` has on `surface`. */
+export const getFinishColorKey = (surface, { kind, color }) =>
+  Object.keys(finishPalettes[kind]).includes(color)
+    ? color
+    : defaultFinishColors[surface][kind];
 
 export const clearFinish = (project, { targetId, surface }) => {
   const existingFinish = findFinish(project, targetId, surface);

@@ -1,5 +1,125 @@
 export default {
+  title: '3D view',
+  view: 'View',
+  views: {
+    overview: 'Overview',
+    openModel: 'Open model',
+    eyeLevel: 'Eye level',
+  },
+  pictures: {
+    overview: 'The house in 3D, from outside',
+    openModel: 'The house in 3D, with its walls cut open',
+    eyeLevel: 'The house in 3D, at eye level',
+  },
+  level: 'Level',
+  resetView: 'Reset the view',
+  emptyLevel: 'This level has no walls yet',
+  noRooms: 'Close the walls in the plan to get a floor and a roof',
+  hints: {
+    orbit: {
+      touch: 'Drag to turn · Two fingers to zoom and move',
+      mouse: 'Drag to turn · Scroll to zoom · Right-drag to move',
+    },
+    walk: {
+      touch: 'Joystick to walk · Drag to look around',
+      mouse: 'Arrow keys or W A S D to walk · Drag to look around',
+    },
+  },
+  walk: {
+    joystick: 'Joystick: hold and slide to walk',
+    outside: 'Outside',
+    blocked: 'No way through. Turn or step back.',
+  },
+  empty: {
+    title: 'Nothing to show in 3D yet',
+    message: 'Draw a room in the plan, and your house will appear here.',
+  },
+  unsupported: {
+    title: '3D is not available on this device',
+    message:
+      'It needs WebGL 2. In a browser, turn on graphics acceleration or try an up-to-date one. Your plan, estimate and PDF still work.',
+  },
+  openPlan: 'Go to the plan',
+  openQuickEstimate: 'Go to the quick estimate',
+  slider: { decrease: '{{label}}: decrease', increase: '{{label}}: increase' },
+  total: {
+    label: 'Grand total',
+    more: '{{amount}} more',
+    less: '{{amount}} less',
+  },
+  roof: {
+    title: 'Roof',
+    type: 'Roof type',
+    pitchDeg: 'Pitch',
+    overhang: 'Overhang',
+    covering: 'Covering',
+    ridgeDirection: 'Ridge direction',
+    ridgeDirections: { lengthwise: 'Ridge along', crosswise: 'Ridge across' },
+    loweredWing:
+      'A lower roof is held to {{pitch}}, to clear the windows and eaves above it.',
+  },
+  finishes: {
+    title: 'Finishes',
+    surface: 'Surface',
+    surfaces: {
+      facade: 'Facade',
+      wall: 'Walls',
+      floor: 'Floor',
+      ceiling: 'Ceiling',
+    },
+    target: 'Apply to',
+    wholeHouse: 'Whole house',
+    kind: 'Finish',
+    kinds: {
+      render: 'Render',
+      render_floor: 'Render',
+      paint: 'Paint',
+      tile: 'Tile',
+      tile_ceiling: 'Tile',
+    },
+    color: 'Colour',
+    chosenColor: 'Colour: {{name}}',
+    useHouseFinish: 'Use the same as the house',
+    ownFinishes_one: '{{count}} room keeps its own finish.',
+    ownFinishes_other: '{{count}} rooms keep their own finish.',
+  },
+  colors: {
+    white: 'White',
+    cream: 'Cream',
+    sand: 'Sand',
+    ochre: 'Ochre',
+    terracotta: 'Terracotta',
+    rose: 'Rose',
+    sage: 'Sage',
+    teal: 'Teal',
+    sky: 'Sky blue',
+    navy: 'Navy',
+    grey: 'Grey',
+    charcoal: 'Charcoal',
+  },
+  snapshots: {
+    title: 'Snapshots',
+    take: 'Take a snapshot',
+    takeFirst: 'Take one of this view',
+    name: 'Snapshot {{number}}',
+    delete: 'Delete snapshot {{number}}',
+    prompt:
+      'Choose a view of the house, then press the camera to add it to your PDF.',
+    saved: 'Snapshot saved for the PDF',
+    failed: 'The snapshot could not be taken. Please try again.',
+    tooMany:
+      'A project keeps up to {{limit}} snapshots. Delete one to take another.',
+    empty:
+      'No snapshots yet. A snapshot is a picture of your house that goes in the PDF.',
+    purpose: 'These pictures are saved with the project and go in the PDF.',
+    notOnDevice: 'This picture is not on this device yet.',
+    confirmDelete: {
+      title: 'Delete this snapshot?',
+      message: 'It will no longer appear in the PDF.',
+    },
+  },
   furniture: {
+    title: 'Furniture',
     models: {
       doubleBed: 'Double bed',
       singleBed: 'Single bed',

@@ -1,5 +1,129 @@
 export default {
+  title: 'Vue 3D',
+  view: 'Vue',
+  views: { overview: 'Extérieur', openModel: 'Maquette', eyeLevel: 'Visite' },
+  pictures: {
+    overview: 'La maison en 3D, vue de l’extérieur',
+    openModel: 'La maison en 3D, murs coupés',
+    eyeLevel: 'La maison en 3D, à hauteur des yeux',
+  },
+  level: 'Niveau',
+  resetView: 'Recentrer la vue',
+  emptyLevel: 'Ce niveau n’a pas encore de murs',
+  noRooms: 'Fermez les murs sur le plan pour obtenir un sol et un toit',
+  hints: {
+    orbit: {
+      touch: 'Glissez pour tourner · Pincez pour zoomer',
+      mouse:
+        'Glissez pour tourner · Molette pour zoomer · Clic droit pour déplacer',
+    },
+    walk: {
+      touch: 'Joystick pour marcher · Glissez pour regarder',
+      mouse: 'Flèches du clavier pour marcher · Glissez pour regarder',
+    },
+  },
+  walk: {
+    joystick: 'Joystick : maintenez et glissez pour marcher',
+    outside: 'Dehors',
+    blocked: 'On ne passe pas. Tournez ou reculez.',
+  },
+  empty: {
+    title: 'Rien à montrer en 3D pour l’instant',
+    message: 'Dessinez une pièce sur le plan, et votre maison apparaîtra ici.',
+  },
+  unsupported: {
+    title: 'La 3D n’est pas disponible sur cet appareil',
+    message:
+      'Elle demande WebGL 2. Dans un navigateur, activez l’accélération graphique ou essayez une version à jour. Le plan, le devis et le PDF restent utilisables.',
+  },
+  openPlan: 'Aller au plan',
+  openQuickEstimate: 'Aller à l’estimation rapide',
+  slider: {
+    decrease: '{{label}} : diminuer',
+    increase: '{{label}} : augmenter',
+  },
+  total: {
+    label: 'Total général',
+    more: '{{amount}} de plus',
+    less: '{{amount}} de moins',
+  },
+  roof: {
+    title: 'Toiture',
+    type: 'Type de toiture',
+    pitchDeg: 'Pente',
+    overhang: 'Débord',
+    covering: 'Couverture',
+    ridgeDirection: 'Sens du faîtage',
+    ridgeDirections: {
+      lengthwise: 'Faîtage en long',
+      crosswise: 'Faîtage en travers',
+    },
+    loweredWing:
+      'Une toiture basse est limitée à {{pitch}} pour dégager les fenêtres et l’avant-toit de l’étage.',
+  },
+  finishes: {
+    title: 'Finitions',
+    surface: 'Surface',
+    surfaces: {
+      facade: 'Façade',
+      wall: 'Murs',
+      floor: 'Sol',
+      ceiling: 'Plafond',
+    },
+    target: 'Appliquer à',
+    wholeHouse: 'Toute la maison',
+    kind: 'Finition',
+    kinds: {
+      render: 'Enduit',
+      render_floor: 'Chape',
+      paint: 'Peinture',
+      tile: 'Carrelage',
+      tile_ceiling: 'Dalles',
+    },
+    color: 'Couleur',
+    chosenColor: 'Couleur : {{name}}',
+    useHouseFinish: 'Reprendre la finition de la maison',
+    ownFinishes_one: '{{count}} pièce garde sa propre finition.',
+    ownFinishes_other: '{{count}} pièces gardent leur propre finition.',
+  },
+  colors: {
+    white: 'Blanc',
+    cream: 'Crème',
+    sand: 'Sable',
+    ochre: 'Ocre',
+    terracotta: 'Terre cuite',
+    rose: 'Rose',
+    sage: 'Vert sauge',
+    teal: 'Bleu canard',
+    sky: 'Bleu ciel',
+    navy: 'Bleu marine',
+    grey: 'Gris',
+    charcoal: 'Anthracite',
+  },
+  snapshots: {
+    title: 'Captures',
+    take: 'Prendre une capture',
+    takeFirst: 'Capturer cette vue',
+    name: 'Capture {{number}}',
+    delete: 'Supprimer la capture {{number}}',
+    prompt:
+      'Choisissez une vue de la maison, puis appuyez sur l’appareil photo pour l’ajouter au PDF.',
+    saved: 'Capture enregistrée pour le PDF',
+    failed: 'La capture a échoué. Veuillez réessayer.',
+    tooMany:
+      'Un projet garde jusqu’à {{limit}} captures. Supprimez-en une pour en prendre une autre.',
+    empty:
+      'Aucune capture pour l’instant. Une capture est une image de votre maison qui figure dans le PDF.',
+    purpose:
+      'Ces images sont enregistrées avec le projet et figurent dans le PDF.',
+    notOnDevice: 'Cette image n’est pas encore sur cet appareil.',
+    confirmDelete: {
+      title: 'Supprimer cette capture ?',
+      message: 'Elle ne figurera plus dans le PDF.',
+    },
+  },
   furniture: {
+    title: 'Mobilier',
     models: {
       doubleBed: 'Lit double',
       singleBed: 'Lit simple',

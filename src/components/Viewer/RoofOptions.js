@@ -1,0 +1,87 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ROOF_OVERHANG_RANGE,
+  ROOF_PITCH_RANGE,
+} from '../../constants/limits.js';
+import { getRoof } from '../../domain/building/index.js';
+import { setRoof } from '../../domain/building/roof/setRoof.js';
+import { RIDGE_DIRECTIONS, ROOF_TYPES } from '../../domain/project/enums.js';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useProject } from '../../hooks/useProject.js';
+import { METRES_PER_INCH } from '../../utils/units.js';
+import { AppText, Segments } from '../Common/index.js';
+import Slider from './Slider.js';
+import { useAppearanceEdit } from './useAppearanceEdit.js';
+
+const OVERHANG_STEPS = { metric: 0.05, imperial: 2 * METRES_PER_INCH };
+
+const RoofOptions = ({ viewer }) => {
+  const { t } = useTranslation();
+  const project = useProject();
+  const applyEdit = useAppearanceEdit();
+  const { formatLength, formatNumber, unitSystem } = useFormatter();
+  const { roof } = project;
+  const lowestPitch = useMemo(
+    () => Math.min(...getRoof(project).faces.map(face => face.pitchDeg)),
+    [project],
+  );
+
+  const formatPitch = degrees => `${formatNumber(degrees, 0)}°`;
+  const getFieldProps = key => ({
+    label: t(`viewer:roof.${key}`),
+    value: roof[key],
+    onChange: value => applyEdit(current => setRoof(current, { [key]: value })),
+  });
+  const getSliderProps = key => ({
+    ...getFieldProps(key),
+    onPreview: value =>
+      viewer.setRoofPreview(value === null ? null : { [key]: value }),
+  });
+
+  return (
+    <>
+      <Segments
+        isLabelHidden
+        options={ROOF_TYPES.map(value => ({
+          value,
+          label: t(`common:roofTypes.${value}`),
+        }))}
+        {...getFieldProps('type')}
+      />
+      {roof.type === 'gable' && (
+        <Segments
+          isLabelHidden
+          options={RIDGE_DIRECTIONS.map(value => ({
+            value,
+            label: t(`viewer:roof.ridgeDirections.${value}`),
+          }))}
+          {...getFieldProps('ridgeDirection')}
+        />
+      )}
+      {roof.type !== 'flat' && (
+        <Slider
+          range={ROOF_PITCH_RANGE}
+          step={1}
+          formatValue={formatPitch}
+          {...getSliderProps('pitchDeg')}
+        />
+      )}
+      <Slider
+        range={ROOF_OVERHANG_RANGE}
+        step={OVERHANG_STEPS[unitSystem]}
+        formatValue={formatLength}
+        {...getSliderProps('overhang')}
+      />
+      {roof.type !== 'flat' &&
+        Math.round(lowestPitch) < Math.round(roof.pitchDeg) && (
+          <AppText variant="caption" color="textSecondary">
+            {t('viewer:roof.loweredWing', { pitch: formatPitch(lowestPitch) })}
+          </AppText>
+        )}
+    </>
+  );
+};
+
+export default RoofOptions;

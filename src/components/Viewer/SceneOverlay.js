@@ -1,0 +1,133 @@
+import { useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { viewerSizes } from '../../constants/sceneTheme.js';
+import { spacing } from '../../constants/theme.js';
+import { getLevelName, getRoomName } from '../../domain/project/names.js';
+import { Banner, ChipGroup } from '../Common/index.js';
+import Joystick from './Joystick.js';
+import OverlayLabel from './OverlayLabel.js';
+import TopBar from './TopBar.js';
+import { getPointerKind } from './useDesktopInput';
+
+const WalkerLocation = ({ viewer: { controller, scene } }) => {
+  const { t } = useTranslation();
+  const location = useSyncExternalStore(
+    controller.subscribe,
+    controller.getLocation,
+  );
+  const { levels } = scene.building;
+  const level = levels[location?.levelIndex];
+  if (!level) {
+    return null;
+  }
+  const room = level.roomsById.get(location.roomId);
+  const names = [
+    room ? getRoomName(room, t) : t('viewer:walk.outside'),
+    ...(room && levels.length > 1 ? [getLevelName(level, level.index, t)] : []),
+  ];
+  return (
+    <View role="status" aria-live="polite" style={styles.status}>
+      <OverlayLabel icon="location">{names.join(' · ')}</OverlayLabel>
+      {location.isBlocked && (
+        <OverlayLabel>{t('viewer:walk.blocked')}</OverlayLabel>
+      )}
+    </View>
+  );
+};
+
+/** Says how to move, until the user has moved in this way. */
+const GestureHint = ({ viewer: { controller, view } }) => {
+  const { t } = useTranslation();
+  const mode = view === 'eyeLevel' ? 'walk' : 'orbit';
+  const hasMoved = useSyncExternalStore(controller.subscribe, () =>
+    controller.hasMoved(mode),
+  );
+  return hasMoved ? null : (
+    <OverlayLabel variant="caption">
+      {t(`viewer:hints.${mode}.${getPointerKind()}`)}
+    </OverlayLabel>
+  );
+};
+
+/** The controls that float over the house. `onLayout` reports the area that the camera frames. */
+const SceneOverlay = ({
+  viewer,
+  lookGestureRef,
+  isSnapshotRequested,
+  isCompact,
+  onLayout,
+}) => {
+  const { t } = useTranslation();
+  const { view, controller } = viewer;
+  const { levels } = viewer.scene.building;
+
+  return (
+    <View onLayout={onLayout} style={styles.overlay}>
+      <TopBar onResetView={controller.reset} />
+      {isSnapshotRequested && !isCompact && (
+        <Banner
+          tone="info"
+          icon="camera-outline"
+          message={t('viewer:snapshots.prompt')}
+          style={styles.prompt}
+        />
+      )}
+      {view === 'eyeLevel' && <WalkerLocation viewer={viewer} />}
+      {view === 'openModel' && levels[viewer.levelIndex].walls.length === 0 && (
+        <OverlayLabel>{t('viewer:emptyLevel')}</OverlayLabel>
+      )}
+      {view === 'overview' &&
+        levels.every(level => level.rooms.length === 0) && (
+          <OverlayLabel>{t('viewer:noRooms')}</OverlayLabel>
+        )}
+      {!isCompact && <GestureHint viewer={viewer} />}
+      <View style={styles.spacer} />
+      {view === 'eyeLevel' && !isCompact && (
+        <Joystick controller={controller} lookGestureRef={lookGestureRef} />
+      )}
+      {view === 'openModel' && levels.length > 1 && (
+        <View style={styles.levels}>
+          <ChipGroup
+            isLabelHidden
+            isScrollable
+            label={t('viewer:level')}
+            options={levels.map(level => ({
+              value: level.index,
+              label: getLevelName(level, level.index, t),
+            }))}
+            value={viewer.levelIndex}
+            onChange={viewer.setLevelIndex}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  status: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    pointerEvents: 'none',
+  },
+  prompt: {
+    width: '100%',
+    maxWidth: viewerSizes.controlsWidth,
+    pointerEvents: 'none',
+  },
+  spacer: { flex: 1, pointerEvents: 'none' },
+  levels: { maxWidth: '100%' },
+});
+
+export default SceneOverlay;

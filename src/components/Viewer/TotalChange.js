@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { palette, sizes, spacing } from '../../constants/theme.js';
+import { summarizeEstimate } from '../../domain/estimate/summarizeEstimate.js';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useProject } from '../../hooks/useProject.js';
+import { AppText, Badge } from '../Common/index.js';
+
+/** The grand total, and how far the changes made since it appeared have moved it. */
+const TotalChange = () => {
+  const { t } = useTranslation();
+  const project = useProject();
+  const { formatMoney } = useFormatter();
+  const { grandTotal, isReferencePriced } = useMemo(
+    () => summarizeEstimate(project),
+    [project],
+  );
+  const [initialTotal] = useState(grandTotal);
+  const change = grandTotal - initialTotal;
+
+  return (
+    <View role="status" aria-live="polite" style={styles.footer}>
+      <View style={styles.row}>
+        <AppText variant="caption" color="textSecondary">
+          {t('viewer:total.label')}
+        </AppText>
+        {isReferencePriced && (
+          <Badge tone="warning" label={t('common:referencePrices')} />
+        )}
+      </View>
+      <View style={[styles.row, styles.amounts]}>
+        <AppText variant="heading" color="brand">
+          {formatMoney(grandTotal)}
+        </AppText>
+        {change !== 0 && (
+          <AppText variant="strong" color={change > 0 ? 'text' : 'success'}>
+            {t(change > 0 ? 'viewer:total.more' : 'viewer:total.less', {
+              amount: formatMoney(Math.abs(change)),
+            })}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: sizes.border,
+    borderTopColor: palette.border,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  amounts: { justifyContent: 'space-between' },
+});
+
+export default TotalChange;

@@ -1,0 +1,56 @@
+/** Steps in the 3D viewer. */
+import jpeg from 'jpeg-js';
+
+import { pressButton, waitForText } from './actions.js';
+
+export const getViewerPath = project => `/projects/${project.id}/3d`;
+
+/** Waits until the renderer has sized its canvas and drawn what is pending. */
+export const waitForScene = async page => {
+  await page.locator('canvas[data-engine][width]').waitFor();
+  await page.evaluate(async () => {
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 2000 }),
+    );
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+};
+
+export const openViewer = async (webApp, project, options = {}) => {
+  const page = await webApp.openPage({
+    path: getViewerPath(project),
+    projects: [project],
+    ...options,
+  });
+  await waitForScene(page);
+  return page;
+};
+
+export const showView = async (page, name) => {
+  await page.getByRole('tab', { name }).click();
+  await waitForScene(page);
+};
+
+export const takeSnapshot = async page => {
+  await waitForScene(page);
+  await pressButton(page, 'Take a snapshot');
+  await waitForText(page, 'Snapshot saved for the PDF');
+};
+
+/** Returns a snapshot's decoded pixels and `byteCount`, from the open Snapshots sheet. */
+export const readSnapshot = async (page, number) => {
+  const bytes = await page
+    .getByAltText(`Snapshot ${number}`)
+    .evaluate(async image =>
+      Array.from(new Uint8Array(await (await fetch(image.src)).arrayBuffer())),
+    );
+  return { ...jpeg.decode(Buffer.from(bytes)), byteCount: bytes.length };
+};
+
+/** Holds `key` until `text` appears, however slowly the frames come. */
+export const holdKeyUntil = async (page, key, text) => {
+  await page.keyboard.down(key);
+  await waitForText(page, text);
+  await page.keyboard.up(key);
+};
