@@ -38,6 +38,7 @@ const CodeBoxes = ({ label, error, onChange, ...inputProps }) => {
         // Android shows no Paste menu while the caret is hidden.
         caretHidden={inputProps.value !== ''}
         rootStyle={styles.row}
+        textInputStyle={styles.input}
         renderCell={renderCell}
         onChangeText={text =>
           onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.md,
   },
+  input: { color: palette.transparent },
   invalid: { borderColor: palette.danger },
 });
 

@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { sizes } from '../../constants/theme.js';
 import { useAccountStore } from '../../hooks/useAppContext.js';
 import { useToast } from '../../hooks/useToast.js';
-import { Banner, Button } from '../Common/index.js';
+import { AppText, Banner, Button } from '../Common/index.js';
 import { useAsyncAction } from './useAsyncAction.js';
 import { useCountdown } from './useCountdown.js';
 
@@ -24,15 +25,17 @@ const RestartButtons = ({ canResend = true }) => {
   return (
     <View>
       {Boolean(errorMessage) && <Banner tone="danger" message={errorMessage} />}
-      {canResend && (
+      {timeLeft !== null && (
+        <View style={styles.countdown}>
+          <AppText color="textSecondary" align="center">
+            {t('account:code.resendIn', { time: timeLeft })}
+          </AppText>
+        </View>
+      )}
+      {canResend && timeLeft === null && (
         <Button
           variant="text"
-          label={
-            timeLeft
-              ? t('account:code.resendIn', { time: timeLeft })
-              : t('account:code.resend')
-          }
-          disabled={timeLeft !== null}
+          label={t('account:code.resend')}
           isBusy={isBusy}
           onPress={() => runAction(resendCode)}
         />
@@ -45,5 +48,9 @@ const RestartButtons = ({ canResend = true }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.control, justifyContent: 'center' },
+});
 
 export default RestartButtons;

@@ -10,11 +10,16 @@ const BADGES = {
   conflict: { tone: 'danger', icon: 'git-compare-outline' },
 };
 
+const getShownState = ({ ownerId, syncState }, { account, status }) => {
+  // After a 401 the account may have been deleted, so nothing is shown as stored in it.
+  const isUnconfirmed = status === 'expired' && syncState === 'synced';
+  return ownerId !== account?.userId || isUnconfirmed ? 'local' : syncState;
+};
+
 /** The sync state on a project's card. A project whose account is not signed in here is local. */
 const SyncBadge = ({ row }) => {
   const { t } = useTranslation();
-  const userId = useAccountStore(state => state.account?.userId);
-  const syncState = row.ownerId === userId ? row.syncState : 'local';
+  const syncState = useAccountStore(state => getShownState(row, state));
 
   return row.summary.isNewerFormat ? (
     <Badge

@@ -20,14 +20,14 @@ export default {
     optional: 'Le compte est facultatif. Tout le reste fonctionne sans lui.',
   },
   code: {
-    title: 'Consultez vos e-mails',
+    title: 'Ouvrez votre messagerie',
     message:
       'Saisissez le code envoyé à {{email}}. Il est valable {{minutes}} minutes. S’il n’arrive pas, regardez dans vos courriers indésirables.',
     label: 'Code à 6 chiffres',
     submit: 'Se connecter',
     incomplete: 'Saisissez les 6 chiffres.',
     resend: 'Renvoyer un code',
-    resendIn: 'Renvoyer un code dans {{time}}',
+    resendIn: 'Nouveau code dans {{time}}',
     resent: 'Un nouveau code a été envoyé.',
     changeEmail: 'Changer d’adresse',
   },
