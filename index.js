@@ -1,8 +1,8 @@
 // The phone entry point.
-import './src/services/phone/polyfills.js';
-
 import { registerRootComponent } from 'expo';
 
+// After expo, whose globals it replaces, and before the libraries that need it.
+import './src/services/phone/polyfills.js';
 import App from './App.js';
 import { createPhoneServices } from './src/services/phone/createPhoneServices.js';
 

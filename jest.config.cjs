@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@react-three',
   '@expo',
+  '@exodus',
   'expo',
   '@gorhom',
   '@dr.pogodin',
