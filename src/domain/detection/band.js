@@ -1,8 +1,8 @@
 /**
- * A band is a straight strip `{ start, end, direction, length, thickness }` in metres: a stroke, a wall or a gap.
+ * A band is an axis with a `thickness`, in metres: a stroke, a wall or a gap.
  * In its own frame, `along` runs from `start` and `across` runs along its normal.
  */
-import { cross } from '../geometry/point.js';
+import { cross, rotatePoint, toDegrees, toRadians } from '../geometry/point.js';
 import {
   createAxis,
   getAxisOffset,
@@ -13,7 +13,7 @@ import {
 } from '../geometry/segment.js';
 import { getPixel } from './raster/raster.js';
 
-const MAX_PARALLEL_SINE = Math.sin((8 * Math.PI) / 180);
+const MAX_PARALLEL_SINE = Math.sin(toRadians(8));
 
 export const createBand = (start, end, thickness) => {
   const band = createAxis(start, end);
@@ -21,7 +21,11 @@ export const createBand = (start, end, thickness) => {
   return band;
 };
 
-export const getCentre = band => getAxisPoint(band, band.length / 2);
+export const getCenter = band => getAxisPoint(band, band.length / 2);
+
+export const getLength = band => band.length;
+
+export const getThickness = band => band.thickness;
 
 export const getArea = band => band.length * band.thickness;
 
@@ -35,17 +39,22 @@ export const sliceBand = (band, from, to, across = 0) => ({
   ),
 });
 
+/** Returns a plain band over an interval of the band's axis. */
+export const createSpanBand = (band, { from, to }) =>
+  createBand(getAxisPoint(band, from), getAxisPoint(band, to), band.thickness);
+
 export const reverseBand = band => sliceBand(band, band.length, 0);
 
-/** Returns the band turned about its centre to `angle`, in radians. */
+/** Returns the band turned clockwise about its centre by `angle`, in radians. */
 export const turnBand = (band, angle) => {
-  const axis = {
-    ...band,
-    start: getCentre(band),
-    direction: [Math.cos(angle), Math.sin(angle)],
-  };
-  return sliceBand(axis, -band.length / 2, band.length / 2);
+  const turnPoint = point =>
+    rotatePoint(point, toDegrees(angle), getCenter(band));
+  return { ...band, ...createAxis(turnPoint(band.start), turnPoint(band.end)) };
 };
+
+/** Returns the `count` longest bands, longest first. */
+export const keepLongest = (bands, count) =>
+  [...bands].sort((a, b) => b.length - a.length).slice(0, count);
 
 export const getSine = (first, second) =>
   cross(first.direction, second.direction);

@@ -8,60 +8,69 @@ import { findGaps } from './openings/findGaps.js';
 import { findInlineOpenings } from './openings/inlineOpenings.js';
 import { selectGaps } from './openings/selectGaps.js';
 import { assembleWalls } from './walls/assembleWalls.js';
+import { fillOutlines } from './walls/fillOutlines.js';
 import { findPieces } from './walls/findPieces.js';
 import { pruneWalls } from './walls/pruneWalls.js';
 import { sealJoints } from './walls/sealJoints.js';
 import { squareWalls } from './walls/squareWalls.js';
 
-const HALFWAY_SLICE_COUNT = 80;
+// The number of slices after which a stage reports half of its share.
+const HALFWAY_SLICE_COUNT = 120;
 
-/** Runs a stage, whose slice count is not known in advance, and yields a progress that rises from `from` towards `to`. */
-function* reportProgress(stage, from, to) {
-  for (let sliceCount = 1; ; sliceCount++) {
-    const { done, value } = stage.next();
-    if (done) {
-      return value;
+/** Returns `runStage(stage, endProgress)`, which runs a generator and yields a progress that rises towards `endProgress`. */
+const createStageRunner = () => {
+  let startProgress = 0;
+  return function* runStage(stage, endProgress) {
+    for (let sliceCount = 1; ; sliceCount++) {
+      const { done, value } = stage.next();
+      if (done) {
+        startProgress = endProgress;
+        yield endProgress;
+        return value;
+      }
+      // A stage's slice count is not known in advance.
+      const share = sliceCount / (sliceCount + HALFWAY_SLICE_COUNT);
+      yield startProgress + (endProgress - startProgress) * share;
     }
-    yield to - (to - from) * 0.5 ** (sliceCount / HALFWAY_SLICE_COUNT);
-  }
-}
-
-function* readInk(image, metresPerPixel) {
-  const darkness = yield* measureDarkness(image, metresPerPixel);
-  const masks = yield* createInkMasks(darkness);
-  return { darkness, ...masks, sourceMetresPerPixel: metresPerPixel };
-}
-
-function* findWalls(masonry, ink) {
-  const edges = yield* findSymbolEdges(ink.darkness, masonry.pieces);
-  const plan = { ...ink, ...masonry, edges };
-  const { gaps, pieces } = yield* selectGaps(
-    yield* findGaps(plan.pieces, plan.style),
-    plan.pieces,
-    plan,
-    plan.style,
-  );
-  const assembled = yield* assembleWalls(pieces, gaps, plan);
-  const walls = yield* pruneWalls(assembled, plan.style);
-  return yield* classifyGaps(
-    yield* findInlineOpenings(walls, plan, plan.style),
-    plan,
-  );
-}
-
-function* finishWalls(walls, masonry) {
-  return yield* createEntities(yield* sealJoints(squareWalls(walls, masonry)));
-}
+  };
+};
 
 /**
  * Finds the walls and openings in an RGBA image `{ width, height, data }`. Yields its progress, from 0 to 1, between
  * short slices of work. Returns `{ walls, openings, skewDeg }`: entities in metres from the image's top-left corner,
- * and the clockwise turn of the page.
+ * and the clockwise turn of the page. docs/detection.md describes the stages.
  */
 export function* detectPlan(image, { metresPerPixel }) {
-  const ink = yield* reportProgress(readInk(image, metresPerPixel), 0, 0.3);
-  const masonry = yield* reportProgress(findPieces(ink), 0.3, 0.6);
-  const walls = yield* reportProgress(findWalls(masonry, ink), 0.6, 0.95);
-  const entities = yield* reportProgress(finishWalls(walls, masonry), 0.95, 1);
-  return { ...entities, skewDeg: toDegrees(masonry.skew) };
+  if (!(metresPerPixel > 0 && Number.isFinite(metresPerPixel))) {
+    throw new RangeError(
+      `metresPerPixel must be a positive number: ${metresPerPixel}`,
+    );
+  }
+  const runStage = createStageRunner();
+
+  const darkness = yield* runStage(
+    measureDarkness(image, metresPerPixel),
+    0.15,
+  );
+  const masks = yield* runStage(createInkMasks(darkness), 0.27);
+  const ink = { ...masks, darkness, sourceMetresPerPixel: metresPerPixel };
+  const fills = yield* runStage(fillOutlines(ink), 0.42);
+  const masonry = yield* runStage(findPieces(fills, ink), 0.5);
+
+  const edges = yield* runStage(
+    findSymbolEdges(darkness, masonry.pieces),
+    0.58,
+  );
+  const plan = { ...masonry, darkness, edges };
+  const gaps = yield* runStage(findGaps(plan), 0.6);
+  const parts = yield* runStage(selectGaps(gaps, plan), 0.78);
+
+  const assembled = yield* runStage(assembleWalls(parts, plan), 0.8);
+  const pruned = yield* runStage(pruneWalls(assembled, plan), 0.82);
+  const opened = yield* runStage(findInlineOpenings(pruned, plan), 0.95);
+  const classified = yield* runStage(classifyGaps(opened, plan), 0.96);
+  const squared = yield* runStage(squareWalls(classified, plan), 0.97);
+  const sealed = yield* runStage(sealJoints(squared), 0.99);
+  const entities = yield* runStage(createEntities(sealed), 1);
+  return { ...entities, skewDeg: toDegrees(plan.skew) };
 }

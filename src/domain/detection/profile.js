@@ -4,10 +4,11 @@ import { listSteps } from './statistics.js';
 
 const STATION_COUNT = 15;
 
-/** Returns `{ offsets, values }`, where each value is the `share` quantile of the darkness along the band. */
+/** Returns `{ offsets, values, step }`, where each value is the `share` quantile of the darkness along the band. */
 export const measureProfile = (darkness, band, margin, share) => {
   const reach = band.thickness / 2 + margin;
-  const offsets = listSteps(-reach, reach, darkness.metresPerPixel / 2);
+  const step = darkness.metresPerPixel / 2;
+  const offsets = listSteps(-reach, reach, step);
   const samples = new Uint8Array(STATION_COUNT);
   const values = offsets.map(across => {
     for (let index = 0; index < STATION_COUNT; index++) {
@@ -20,25 +21,21 @@ export const measureProfile = (darkness, band, margin, share) => {
     }
     return samples.sort()[Math.floor(share * STATION_COUNT)];
   });
-  return { offsets, values };
+  return { offsets, values, step };
 };
 
-/** Returns `{ offset, value }` for each maximum that stands `prominence` above the minima on both its sides. */
-export const findPeaks = ({ offsets, values }, prominence) => {
-  const peaks = [];
-  let valley = values[0];
-  let peakIndex = -1;
-  values.forEach((value, index) => {
-    if (peakIndex < 0) {
-      valley = Math.min(valley, value);
-      peakIndex = value >= valley + prominence ? index : -1;
-    } else if (value > values[peakIndex]) {
-      peakIndex = index;
-    } else if (value <= values[peakIndex] - prominence) {
-      peaks.push({ offset: offsets[peakIndex], value: values[peakIndex] });
-      peakIndex = -1;
-      valley = value;
+/** Counts the maxima that stand `prominence` above the minima on both their sides. */
+export const countPeaks = ({ values }, prominence) => {
+  let peakCount = 0;
+  let isRising = false;
+  let extreme = values[0];
+  for (const value of values) {
+    extreme = isRising ? Math.max(extreme, value) : Math.min(extreme, value);
+    if (Math.abs(value - extreme) >= prominence) {
+      peakCount += isRising ? 1 : 0;
+      isRising = !isRising;
+      extreme = value;
     }
-  });
-  return peaks;
+  }
+  return peakCount;
 };

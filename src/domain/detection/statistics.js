@@ -1,7 +1,12 @@
 import { sumBy } from '../geometry/collections.js';
 
 /** Returns the value below which `share` of the total weight lies, or undefined without items. */
-export const getWeightedQuantile = (items, share, getValue, getWeight) => {
+export const getWeightedQuantile = (
+  items,
+  share,
+  getValue,
+  getWeight = () => 1,
+) => {
   let remainingWeight = share * sumBy(items, getWeight);
   const sorted = [...items].sort((a, b) => getValue(a) - getValue(b));
   const item = sorted.find(
@@ -20,5 +25,5 @@ export const listSteps = (first, last, step) => {
 };
 
 /** Returns at most `maxCount` evenly spread items. */
-export const thinOut = (items, maxCount) =>
+export const sampleEvenly = (items, maxCount) =>
   items.filter((_, index) => index % Math.ceil(items.length / maxCount) === 0);

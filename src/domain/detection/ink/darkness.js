@@ -16,6 +16,9 @@ import { getWorkingScale, scaleSize } from '../workingSize.js';
 const MIN_ENLARGEMENT = 1.2;
 const MAX_ENLARGEMENT = 2.5;
 
+const SAMPLE_LENGTH = 128;
+const MAX_SAMPLE_COUNT = 1500;
+
 const PAPER_BLOCK_METRES = 0.15;
 const MIN_PAPER_BLOCK_PIXELS = 6;
 // The window is 9 blocks, 1.35 m: wider than any wall.
@@ -43,20 +46,20 @@ function* readLuminance({ width, height, data: pixels }, metresPerPixel) {
   return luminance;
 }
 
-/** Paper is most of any small area, so ink is the side on which a row's values lie further from their median. */
-function* hasLightInk(luminance) {
-  const { data } = luminance;
-  const sampleLength = 64;
-  const step = Math.max(sampleLength, Math.floor(data.length / 1500));
+/** Most of any short stretch is paper, so the ink is on the side where the values lie further from their median. */
+const hasLightInk = ({ data }) => {
+  const step = Math.max(
+    SAMPLE_LENGTH,
+    Math.floor(data.length / MAX_SAMPLE_COUNT),
+  );
   let skewness = 0;
-  for (let start = 0; start + sampleLength <= data.length; start += step) {
-    const sample = data.slice(start, start + sampleLength).sort();
+  for (let start = 0; start + SAMPLE_LENGTH <= data.length; start += step) {
+    const sample = data.slice(start, start + SAMPLE_LENGTH).sort();
     skewness +=
-      sample[0] + sample[sampleLength - 1] - 2 * sample[sampleLength / 2];
+      sample[0] + sample[SAMPLE_LENGTH - 1] - 2 * sample[SAMPLE_LENGTH / 2];
   }
-  yield;
   return skewness > 0;
-}
+};
 
 function* mapValues(raster, mapValue) {
   const lookup = Uint8ClampedArray.from({ length: MAX_VALUE + 1 }, (_, value) =>
@@ -103,7 +106,7 @@ function* divideByPaper(luminance) {
 
 export function* measureDarkness(image, metresPerPixel) {
   const luminance = yield* readLuminance(image, metresPerPixel);
-  if (yield* hasLightInk(luminance)) {
+  if (hasLightInk(luminance)) {
     yield* mapValues(luminance, value => MAX_VALUE - value);
   }
   const darkness = yield* divideByPaper(luminance);

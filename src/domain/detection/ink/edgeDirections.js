@@ -7,7 +7,7 @@ import { forEachRow } from '../raster/raster.js';
 
 const BIN_COUNT = 16;
 const BINS_PER_RADIAN = BIN_COUNT / Math.PI;
-const MIN_EDGE_CONTRAST = 16;
+const MIN_EDGE_CONTRAST = 12;
 
 /** Returns the bit for edges that run along `[dx, dy]`. */
 export const getDirectionBit = (dx, dy) =>

@@ -1,10 +1,15 @@
 /** Separates ink from paper at two levels: every line, however faint, and full-strength ink only. */
 import { dilateRaster, erodeRaster, reduceByMean } from '../raster/filters.js';
 import { createRaster, forEachRow, thresholdRaster } from '../raster/raster.js';
-import { fillRuns, findComponents } from '../raster/runs.js';
+import {
+  fillRuns,
+  findComponents,
+  getComponentCenter,
+} from '../raster/runs.js';
+import { forEachInSlices } from '../slices.js';
 
 const SOLID_DARKNESS = 150;
-const LINE_CONTRAST = 42;
+const LINE_CONTRAST = 52;
 
 // A tone that spans 7 blocks, about half a metre, is a floor or a worktop.
 const TONE_BLOCK_METRES = 0.075;
@@ -12,6 +17,9 @@ const MIN_TONE_BLOCK_PIXELS = 4;
 const TONE_RADIUS_BLOCKS = 3;
 
 const HALO_RATIO = 0.5;
+const MIN_LETTER_METRES = 0.07;
+const MIN_PIER_METRES = 0.12;
+const MIN_PIER_FILL = 0.85;
 const MAX_GLYPH_METRES = 0.6;
 
 /** True on the blurred flank of a darker line. A faint line that joins it is a ridge, and stays. */
@@ -55,22 +63,32 @@ function* findLines(darkness) {
   return lines;
 }
 
-/** Returns the masks `{ lines, solid }`, without the small detached marks that letters, digits and dashes are. */
+/**
+ * Returns the masks `lines` and `solid`, without the small detached marks that letters and dashes are, and the
+ * centres of the `letters` in metres.
+ */
 export function* createInkMasks(darkness) {
+  const { metresPerPixel } = darkness;
   const lines = yield* findLines(darkness);
   const solid = yield* thresholdRaster(darkness, SOLID_DARKNESS);
-  const maxGlyphSize = MAX_GLYPH_METRES / darkness.metresPerPixel;
-  for (const { runs, area, left, top, right, bottom } of yield* findComponents(
-    lines,
-    1,
-  )) {
+  const letters = [];
+  yield* forEachInSlices(yield* findComponents(lines, 1), mark => {
+    const width = mark.right - mark.left;
+    const height = mark.bottom - mark.top;
+    const shortSide = Math.min(width, height) * metresPerPixel;
     const isPier =
-      area >= 0.85 * (right - left) * (bottom - top) &&
-      Math.min(right - left, bottom - top) * darkness.metresPerPixel >= 0.12;
-    if (Math.max(right - left, bottom - top) <= maxGlyphSize && !isPier) {
-      fillRuns(lines, runs, 0);
-      fillRuns(solid, runs, 0);
+      mark.area >= MIN_PIER_FILL * width * height &&
+      shortSide >= MIN_PIER_METRES;
+    if (
+      Math.max(width, height) * metresPerPixel <= MAX_GLYPH_METRES &&
+      !isPier
+    ) {
+      fillRuns(lines, mark.runs, 0);
+      fillRuns(solid, mark.runs, 0);
+      if (shortSide >= MIN_LETTER_METRES) {
+        letters.push(getComponentCenter(mark, metresPerPixel));
+      }
     }
-  }
-  return { lines, solid };
+  });
+  return { lines, solid, letters };
 }

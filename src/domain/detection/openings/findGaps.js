@@ -1,61 +1,116 @@
-/** Lists the spans where an opening could be: from the end of a wall piece to the next piece in its way. */
-import {
-  getAxisOffset,
-  getAxisPoint,
-  getLateralOffset,
-  intersectLines,
-} from '../../geometry/segment.js';
+/**
+ * Lists the spans where an opening could be. A gap is a band from a `source` piece to a `target` piece. Its `kind` is
+ * `axial` if it continues its source, `sideways` if it turns off the source's end, or a kind from `endGaps.js`.
+ */
+import { getAxisPoint, getLateralOffset } from '../../geometry/segment.js';
 import {
   areParallel,
   containsPoint,
   createBand,
   findCrossing,
-  getCentre,
-  getSine,
+  getCenter,
   reverseBand,
   sliceBand,
 } from '../band.js';
+import { findEndGaps } from './endGaps.js';
 
-const MAX_GAP = 7.5;
-const MAX_CORNER_LEG = 2.5;
-const MAX_DOOR = 1.4;
-const MIN_DOOR = 0.55;
+const MAX_GAP_LENGTH = 7.5;
 const MAX_PIER_LENGTH = 0.6;
-const PROBE = 0.05;
+const MAX_SIDEWAYS_THICKNESS = 0.2;
+const PROBE_DISTANCE = 0.05;
 
-/** A jamb is free if no other piece meets it from the side. */
-const isFreeEnd = (ray, others) =>
-  [-1, 1].every(side => {
-    const point = getAxisPoint(
-      ray,
-      ray.length - 0.025,
-      side * (ray.thickness / 2 + PROBE),
-    );
-    return !others.some(other => containsPoint(other, point));
-  });
+// A thin wall may miss its other jamb by a little, and a thick one may graze a piece that is not its jamb.
+const MAX_THIN_THICKNESS = 0.12;
+const THIN_MARGIN = 0.01;
+const THICK_MARGIN_SHARE = -0.15;
+
+const ALIGNMENT_TOLERANCE = 0.03;
+const ALIGNMENT_TOLERANCE_SHARE = 0.27;
+const MIN_PIER_WIDTH_SHARE = 0.7;
+const MAX_JAMB_WIDTH_SHARE = 1.6;
+const MAX_FRAME_THICKNESS_SHARE = 0.4;
+const MAX_FRAME_LENGTH = 3;
+
+const isCovered = (point, pieces) =>
+  pieces.some(piece => containsPoint(piece, point));
+
+/** An end is free if no other piece meets it from the side. */
+const hasFreeEnd = (ray, others) =>
+  [-1, 1].every(
+    side =>
+      !isCovered(
+        getAxisPoint(
+          ray,
+          ray.length - PROBE_DISTANCE / 2,
+          side * (ray.thickness / 2 + PROBE_DISTANCE),
+        ),
+        others,
+      ),
+  );
+
+const getTolerance = ray =>
+  ALIGNMENT_TOLERANCE + ALIGNMENT_TOLERANCE_SHARE * ray.thickness;
 
 const getWidthAcross = (ray, piece) =>
   areParallel(ray, piece) ? piece.thickness : piece.length;
 
 const isPierOf = (ray, piece) =>
-  getWidthAcross(ray, piece) >= 0.7 * ray.thickness &&
-  Math.abs(getLateralOffset(ray, getCentre(piece))) <=
-    0.03 + 0.3 * ray.thickness;
+  getWidthAcross(ray, piece) >= MIN_PIER_WIDTH_SHARE * ray.thickness &&
+  Math.abs(getLateralOffset(ray, getCenter(piece))) <= getTolerance(ray);
 
-const castRay = (ray, others, maxLength) => {
-  let distance = maxLength;
+/** In an outlined plan, a window's frame is traced as a thin piece inside the gap. */
+const isWindowFrame = (ray, piece) =>
+  ray.kind === 'axial' &&
+  areParallel(ray, piece) &&
+  piece.thickness < MAX_FRAME_THICKNESS_SHARE * ray.thickness &&
+  piece.length < MAX_FRAME_LENGTH;
+
+const canBeJamb = (ray, piece, style) =>
+  style === 'outlined'
+    ? !piece.isDetached && !isWindowFrame(ray, piece)
+    : !piece.isDetached || isPierOf(ray, piece);
+
+/** Returns whether the far jamb is in line with the gap, as thick as it, and free. */
+const describeTarget = (gap, target, others) => {
+  const width = getWidthAcross(gap, target);
+  const misalignment = Math.abs(getLateralOffset(target, gap.end));
+  const isAligned =
+    (target.isMinor && isPierOf(gap, target)) ||
+    (areParallel(gap, target) &&
+      misalignment <= Math.max(gap.thickness, target.thickness) / 2);
+  const jambWidth =
+    isAligned && width < MAX_JAMB_WIDTH_SHARE * gap.thickness
+      ? Math.max(width, gap.thickness) +
+        2 * Math.min(PROBE_DISTANCE, misalignment)
+      : gap.thickness;
+  return {
+    isAligned,
+    isMatched: Math.abs(width - gap.thickness) <= getTolerance(gap),
+    isTargetFree: hasFreeEnd(
+      {
+        ...sliceBand(gap, 0, gap.length + PROBE_DISTANCE),
+        thickness: jambWidth,
+      },
+      others,
+    ),
+  };
+};
+
+/** Returns the gap from the end of `ray` to the first piece in its way, or null. */
+const castRay = (ray, others, style) => {
+  const margin =
+    ray.thickness < MAX_THIN_THICKNESS
+      ? THIN_MARGIN
+      : THICK_MARGIN_SHARE * ray.thickness;
+  let distance = MAX_GAP_LENGTH;
   let target = null;
   for (const other of others) {
-    const crossing = findCrossing(
-      ray,
-      other,
-      ray.thickness < 0.12 ? 0.01 : -0.15 * ray.thickness,
-    );
+    const crossing = findCrossing(ray, other, margin);
     if (
       crossing &&
-      crossing.to > ray.length + 0.04 &&
-      (!other.isDetached || isPierOf(ray, other)) &&
-      crossing.from - ray.length < distance
+      crossing.to > ray.length + PROBE_DISTANCE &&
+      crossing.from - ray.length < distance &&
+      canBeJamb(ray, other, style)
     ) {
       distance = crossing.from - ray.length;
       target = other;
@@ -69,80 +124,39 @@ const castRay = (ray, others, maxLength) => {
     getAxisPoint(ray, ray.length + distance),
     ray.thickness,
   );
-  const isAligned =
-    (target.isMinor && isPierOf(ray, target)) ||
-    (areParallel(ray, target) &&
-      Math.abs(getLateralOffset(target, gap.end)) <=
-        Math.max(ray.thickness, target.thickness) / 2);
-  const width = getWidthAcross(ray, target);
-  const farJamb = {
-    ...sliceBand(gap, 0, gap.length + 0.05),
-    thickness:
-      isAligned && width < 1.6 * ray.thickness
-        ? Math.max(width, ray.thickness) +
-          2 * Math.min(0.05, Math.abs(getLateralOffset(target, gap.end)))
-        : ray.thickness,
-  };
   return {
     ...gap,
+    ...describeTarget(gap, target, others),
     target,
-    isAligned,
-    isMatched: Math.abs(width - ray.thickness) <= 0.03 + 0.25 * ray.thickness,
-    isTargetFree: isFreeEnd(farJamb, others),
+    kind: ray.kind,
   };
 };
 
+/** Returns a band for each direction in which an opening may leave the piece. A pier has no direction of its own. */
 const listRays = piece => {
-  const rays = [piece, reverseBand(piece)].map(ray => ({
-    ...ray,
-    kind: 'axial',
-  }));
-  const half = piece.thickness / 2;
-  const addSideways = (along, thickness, kind) => {
-    const ray = {
-      ...createBand(
-        getAxisPoint(piece, along, -half),
-        getAxisPoint(piece, along, half),
-        thickness,
-      ),
-      kind,
-    };
-    rays.push(ray, reverseBand(ray));
-  };
-  if (piece.length <= MAX_PIER_LENGTH && piece.length < 2 * piece.thickness) {
-    addSideways(piece.length / 2, piece.length, 'axial');
-  } else {
-    const thickness = Math.min(piece.thickness, 0.2);
-    addSideways(thickness / 2, thickness, 'sideways');
-    addSideways(piece.length - thickness / 2, thickness, 'sideways');
-  }
-  return rays;
+  const { length, thickness } = piece;
+  const createCrossRay = (along, width, kind) => ({
+    ...createBand(
+      getAxisPoint(piece, along, -thickness / 2),
+      getAxisPoint(piece, along, thickness / 2),
+      width,
+    ),
+    kind,
+  });
+  const width = Math.min(thickness, MAX_SIDEWAYS_THICKNESS);
+  const crossRays =
+    length <= Math.min(MAX_PIER_LENGTH, 2 * thickness)
+      ? [createCrossRay(length / 2, length, 'axial')]
+      : [width / 2, length - width / 2].map(along =>
+          createCrossRay(along, width, 'sideways'),
+        );
+  return [{ ...piece, kind: 'axial' }, ...crossRays].flatMap(ray => [
+    ray,
+    reverseBand(ray),
+  ]);
 };
 
-/** Returns the two legs of a corner that holds a window or a column instead of masonry. */
-const findCornerGaps = (first, second) => {
-  if (
-    !first.isFree ||
-    !second.isFree ||
-    Math.abs(getSine(first.ray, second.ray)) < 0.5
-  )
-    return [];
-  const corner = intersectLines(first.ray, second.ray);
-  const isReached = ({ ray, reach }) => {
-    const distance = getAxisOffset(ray, corner) - ray.length;
-    return distance > 0 && distance < Math.min(reach, MAX_CORNER_LEG);
-  };
-  if (!isReached(first) || !isReached(second)) return [];
-  const legs = [first, second].map(({ ray, source }) => ({
-    ...createBand(ray.end, corner, ray.thickness),
-    kind: 'corner',
-    source,
-    isSourceFree: true,
-  }));
-  return legs.map((leg, index) => ({ ...leg, otherLeg: legs[1 - index] }));
-};
-
-export function* findGaps(pieces, style) {
+export function* findGaps({ pieces, style }) {
   const gaps = [];
   const ends = [];
   // A detached pier casts rays only once a ray from a wall has reached it.
@@ -150,85 +164,28 @@ export function* findGaps(pieces, style) {
   for (const source of sources) {
     const others = pieces.filter(piece => piece !== source);
     for (const ray of listRays(source)) {
-      const gap = castRay(
-        ray,
-        style === 'outlined'
-          ? others.filter(
-              other =>
-                !other.isDetached &&
-                !(
-                  ray.kind === 'axial' &&
-                  areParallel(ray, other) &&
-                  other.thickness < 0.4 * ray.thickness &&
-                  other.length < 3
-                ),
-            )
-          : others,
-        MAX_GAP,
-      );
-      const isSourceFree = ray.kind === 'axial' && isFreeEnd(ray, others);
+      const isAxial = ray.kind === 'axial';
+      const isSourceFree = isAxial && hasFreeEnd(ray, others);
+      const gap = castRay(ray, others, style);
       if (gap) {
-        if (ray.kind === 'axial') sources.add(gap.target);
-        gaps.push({ ...gap, source, kind: ray.kind, isSourceFree });
+        gaps.push({ ...gap, source, isSourceFree });
+      }
+      if (gap && isAxial) {
+        sources.add(gap.target);
       }
       if (
-        ray.kind === 'axial' &&
-        !others.some(other =>
-          containsPoint(other, getAxisPoint(ray, ray.length + 0.06)),
-        )
+        isAxial &&
+        !isCovered(getAxisPoint(ray, ray.length + PROBE_DISTANCE), others)
       ) {
         ends.push({
           source,
           ray,
           isFree: isSourceFree,
-          reach: gap?.length ?? MAX_GAP,
-          point: getAxisPoint(
-            ray,
-            ray.length - Math.min(0.04, ray.thickness / 2),
-          ),
+          clearance: gap?.length ?? MAX_GAP_LENGTH,
         });
       }
+      yield;
     }
-    yield;
   }
-  for (const [index, first] of ends.entries()) {
-    for (const second of ends.slice(index + 1)) {
-      gaps.push(...findCornerGaps(first, second));
-      if (
-        Math.abs(first.point[0] - second.point[0]) > MAX_DOOR ||
-        !(first.isFree || second.isFree)
-      )
-        continue;
-      const gap = createBand(
-        first.point,
-        second.point,
-        Math.min(first.ray.thickness, second.ray.thickness),
-      );
-      if (
-        gap.length < MIN_DOOR ||
-        gap.length > MAX_DOOR ||
-        getAxisOffset(first.ray, second.point) < first.ray.length - 0.2 ||
-        getAxisOffset(second.ray, first.point) < second.ray.length - 0.2
-      )
-        continue;
-      if (
-        [0.25, 0.5, 0.75].some(share =>
-          pieces.some(piece =>
-            containsPoint(piece, getAxisPoint(gap, share * gap.length), 0.05),
-          ),
-        )
-      )
-        continue;
-      gaps.push({
-        ...gap,
-        kind: 'oblique',
-        source: first.source,
-        target: second.source,
-        isSourceFree: first.isFree,
-        isTargetFree: second.isFree,
-      });
-    }
-    yield;
-  }
-  return gaps;
+  return [...gaps, ...(yield* findEndGaps(ends, pieces))];
 }

@@ -1,102 +1,101 @@
 /** Finds the doors whose jambs are not known, by sliding a hinge along a band. */
-import { getAxisPoint, getIntervalOverlap } from '../../geometry/segment.js';
-import { createBand } from '../band.js';
+import { TOLERANCE } from '../../geometry/point.js';
+import {
+  clamp,
+  getAxisPoint,
+  getIntervalOverlap,
+} from '../../geometry/segment.js';
+import { createSpanBand } from '../band.js';
+import { forEachInSlices, mapInSlices } from '../slices.js';
 import { listSteps } from '../statistics.js';
 import {
-  findSwing,
   listLeafRays,
   measureStroke,
   scoreArc,
   scoreLeaf,
-} from './swing.js';
+} from './doorStrokes.js';
+import { findSwing, hasDoorSymbol } from './swing.js';
 
-const ARC_RADII = listSteps(0.55, 1.15, 0.04);
+const DOOR_WIDTH_RANGE = { min: 0.55, max: 1.2 };
+const ARC_RADII = listSteps(DOOR_WIDTH_RANGE.min, DOOR_WIDTH_RANGE.max, 0.04);
 const HINGE_STEP = 0.04;
 const DEPTH_STEP = 0.05;
 const MAX_HINGE_DEPTH = 0.2;
 const MIN_ARC_SCORE = 0.84;
-const SLANTED_ANGLE_RANGE_DEG = { min: 18, max: 62 };
-const MIN_LEAF = 0.36;
-const MAX_LEAF = 1.2;
+const MIN_LEAF_SCORE = 0.9;
+const MIN_LEAF_LENGTH = 0.36;
+const SLANT_RANGE_DEG = { min: 18, max: 62 };
 const MAX_OVERHANG = 0.12;
 const MAX_OVERLAP = 0.15;
-const MAX_LEAF_SPACING = 0.2;
+const MAX_TWIN_DIFFERENCE = 0.2;
+const MAX_TWIN_OVERLAP_SHARE = 0.7;
 
-const listSpansAt = (edges, pivot, rays) => {
-  const spans = [];
+export const doSpansOverlap = (first, second) =>
+  getIntervalOverlap(first, second) >= MAX_OVERLAP;
+
+/** Returns `{ radius, rank }` for each arc and slanted leaf around a pivot. Arcs rank first, then the longer leaves. */
+const listStrokes = (edges, pivot, rays, slantedRays) => {
+  const strokes = [];
   for (const radius of ARC_RADII) {
     const score = scoreArc(edges, pivot, rays, radius, MIN_ARC_SCORE);
     if (score >= MIN_ARC_SCORE) {
-      spans.push({ radius, rank: MAX_LEAF + score });
+      strokes.push({ radius, rank: DOOR_WIDTH_RANGE.max + score });
     }
   }
-  for (const ray of rays) {
-    if (
-      ray.degrees >= SLANTED_ANGLE_RANGE_DEG.min &&
-      ray.degrees <= SLANTED_ANGLE_RANGE_DEG.max &&
-      scoreLeaf(edges, pivot, ray, MIN_LEAF) > 0.9
-    ) {
-      const radius = measureStroke(edges, pivot, ray, MIN_LEAF);
-      if (radius <= MAX_LEAF)
-        spans.push({ radius, rank: radius, isSlanted: true });
+  for (const ray of slantedRays) {
+    if (scoreLeaf(edges, pivot, ray, MIN_LEAF_LENGTH) > MIN_LEAF_SCORE) {
+      const radius = measureStroke(edges, pivot, ray, MIN_LEAF_LENGTH);
+      strokes.push({ radius, rank: radius });
     }
   }
-  return spans;
+  return strokes;
 };
 
-/** Returns the stretches `{ from, to }` that a leaf or an arc would close, best first and without overlaps. */
-function* findLeafSpans(band, edges) {
-  const candidates = [];
-  for (const side of [1, -1]) {
-    for (const alongSign of [1, -1]) {
-      const rays = listLeafRays(band, alongSign, side);
-      for (const depth of listSteps(
-        0,
-        Math.min(MAX_HINGE_DEPTH, band.thickness / 2),
-        DEPTH_STEP,
-      )) {
-        for (const along of listSteps(0, band.length, HINGE_STEP)) {
-          const pivot = getAxisPoint(
-            band,
-            along,
-            side * (band.thickness / 2 - depth),
-          );
-          for (const span of listSpansAt(edges, pivot, rays)) {
-            const far = along + alongSign * span.radius;
-            if (far > -MAX_OVERHANG && far < band.length + MAX_OVERHANG) {
-              candidates.push({
-                ...span,
-                from: Math.max(0, Math.min(along, far)),
-                to: Math.min(band.length, Math.max(along, far)),
-                side,
-                alongSign,
-              });
-            }
+/** Returns the stretch `{ from, to }` that each stroke would close, for leaves that close in the direction `alongSign`. */
+function* slideHinge(band, edges, side, alongSign) {
+  const rays = listLeafRays(band, alongSign, side);
+  const slantedRays = rays.filter(
+    ({ degrees }) =>
+      degrees >= SLANT_RANGE_DEG.min && degrees <= SLANT_RANGE_DEG.max,
+  );
+  const spans = [];
+  for (const depth of listSteps(
+    0,
+    Math.min(MAX_HINGE_DEPTH, band.thickness / 2),
+    DEPTH_STEP,
+  )) {
+    yield* forEachInSlices(
+      listSteps(0, band.length, Math.max(HINGE_STEP, edges.metresPerPixel)),
+      along => {
+        const pivot = getAxisPoint(
+          band,
+          along,
+          side * (band.thickness / 2 - depth),
+        );
+        for (const { radius, rank } of listStrokes(
+          edges,
+          pivot,
+          rays,
+          slantedRays,
+        )) {
+          const tip = along + alongSign * radius;
+          const jamb = clamp(tip, 0, band.length);
+          if (
+            radius <= DOOR_WIDTH_RANGE.max &&
+            Math.abs(tip - jamb) < MAX_OVERHANG
+          ) {
+            spans.push({
+              from: Math.min(along, jamb),
+              to: Math.max(along, jamb),
+              radius,
+              rank,
+              side,
+              alongSign,
+            });
           }
         }
-        yield;
-      }
-    }
-  }
-  const spans = [];
-  for (const candidate of candidates.sort((a, b) => b.rank - a.rank)) {
-    const twin = spans.find(other => areTwinLeaves(other, candidate));
-    if (
-      spans.every(
-        other =>
-          other === twin || getIntervalOverlap(candidate, other) < MAX_OVERLAP,
-      )
-    ) {
-      if (twin) {
-        Object.assign(twin, {
-          from: Math.min(twin.from, candidate.from),
-          to: Math.max(twin.to, candidate.to),
-          alongSign: 0,
-        });
-      } else {
-        spans.push(candidate);
-      }
-    }
+      },
+    );
   }
   return spans;
 }
@@ -107,26 +106,48 @@ const areTwinLeaves = (first, second) => {
   return (
     first.alongSign === -second.alongSign &&
     first.side === second.side &&
-    Math.abs(first.radius - second.radius) < MAX_LEAF_SPACING &&
-    right.from - left.to < MAX_LEAF_SPACING &&
-    left.to - right.from < 0.7 * first.radius
+    Math.abs(first.radius - second.radius) < MAX_TWIN_DIFFERENCE &&
+    right.from - left.to < MAX_TWIN_DIFFERENCE &&
+    left.to - right.from < MAX_TWIN_OVERLAP_SHARE * first.radius
   );
 };
 
-/** Returns a gap with its `swing` for each door symbol along the band. */
-export function* findInlineDoors(band, edges, minScore) {
-  const doors = [];
-  for (const { from, to } of yield* findLeafSpans(band, edges)) {
-    const gap = createBand(
-      getAxisPoint(band, from),
-      getAxisPoint(band, to),
-      band.thickness,
-    );
-    const swing = findSwing(edges, gap);
-    if (swing.score >= minScore) {
-      doors.push({ ...gap, swing, lines: [], kind: 'inlineDoor' });
+/** Keeps the best of each set of overlapping spans, and joins twin leaves into one span. */
+const selectSpans = candidates => {
+  const spans = [];
+  for (const candidate of candidates.sort((a, b) => b.rank - a.rank)) {
+    const twin = spans.find(other => areTwinLeaves(other, candidate));
+    if (
+      spans.some(other => other !== twin && doSpansOverlap(candidate, other))
+    ) {
+      continue;
     }
-    yield;
+    if (twin) {
+      spans[spans.indexOf(twin)] = {
+        from: Math.min(twin.from, candidate.from),
+        to: Math.max(twin.to, candidate.to),
+      };
+    } else {
+      spans.push(candidate);
+    }
   }
-  return doors;
+  return spans;
+};
+
+/** Returns a gap with its `swing` for each door symbol along the band. */
+export function* findInlineDoors(band, edges) {
+  const candidates = [];
+  for (const side of [1, -1]) {
+    for (const alongSign of [1, -1]) {
+      candidates.push(yield* slideHinge(band, edges, side, alongSign));
+    }
+  }
+  const spans = selectSpans(candidates.flat()).filter(
+    ({ from, to }) => to - from >= DOOR_WIDTH_RANGE.min - TOLERANCE,
+  );
+  const gaps = yield* mapInSlices(spans, span => {
+    const gap = createSpanBand(band, span);
+    return { ...gap, swing: findSwing(edges, gap) };
+  });
+  return gaps.filter(hasDoorSymbol);
 }

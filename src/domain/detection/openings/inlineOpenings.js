@@ -1,91 +1,109 @@
-import { getAxisPoint, getIntervalOverlap } from '../../geometry/segment.js';
-import { areParallel, createBand, findCrossing, projectBand } from '../band.js';
-import { getSideRegions, mapRegions, OUTSIDE } from '../regions.js';
+/** Finds the openings that were traced as wall: filling an outline also fills its windows and drawn thresholds. */
+import {
+  areParallel,
+  createSpanBand,
+  findCrossing,
+  projectBand,
+} from '../band.js';
+import { isExternal, mapRegions } from '../regions.js';
+import { mapInSlices } from '../slices.js';
 import { haveSameThickness } from '../walls/selectPieces.js';
-import { findInlineDoors } from './inlineDoors.js';
+import { countGapLines } from './gapLines.js';
+import { doSpansOverlap, findInlineDoors } from './inlineDoors.js';
 import { findInlineWindows, measureStations } from './inlineWindows.js';
-import { findLinesInGap, shareSymbol } from './selectGaps.js';
-import { findSwing } from './swing.js';
+import { findSwing, reusesSymbol } from './swing.js';
 
-const MIN_SWING = 0.88;
-const MIN_OUTER_THICKNESS = 0.28;
+const MIN_DOOR_SCORE = 0.88;
+const MIN_WALL_LENGTH = 0.9;
+const MIN_WALL_THICKNESS = 0.1;
+const OBSTACLE_MARGIN = 0.03;
+// A wall that faces a courtyard or a neighbour's plan is not external on the region map.
+const MIN_FACADE_THICKNESS = 0.28;
+const MIN_FACADE_LENGTH = 2.5;
 
-export function* findInlineOpenings(walls, { darkness, edges }, style) {
-  const regions = yield* mapRegions(walls, darkness);
-  const surveyed = [];
-  for (const wall of walls) {
-    const doors =
-      style === 'outlined'
-        ? (yield* findInlineDoors(wall, edges, MIN_SWING)).filter(
-            door =>
-              door.length >= 0.55 &&
-              door.swing.hasArc &&
-              wall.gaps.every(
-                gap =>
-                  getIntervalOverlap(
-                    projectBand(wall, gap),
-                    projectBand(wall, door),
-                  ) < 0.15,
-              ) &&
-              ![...walls, ...surveyed].some(other =>
-                other.gaps.some(gap => shareSymbol(door, gap)),
-              ),
-          )
-        : [];
-    const gaps = [
-      ...wall.gaps,
-      ...doors.map(door => ({
-        ...door,
-        lines: findLinesInGap(darkness, door),
-      })),
-    ];
-    const taken = [
-      ...gaps.map(gap => projectBand(wall, gap)),
-      ...walls
-        .filter(other => !areParallel(wall, other) && other.length > 0.9)
-        .map(other => findCrossing(wall, other))
-        .filter(Boolean),
-    ];
-    const stations =
-      wall.length < 0.9 || wall.thickness < 0.1
-        ? []
-        : (yield* measureStations(darkness, wall.fitted ?? wall)).filter(
-            ({ along }) =>
-              !taken.some(
-                ({ from, to }) => along > from - 0.03 && along < to + 0.03,
-              ),
-          );
-    surveyed.push({ ...wall, gaps, stations });
-  }
-  const result = [];
-  for (const { stations, ...wall } of surveyed) {
-    const otherStations = surveyed
-      .filter(other => haveSameThickness(wall.thickness, other.thickness))
-      .flatMap(other => other.stations);
-    const windows = findInlineWindows(stations, otherStations)
-      .map(({ from, to }) =>
-        createBand(
-          getAxisPoint(wall, from),
-          getAxisPoint(wall, to),
-          wall.thickness,
+function* addDoors(wall, knownGaps, { darkness, edges }) {
+  const doors = (yield* findInlineDoors(wall, edges))
+    .filter(door => door.swing.score >= MIN_DOOR_SCORE && door.swing.hasArc)
+    .filter(
+      door =>
+        !wall.gaps.some(gap =>
+          doSpansOverlap(projectBand(wall, gap), projectBand(wall, door)),
         ),
-      )
+    )
+    .filter(door => !knownGaps.some(gap => reusesSymbol(door, gap)))
+    .map(door => ({ ...door, lineCount: countGapLines(darkness, door) }));
+  return { ...wall, gaps: [...wall.gaps, ...doors] };
+}
+
+/** Returns the stations of the wall that are clear of its openings and of the walls that meet it. */
+function* measureClearStations(wall, walls, darkness) {
+  if (wall.length < MIN_WALL_LENGTH || wall.thickness < MIN_WALL_THICKNESS) {
+    return [];
+  }
+  const obstacles = [
+    ...wall.gaps.map(gap => projectBand(wall, gap)),
+    ...walls
       .filter(
-        gap =>
-          getSideRegions(regions, gap).includes(OUTSIDE) ||
-          (wall.thickness >= MIN_OUTER_THICKNESS && wall.length > 2.5),
+        other => other.length >= MIN_WALL_LENGTH && !areParallel(wall, other),
       )
-      .map(gap => ({
-        ...gap,
-        kind: 'inlineWindow',
-        swing: findSwing(edges, gap),
-        lines: findLinesInGap(darkness, gap),
-      }));
-    result.push({
+      .map(other => findCrossing(wall, other))
+      .filter(Boolean),
+  ];
+  return (yield* measureStations(darkness, wall)).filter(
+    ({ along }) =>
+      !obstacles.some(
+        ({ from, to }) =>
+          along > from - OBSTACLE_MARGIN && along < to + OBSTACLE_MARGIN,
+      ),
+  );
+}
+
+const isWindow = (gap, wall, regions) =>
+  gap.lineCount >= 2 &&
+  (isExternal(regions, gap) ||
+    (wall.length >= MIN_FACADE_LENGTH &&
+      (wall.thickness >= MIN_FACADE_THICKNESS || gap.lineCount > 2)));
+
+export function* findInlineOpenings(assembled, plan) {
+  const { darkness, edges, style } = plan;
+  const walls = [...assembled];
+  for (let index = 0; style === 'outlined' && index < walls.length; index++) {
+    walls[index] = yield* addDoors(
+      walls[index],
+      walls.flatMap(({ gaps }) => gaps),
+      plan,
+    );
+  }
+
+  const stationsByWall = new Map();
+  for (const wall of walls) {
+    stationsByWall.set(
+      wall,
+      yield* measureClearStations(wall, walls, darkness),
+    );
+  }
+  const regions = yield* mapRegions(walls, darkness);
+  const completed = [];
+  for (const wall of walls) {
+    const similarStations = walls
+      .filter(other => haveSameThickness(wall.thickness, other.thickness))
+      .flatMap(other => stationsByWall.get(other));
+    const gaps = yield* mapInSlices(
+      yield* findInlineWindows(stationsByWall.get(wall), similarStations),
+      span => {
+        const gap = createSpanBand(wall, span);
+        return {
+          ...gap,
+          swing: findSwing(edges, gap),
+          lineCount: countGapLines(darkness, gap),
+        };
+      },
+    );
+    completed.push({
       ...wall,
-      gaps: [...wall.gaps, ...windows.filter(gap => gap.lines.length >= 2)],
+      gaps: [...wall.gaps, ...gaps.filter(gap => isWindow(gap, wall, regions))],
     });
     yield;
   }
-  return result;
+  return completed;
 }

@@ -2,35 +2,42 @@
 import { maxBy, sumBy } from '../../geometry/collections.js';
 import { clamp } from '../../geometry/segment.js';
 import { samplePixel } from '../band.js';
-import { getWeightedQuantile, listSteps, thinOut } from '../statistics.js';
+import { forEachInSlices, mapInSlices } from '../slices.js';
+import { getWeightedQuantile, listSteps, sampleEvenly } from '../statistics.js';
 
-const STATION_STEP = 0.04;
-const SMOOTHING_METRES = 0.2;
+const SECTION_STEP = 0.02;
+const SECTIONS_PER_STATION = 2;
+// Averaging over 0.2 m turns hatching into an even tone.
+const SMOOTHING_RADIUS_SECTIONS = 5;
 const BIN_COUNT = 10;
-const MAX_REFERENCE_COUNT = 12;
-const MAX_VOTER_COUNT = 120;
-const MIN_DIFFERENCE = 40;
-const FACE_WEIGHT = 0.3;
+// The outermost bins change with the least error in the wall's position.
+const FACE_BIN_WEIGHT = 0.3;
+
+// Differences and textures are root mean squares of darkness.
+const MAX_COUNTED_DIFFERENCE = 60;
+const THRESHOLD_RANGE = { min: 22, max: 45 };
+const NOISE_QUANTILE = 0.3;
 const NOISE_FACTOR = 3;
-const MIN_THRESHOLD = 25;
-const MAX_THRESHOLD = 45;
-const MIN_WIDTH = 0.45;
-const MAX_WIDTH = 5;
-const MAX_INTERRUPTION = 0.13;
 const MAX_TEXTURE = 22;
 const MAX_TEXTURE_RATIO = 0.7;
-const CORNER_REACH = 0.25;
-const CORNER_VOTES = 0.5;
 
-const measureDifference = (first, second, isMirrored) => {
+const MAX_CANDIDATE_COUNT = 12;
+const MAX_END_CANDIDATE_COUNT = 4;
+const MAX_SAMPLE_COUNT = 120;
+const END_LENGTH = 0.25;
+const END_WEIGHT = 0.5;
+
+const WIDTH_RANGE = { min: 0.45, max: 5 };
+const MAX_MULLION_WIDTH = 0.13;
+
+const measureDifference = (first, second) => {
   let sum = 0;
   for (let bin = 0; bin < BIN_COUNT; bin++) {
-    const difference =
-      first[bin] - second[isMirrored ? BIN_COUNT - 1 - bin : bin];
+    const difference = first[bin] - second[bin];
     sum +=
       difference *
       difference *
-      (bin === 0 || bin === BIN_COUNT - 1 ? FACE_WEIGHT : 1);
+      (bin === 0 || bin === BIN_COUNT - 1 ? FACE_BIN_WEIGHT : 1);
   }
   return Math.sqrt(sum / BIN_COUNT);
 };
@@ -42,94 +49,89 @@ const measureSection = (darkness, wall, along) => {
   );
   const count = samplesPerBin * BIN_COUNT;
   for (let index = 0; index < count; index++) {
-    section[(index / samplesPerBin) | 0] +=
-      samplePixel(
-        darkness,
-        wall,
-        along,
-        ((index + 0.5) / count - 0.5) * wall.thickness,
-      ) / samplesPerBin;
+    const across = ((index + 0.5) / count - 0.5) * wall.thickness;
+    section[Math.floor(index / samplesPerBin)] +=
+      samplePixel(darkness, wall, along, across) / samplesPerBin;
   }
   return section;
 };
 
+const averageSections = sections => {
+  const mean = new Float32Array(BIN_COUNT);
+  for (const section of sections) {
+    for (let bin = 0; bin < BIN_COUNT; bin++) {
+      mean[bin] += section[bin] / sections.length;
+    }
+  }
+  return mean;
+};
+
 /** Returns `{ along, section, texture }` at even steps. `texture` is how much the section changes along the wall. */
 export function* measureStations(darkness, wall) {
+  const step = Math.max(SECTION_STEP, darkness.metresPerPixel / 2);
   const sections = [];
-  for (const along of listSteps(0, wall.length, STATION_STEP / 2)) {
-    sections.push(measureSection(darkness, wall, along));
-  }
-  yield;
-  const reach = Math.round(SMOOTHING_METRES / STATION_STEP);
+  yield* forEachInSlices(listSteps(0, wall.length, step), along =>
+    sections.push(measureSection(darkness, wall, along)),
+  );
   const stations = [];
-  for (let index = 0; index < sections.length; index += 2) {
-    const near = sections.slice(Math.max(0, index - reach), index + reach + 1);
-    const section = new Float32Array(BIN_COUNT);
-    for (const other of near) {
-      for (let bin = 0; bin < BIN_COUNT; bin++)
-        section[bin] += other[bin] / near.length;
-    }
-    stations.push({
-      along: (index * STATION_STEP) / 2,
-      section,
-      texture: measureDifference(
-        sections[index],
-        sections[Math.max(0, index - 2)],
-      ),
-    });
-  }
-  yield;
+  yield* forEachInSlices(
+    listSteps(0, sections.length - 1, SECTIONS_PER_STATION),
+    index =>
+      stations.push({
+        along: index * step,
+        section: averageSections(
+          sections.slice(
+            Math.max(0, index - SMOOTHING_RADIUS_SECTIONS),
+            index + SMOOTHING_RADIUS_SECTIONS + 1,
+          ),
+        ),
+        texture: measureDifference(
+          sections[index],
+          sections[Math.max(0, index - SECTIONS_PER_STATION)],
+        ),
+      }),
+  );
   return stations;
 }
 
-/** Masonry is the section that is commonest on walls of this thickness, and that is found beside the corners. */
-const findMasonry = (stations, otherStations) => {
+/** Masonry is the section that is commonest on walls of this thickness, and that is found at the wall's ends. */
+function* findMasonrySection(stations, similarStations) {
   const first = stations[0].along;
   const last = stations[stations.length - 1].along;
-  const corners = stations.filter(
-    ({ along }) => along < first + CORNER_REACH || along > last - CORNER_REACH,
+  const ends = stations.filter(
+    ({ along }) => along < first + END_LENGTH || along > last - END_LENGTH,
   );
-  const voters = thinOut(otherStations, MAX_VOTER_COUNT);
-  const getCost = ({ section }, others) =>
-    sumBy(others, other =>
-      Math.min(
-        1.5 * MIN_DIFFERENCE,
-        measureDifference(section, other.section, false),
-        measureDifference(section, other.section, true),
-      ),
-    ) / others.length;
-  return maxBy(
-    [...thinOut(stations, MAX_REFERENCE_COUNT), ...thinOut(corners, 4)],
-    station =>
-      -getCost(station, voters) - CORNER_VOTES * getCost(station, corners),
+  const samples = sampleEvenly(similarStations, MAX_SAMPLE_COUNT);
+  const candidates = yield* mapInSlices(
+    [
+      ...sampleEvenly(stations, MAX_CANDIDATE_COUNT),
+      ...sampleEvenly(ends, MAX_END_CANDIDATE_COUNT),
+    ],
+    ({ section }) => {
+      // Another wall may run the other way.
+      const mirrored = section.slice().reverse();
+      const getMeanDifference = others =>
+        sumBy(others, other =>
+          Math.min(
+            MAX_COUNTED_DIFFERENCE,
+            measureDifference(section, other.section),
+            measureDifference(mirrored, other.section),
+          ),
+        ) / others.length;
+      return {
+        section,
+        cost: getMeanDifference(samples) + END_WEIGHT * getMeanDifference(ends),
+      };
+    },
   );
-};
+  return maxBy(candidates, ({ cost }) => -cost).section;
+}
 
-const getMedianTexture = stations =>
-  getWeightedQuantile(
-    stations,
-    0.5,
-    ({ texture }) => texture,
-    () => 1,
-  ) ?? 0;
-
-export const findInlineWindows = (stations, otherStations) => {
-  if (stations.length === 0) return [];
-  const masonry = findMasonry(stations, otherStations);
-  const noise = getWeightedQuantile(
-    stations,
-    0.3,
-    ({ section }) => measureDifference(section, masonry.section),
-    () => 1,
-  );
-  const threshold = clamp(NOISE_FACTOR * noise, MIN_THRESHOLD, MAX_THRESHOLD);
+const groupIntoStretches = stations => {
   const stretches = [];
-  const masonryStations = [];
   for (const station of stations) {
     const last = stretches[stretches.length - 1];
-    if (measureDifference(station.section, masonry.section) < threshold) {
-      masonryStations.push(station);
-    } else if (last && station.along - last.to <= MAX_INTERRUPTION) {
+    if (last && station.along - last.to <= MAX_MULLION_WIDTH) {
       last.to = station.along;
       last.stations.push(station);
     } else {
@@ -140,14 +142,45 @@ export const findInlineWindows = (stations, otherStations) => {
       });
     }
   }
-  const maxTexture = Math.max(
-    MAX_TEXTURE,
-    MAX_TEXTURE_RATIO * getMedianTexture(masonryStations),
-  );
-  return stretches.filter(
-    stretch =>
-      stretch.to - stretch.from >= MIN_WIDTH &&
-      stretch.to - stretch.from <= MAX_WIDTH &&
-      getMedianTexture(stretch.stations) <= maxTexture,
-  );
+  return stretches;
 };
+
+const getMedianTexture = stations =>
+  getWeightedQuantile(stations, 0.5, ({ texture }) => texture) ?? 0;
+
+/** Returns the spans `{ from, to }` that differ from the masonry and, as glazing does, vary little along the wall. */
+export function* findInlineWindows(stations, similarStations) {
+  if (stations.length === 0) {
+    return [];
+  }
+  const masonry = yield* findMasonrySection(stations, similarStations);
+  const compared = stations.map(station => ({
+    ...station,
+    difference: measureDifference(station.section, masonry),
+  }));
+  const noise = getWeightedQuantile(
+    compared,
+    NOISE_QUANTILE,
+    ({ difference }) => difference,
+  );
+  const threshold = clamp(
+    NOISE_FACTOR * noise,
+    THRESHOLD_RANGE.min,
+    THRESHOLD_RANGE.max,
+  );
+  const masonryTexture = getMedianTexture(
+    compared.filter(({ difference }) => difference < threshold),
+  );
+  return groupIntoStretches(
+    compared.filter(({ difference }) => difference >= threshold),
+  )
+    .filter(
+      ({ from, to }) =>
+        to - from >= WIDTH_RANGE.min && to - from <= WIDTH_RANGE.max,
+    )
+    .filter(
+      stretch =>
+        getMedianTexture(stretch.stations) <=
+        Math.max(MAX_TEXTURE, MAX_TEXTURE_RATIO * masonryTexture),
+    );
+}

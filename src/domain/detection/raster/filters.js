@@ -29,7 +29,7 @@ export function* reduceByMaximum(raster, blockSize) {
   return reduced;
 }
 
-/** Returns the mean of each whole block of `blockSize` x `blockSize` pixels. */
+/** Returns the mean of each block of `blockSize` x `blockSize` pixels. */
 export function* reduceByMean(raster, blockSize) {
   const reduced = createReducedRaster(raster, blockSize);
   const sums = new Uint32Array(reduced.data.length);

@@ -98,11 +98,10 @@ export function* findComponents(mask, value) {
   return [...components.values()];
 }
 
-const RUNS_PER_SLICE = 100;
-
-export function* forEachRun(runs, processRun) {
-  for (let index = 0; index < runs.length; index += RUNS_PER_SLICE) {
-    runs.slice(index, index + RUNS_PER_SLICE).forEach(processRun);
-    yield;
-  }
-}
+export const getComponentCenter = (
+  { left, top, right, bottom },
+  metresPerPixel,
+) => [
+  ((left + right) / 2) * metresPerPixel,
+  ((top + bottom) / 2) * metresPerPixel,
+];

@@ -1,7 +1,7 @@
 /** Tells the cavity of a hollow wall from other narrow strips of paper. */
 import { getAxisPoint } from '../../geometry/segment.js';
-import { samplePixel } from '../band.js';
-import { forEachRun } from '../raster/runs.js';
+import { containsPoint, samplePixel } from '../band.js';
+import { forEachInSlices } from '../slices.js';
 import { listSteps } from '../statistics.js';
 
 const MAX_OUTLINE_METRES = 0.06;
@@ -20,6 +20,8 @@ const MIN_CELL_EVENNESS = 0.55;
 const MAX_CHANNEL_METRES = 0.4;
 const MIN_CHANNEL_LENGTH = 1.2;
 const MIN_CHANNEL_ELONGATION = 7;
+const CHANNEL_SAMPLE_SHARES = listSteps(0.05, 0.95, 0.1);
+const OUTLINE_PROBE_PIXELS = [0.5, 1.5];
 
 /** Reads outwards from the paper pixel `index`: the `weight` of the outline, and whether a wall lies behind it. */
 const readOutline = ({ lines, darkness, filled }, index, step, cavityWidth) => {
@@ -69,14 +71,30 @@ const hasWallOutline = (readings, { width, length }) => {
   );
 };
 
-/** `cell` is a component of paper with its `width` and `length`. `rasters` holds `lines`, `darkness` and `filled`. */
+/** Two dimension lines have figures between them, and a cavity has none. */
+const holdsLetter = ({ runs, left, top, right, bottom }, { letters, lines }) =>
+  letters.some(letter => {
+    const x = Math.floor(letter[0] / lines.metresPerPixel);
+    const y = Math.floor(letter[1] / lines.metresPerPixel);
+    const isInBounds = x >= left && x < right && y >= top && y < bottom;
+    return (
+      isInBounds &&
+      runs.some(run => run.y === y && x >= run.start && x < run.end)
+    );
+  });
+
+/** `cell` is a component of paper with its `width` and `length`. `rasters` is the ink with its `filled` mask. */
 export function* isCavityCell(cell, rasters) {
-  if (cell.length < MIN_CELL_ELONGATION * cell.width) {
+  if (
+    cell.length < MIN_CELL_ELONGATION * cell.width ||
+    holdsLetter(cell, rasters)
+  ) {
     return false;
   }
   const { data, width, metresPerPixel } = rasters.lines;
+
   const readings = [];
-  yield* forEachRun(cell.runs, ({ y, start, end }) => {
+  yield* forEachInSlices(cell.runs, ({ y, start, end }) => {
     for (let x = start, index = y * width + start; x < end; x++, index++) {
       const step =
         (data[index - width] && -width) ||
@@ -106,8 +124,9 @@ export const isCavityChannel = (channel, rasters) => {
     return false;
   }
   const { data, width, metresPerPixel } = rasters.lines;
+  // The image's border also bounds a band of paper.
   const isOutlined = [-1, 1].every(side =>
-    [0.5, 1.5].some(pixels =>
+    OUTLINE_PROBE_PIXELS.some(pixels =>
       samplePixel(
         rasters.filled,
         channel,
@@ -117,7 +136,7 @@ export const isCavityChannel = (channel, rasters) => {
     ),
   );
   const crossStep = Math.abs(normal[0]) > Math.abs(normal[1]) ? 1 : width;
-  const readings = listSteps(0.05, 0.95, 0.1).flatMap(share => {
+  const readings = CHANNEL_SAMPLE_SHARES.flatMap(share => {
     const [x, y] = getAxisPoint(channel, share * length);
     return [crossStep, -crossStep].map(step => {
       let index =
@@ -128,5 +147,9 @@ export const isCavityChannel = (channel, rasters) => {
       return readOutline(rasters, index, step, thickness);
     });
   });
-  return isOutlined && hasWallOutline(readings, { width: thickness, length });
+  return (
+    isOutlined &&
+    !rasters.letters.some(letter => containsPoint(channel, letter)) &&
+    hasWallOutline(readings, { width: thickness, length })
+  );
 };

@@ -1,44 +1,62 @@
+/** Places a piece's two faces to a fraction of a pixel, from the darkness rather than from a mask. */
 import { sumBy } from '../../geometry/collections.js';
 import { sliceBand } from '../band.js';
 import { measureProfile } from '../profile.js';
+import { MAX_VALUE } from '../raster/raster.js';
 
-const FACE_MARGIN = 0.035;
-const FACE_DEPTH = 0.06;
-/** Returns the offset at which the profile, read from outside, reaches half of its first peak, and the ink in that line. */
-const findFace = (offsets, values) => {
-  const step = Math.abs(offsets[1] - offsets[0]);
-  const near = values.slice(0, Math.ceil((FACE_MARGIN + FACE_DEPTH) / step));
+const OUTER_MARGIN = 0.035;
+const INNER_DEPTH = 0.06;
+const MIN_PEAK_SHARE = 0.75;
+const MIN_THICKNESS = 0.01;
+
+const measureInkWidth = (values, step) =>
+  (sumBy(values, value => value) * step) / MAX_VALUE;
+
+/**
+ * Reads a profile from its first offset inwards. Returns the `offset` at which it is halfway up to its first peak,
+ * the `width` of that peak, and the `weight` of the ink near the face as a width.
+ */
+const findFace = (offsets, values, step) => {
+  const near = values.slice(0, Math.ceil((OUTER_MARGIN + INNER_DEPTH) / step));
   const peak = Math.max(...near);
-  let index = near.findIndex(value => value >= 0.75 * peak);
-  const level = (peak + Math.min(...near.slice(0, index + 1))) / 2;
-  while (index > 0 && near[index - 1] > level) {
-    index--;
+  let first = near.findIndex(value => value >= MIN_PEAK_SHARE * peak);
+  const level = (peak + Math.min(...near.slice(0, first + 1))) / 2;
+  let last = first;
+  while (near[first - 1] > level) {
+    first--;
   }
-  const share =
-    index > 0 ? (near[index] - level) / (near[index] - near[index - 1]) : 0;
+  while (near[last + 1] > level) {
+    last++;
+  }
+  // Without a rise in the margin, the traced face stands.
   const offset =
-    index > 0
-      ? offsets[index] + share * (offsets[index - 1] - offsets[index])
-      : offsets[Math.round(FACE_MARGIN / step)];
-  let last = index;
-  while (near[last + 1] > level) last++;
+    first === 0
+      ? offsets[Math.round(OUTER_MARGIN / step)]
+      : offsets[first] +
+        ((offsets[first - 1] - offsets[first]) * (near[first] - level)) /
+          (near[first] - near[first - 1]);
   return {
     offset,
-    width: (last - index + 1) * step,
-    weight: (sumBy(near, value => value) * step) / 255,
+    width: (last - first + 1) * step,
+    weight: measureInkWidth(near, step),
   };
 };
 
+/** Also adds the `inkWidth` of the whole section, and the `outlineWidth` and `faceWeight` of its lighter face. */
 export const refineFaces = (piece, darkness) => {
-  const { offsets, values } = measureProfile(darkness, piece, FACE_MARGIN, 0.5);
-  const first = findFace(offsets, values);
-  const second = findFace(offsets.reverse(), values.reverse());
+  const { offsets, values, step } = measureProfile(
+    darkness,
+    piece,
+    OUTER_MARGIN,
+    0.5,
+  );
+  const back = findFace(offsets, values, step);
+  const front = findFace([...offsets].reverse(), [...values].reverse(), step);
   return {
-    ...sliceBand(piece, 0, piece.length, (first.offset + second.offset) / 2),
-    thickness: Math.max(0.01, second.offset - first.offset),
-    inkWidth:
-      (sumBy(values, value => value) * darkness.metresPerPixel) / 2 / 255,
-    outlineWidth: Math.min(first.width, second.width),
-    faceWeight: Math.min(first.weight, second.weight),
+    ...sliceBand(piece, 0, piece.length, (back.offset + front.offset) / 2),
+    thickness: Math.max(MIN_THICKNESS, front.offset - back.offset),
+    inkWidth: measureInkWidth(values, step),
+    outlineWidth: Math.min(back.width, front.width),
+    faceWeight: Math.min(back.weight, front.weight),
   };
 };

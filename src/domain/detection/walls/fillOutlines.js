@@ -1,21 +1,32 @@
 /** Makes hollow and hatched walls solid, by filling the enclosed cells of paper that are too narrow to be rooms. */
+import { getDistance } from '../../geometry/point.js';
 import { paintBand } from '../band.js';
 import {
   computeDistances,
   DISTANCE_UNITS_PER_PIXEL,
 } from '../raster/distanceTransform.js';
-import { fillRuns, findComponents } from '../raster/runs.js';
+import {
+  fillRuns,
+  findComponents,
+  getComponentCenter,
+} from '../raster/runs.js';
+import { forEachInSlices } from '../slices.js';
 import { isCavityCell, isCavityChannel } from './cavities.js';
 import { traceBands } from './traceBands.js';
 
 const MAX_HATCH_CELL_METRES = 0.2;
 const MAX_CAVITY_METRES = 0.48;
-const MAX_TIGHT = 0.1;
-const MAX_TREAD_METRES = 1.8;
+const MAX_TIGHT_CELL_METRES = 0.1;
+// More than this is the page's margin, and less may be a wall that the crop cuts.
 const MAX_BORDER_CONTACT_METRES = 0.9;
+const CHANNEL_MARGIN_PIXELS = 1.5;
 
-const measureWidth = ({ runs }, distances, maxWidth) => {
-  const { data, width, height, metresPerPixel } = distances;
+const MAX_TREAD_LENGTH = 1.8;
+const TREAD_WIDTH_TOLERANCE = 0.05;
+const MAX_TREAD_SPACING = 0.13;
+
+/** Returns the diameter of the largest circle in the cell, or any value over `MAX_CAVITY_METRES`. */
+const measureWidth = ({ runs }, { data, width, height, metresPerPixel }) => {
   const toMetres = units =>
     ((2 * units) / DISTANCE_UNITS_PER_PIXEL - 0.5) * metresPerPixel;
   let maximum = 0;
@@ -28,7 +39,7 @@ const measureWidth = ({ runs }, distances, maxWidth) => {
         }
       }
     }
-    if (toMetres(maximum) > maxWidth) {
+    if (toMetres(maximum) > MAX_CAVITY_METRES) {
       break;
     }
   }
@@ -47,43 +58,17 @@ const measureBorderContact = ({ runs }, { width, height, metresPerPixel }) => {
 };
 
 const isStairTread = (cell, wideCells) =>
-  cell.length < MAX_TREAD_METRES &&
+  cell.length < MAX_TREAD_LENGTH &&
   wideCells.some(
     other =>
       other !== cell &&
-      Math.abs(other.width - cell.width) < 0.05 &&
-      Math.hypot(other.x - cell.x, other.y - cell.y) < cell.width * 1.2 + 0.08,
+      Math.abs(other.width - cell.width) < TREAD_WIDTH_TOLERANCE &&
+      getDistance(other.center, cell.center) < cell.width + MAX_TREAD_SPACING,
   );
 
-export function* fillOutlines(ink) {
-  const { lines } = ink;
-  const scale = lines.metresPerPixel;
-  const distances = yield* computeDistances(lines);
-  const filled = { ...lines, data: lines.data.slice() };
-  const tight = { ...lines, data: lines.data.slice() };
-  const wideCells = [];
-  for (const cell of yield* findComponents(lines, 0)) {
-    const width = measureWidth(cell, distances, MAX_CAVITY_METRES);
-    if (
-      width > MAX_CAVITY_METRES ||
-      measureBorderContact(cell, lines) > MAX_BORDER_CONTACT_METRES
-    ) {
-      continue;
-    }
-    if (width <= MAX_TIGHT) fillRuns(tight, cell.runs, 1);
-    if (width <= MAX_HATCH_CELL_METRES) {
-      fillRuns(filled, cell.runs, 1);
-    } else {
-      wideCells.push({
-        ...cell,
-        width,
-        length: (cell.area * scale * scale) / width,
-        x: ((cell.left + cell.right) / 2) * scale,
-        y: ((cell.top + cell.bottom) / 2) * scale,
-      });
-    }
-  }
-  const rasters = { ...ink, filled };
+/** Narrow cavities come first, since a wider one is judged by what is already filled behind it. */
+function* fillCavities(wideCells, rasters) {
+  const { filled } = rasters;
   for (const cell of wideCells.sort((a, b) => a.width - b.width)) {
     if (
       !isStairTread(cell, wideCells) &&
@@ -93,9 +78,45 @@ export function* fillOutlines(ink) {
     }
     yield;
   }
-  for (const channel of yield* traceBands(filled, 0)) {
-    if (isCavityChannel(channel, rasters))
-      paintBand(filled, channel, 1, 1.5 * scale);
-  }
+  yield* forEachInSlices(yield* traceBands(filled, 0), channel => {
+    if (isCavityChannel(channel, rasters)) {
+      paintBand(
+        filled,
+        channel,
+        1,
+        CHANNEL_MARGIN_PIXELS * filled.metresPerPixel,
+      );
+    }
+  });
+}
+
+/** Returns the line mask with every wall cavity `filled`, and a `tight` one with only the narrowest cells filled. */
+export function* fillOutlines(ink) {
+  const { lines } = ink;
+  const { metresPerPixel } = lines;
+  const distances = yield* computeDistances(lines);
+  const filled = { ...lines, data: lines.data.slice() };
+  const tight = { ...lines, data: lines.data.slice() };
+  const wideCells = [];
+  yield* forEachInSlices(yield* findComponents(lines, 0), cell => {
+    const width = measureWidth(cell, distances);
+    if (
+      width > MAX_CAVITY_METRES ||
+      measureBorderContact(cell, lines) > MAX_BORDER_CONTACT_METRES
+    ) {
+      return;
+    }
+    if (width <= MAX_TIGHT_CELL_METRES) {
+      fillRuns(tight, cell.runs, 1);
+    }
+    if (width <= MAX_HATCH_CELL_METRES) {
+      fillRuns(filled, cell.runs, 1);
+    } else {
+      const length = (cell.area * metresPerPixel ** 2) / width;
+      const center = getComponentCenter(cell, metresPerPixel);
+      wideCells.push({ ...cell, width, length, center });
+    }
+  });
+  yield* fillCavities(wideCells, { ...ink, filled });
   return { filled, tight };
 }

@@ -1,12 +1,12 @@
 import { mapInSlices } from '../slices.js';
 import { refineFaces } from './faces.js';
-import { fillOutlines } from './fillOutlines.js';
 import { growPieces } from './growPieces.js';
+import { findLineLimit, findMinSolidThickness } from './lineWidths.js';
 import { findOutlinedPieces } from './outlinedPieces.js';
 import { findPenPieces } from './penPieces.js';
 import { selectPieces } from './selectPieces.js';
 import { estimateSkew } from './skew.js';
-import { chooseStyle, findLineLimit, findMinSolidThickness } from './style.js';
+import { hasSolidWalls, isSketch } from './style.js';
 import { traceBands } from './traceBands.js';
 
 function* findSolidPieces({ solidFragments, minSolidThickness, skew }, ink) {
@@ -15,6 +15,7 @@ function* findSolidPieces({ solidFragments, minSolidThickness, skew }, ink) {
     skew,
   });
   return {
+    style: 'solid',
     mask: ink.solid,
     pieces: yield* mapInSlices(grown, piece =>
       refineFaces(piece, ink.darkness),
@@ -22,15 +23,8 @@ function* findSolidPieces({ solidFragments, minSolidThickness, skew }, ink) {
   };
 }
 
-const PIECE_FINDERS = {
-  solid: findSolidPieces,
-  outlined: findOutlinedPieces,
-  pen: findPenPieces,
-};
-
 /** Returns the plan's `style`, its `skew` in radians, its wall `pieces`, and the `mask` in which they were traced. */
-export function* findPieces(ink) {
-  const { filled, tight } = yield* fillOutlines(ink);
+export function* findPieces({ filled, tight }, ink) {
   const solidFragments = yield* traceBands(ink.solid);
   const filledFragments = yield* traceBands(filled);
   const skew = estimateSkew(filledFragments);
@@ -46,7 +40,11 @@ export function* findPieces(ink) {
     skew,
   };
   yield;
-  const style = chooseStyle(survey, ink);
-  const { mask, pieces } = yield* PIECE_FINDERS[style](survey, ink);
+  const printed = hasSolidWalls(survey, ink)
+    ? yield* findSolidPieces(survey, ink)
+    : yield* findOutlinedPieces(survey, ink);
+  const { style, mask, pieces } = isSketch(printed.pieces, skew)
+    ? yield* findPenPieces(survey, ink)
+    : printed;
   return { style, skew, mask, pieces: yield* selectPieces(pieces) };
 }

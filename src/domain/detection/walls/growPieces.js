@@ -1,15 +1,17 @@
-/** Joins traced fragments into wall pieces: straight stretches of masonry between openings and corners. */
+/** Joins traced fragments into pieces: straight stretches of masonry between openings and corners. */
+import { WALL_THICKNESS_RANGE } from '../../../constants/limits.js';
 import { sumBy } from '../../geometry/collections.js';
+import { toRadians } from '../../geometry/point.js';
 import {
-  getAxisOffset,
-  getAxisPoint,
+  clamp,
+  getIntervalOverlap,
   getLateralOffset,
 } from '../../geometry/segment.js';
 import {
   areParallel,
-  createBand,
   findCrossing,
-  getCentre,
+  getLength,
+  keepLongest,
   paintBand,
   projectBand,
   reverseBand,
@@ -18,169 +20,160 @@ import {
   turnBand,
 } from '../band.js';
 import { createRaster } from '../raster/raster.js';
-import { getWeightedQuantile } from '../statistics.js';
-import { getAngle, getAxisDeviation } from './skew.js';
+import { mapInSlices } from '../slices.js';
+import { listSteps } from '../statistics.js';
+import { fitBands } from './fitBands.js';
+import { getAxisDeviation } from './skew.js';
 
-const MAX_THICKNESS = 1;
-const MAX_EXTENSION = 1;
-const MAX_JOIN_DISTANCE = 3;
-const MIN_OBLIQUE_LENGTH = 0.12;
-const MIN_SEED_LENGTH = 0.04;
+// Bounds the quadratic work on an image that is no plan.
+const MAX_FRAGMENT_COUNT = 3000;
+
 const TOLERANCE_PIXELS = 1.6;
-const THICKNESS_TOLERANCE = 0.12;
-const MIN_NEW_SHARE = 0.3;
-const SECTION_SHARES = [-0.3, 0, 0.3];
+const THICKNESS_TOLERANCE_SHARE = 0.12;
+const MIN_SEED_LENGTH = 0.04;
+const MIN_OBLIQUE_SUPPORT = 0.12;
+const MAX_ALIGNED_DEVIATION = toRadians(23);
 
-const isFilledAt = (mask, band, along) => {
-  const reach = Math.max(
-    0,
-    Math.min(0.38 * band.thickness, band.thickness / 2 - mask.metresPerPixel),
-  );
-  return (
-    samplePixel(mask, band, along, 0) &&
-    samplePixel(mask, band, along, reach) &&
-    samplePixel(mask, band, along, -reach)
-  );
-};
+const SEARCH_HALF_WIDTH = 0.3;
+const MAX_JOIN_DISTANCE = 3;
+const JOIN_REACH_IN_TOLERANCES = 3;
+// How far the axis may be out, for each metre beyond its ends.
+const AXIS_SLOPE_ERROR = 0.01;
+const MIN_JOIN_COSINE = 0.8;
+
+const MAX_EXTENSION = 1;
+const PROBE_THICKNESS_SHARE = 0.38;
+const OVERLAP = 0.01;
+
+const MIN_UNCOVERED_SHARE = 0.3;
+const ALONG_SHARES = listSteps(1 / 18, 1, 1 / 9);
+const ACROSS_SHARES = [-0.3, 0, 0.3];
 
 /** Returns how far past its end the band's whole section stays inside the mask. */
-const measureExtension = (mask, band, limit) => {
+const measureExtension = (mask, band) => {
   const step = mask.metresPerPixel;
+  const across = clamp(
+    band.thickness / 2 - step,
+    0,
+    PROBE_THICKNESS_SHARE * band.thickness,
+  );
+  const isInsideAt = along =>
+    samplePixel(mask, band, along, 0) &&
+    samplePixel(mask, band, along, across) &&
+    samplePixel(mask, band, along, -across);
   let extension = 0;
   while (
-    extension < limit &&
-    isFilledAt(mask, band, band.length + extension + step / 2)
+    extension < MAX_JOIN_DISTANCE &&
+    isInsideAt(band.length + extension + step / 2)
   ) {
     extension += step;
   }
   return extension;
 };
 
-/** Returns the band that spans the fragments, by a length-weighted least-squares fit in the frame of `axis`. */
-export const fitBands = (axis, fragments) => {
-  const total = sumBy(fragments, ({ length }) => length);
-  const getMean = getValue =>
-    sumBy(fragments, band => band.length * getValue(band)) / total;
-  const meanAlong = getMean(band => getAxisOffset(axis, getCentre(band)));
-  const meanAcross = getMean(band => getLateralOffset(axis, getCentre(band)));
-  const getLever = band => getAxisOffset(axis, getCentre(band)) - meanAlong;
-  const variance = getMean(band => getLever(band) ** 2 + band.length ** 2 / 12);
-  const covariance = getMean(
-    band =>
-      getLever(band) * getLateralOffset(axis, getCentre(band)) +
-      ((getAxisOffset(axis, band.end) - getAxisOffset(axis, band.start)) *
-        (getLateralOffset(axis, band.end) -
-          getLateralOffset(axis, band.start))) /
-        12,
-  );
-  const positions = fragments.flatMap(band =>
-    Object.values(projectBand(axis, band)),
-  );
-  const getPoint = along =>
-    getAxisPoint(
-      axis,
-      along,
-      meanAcross + (covariance / variance) * (along - meanAlong),
-    );
-  return createBand(
-    getPoint(Math.min(...positions)),
-    getPoint(Math.max(...positions)),
-    getWeightedQuantile(
-      fragments,
-      0.5,
-      band => band.thickness,
-      band => band.length,
-    ),
-  );
-};
-
 /** A short band's angle is mostly pixel noise, so it takes the page's axis if that fits as well. */
-const alignWithPage = (band, skew, tolerance) => {
+const alignWithPage = (band, { skew, tolerance }) => {
   const deviation = getAxisDeviation(band, skew);
-  return Math.abs(deviation) * band.length <= tolerance &&
-    Math.abs(deviation) < 0.4
-    ? { ...turnBand(band, getAngle(band) - deviation), isSquare: true }
+  return Math.abs(deviation) <=
+    Math.min(tolerance / band.length, MAX_ALIGNED_DEVIATION)
+    ? { ...turnBand(band, -deviation), isSquare: true }
     : band;
 };
 
-const growSeed = (seed, unused, mask, { skew, tolerance }) => {
+/** True if the fragment lies on the axis of `core`, within the interval over which the mask is unbroken. */
+const continuesCore = ({ core, from, to }, fragment, tolerance) => {
+  const span = projectBand(core, fragment);
+  const maxOffset =
+    tolerance +
+    AXIS_SLOPE_ERROR * Math.max(0, span.to - core.length, -span.from);
+  return (
+    getIntervalOverlap(span, { from, to }) >=
+      -JOIN_REACH_IN_TOLERANCES * tolerance &&
+    span.to - span.from > MIN_JOIN_COSINE * fragment.length &&
+    Math.abs(getLateralOffset(core, fragment.start)) <= maxOffset &&
+    Math.abs(getLateralOffset(core, fragment.end)) <= maxOffset
+  );
+};
+
+/**
+ * Takes the fragments that continue `seed` out of `unused`. Returns the `core` that they span, that core `extended`
+ * into corners and junctions, and the `support`: the length over which both faces were traced.
+ */
+function* growSeed(seed, unused, mask, options) {
+  const { tolerance } = options;
   const thicknessTolerance = Math.max(
     tolerance,
-    THICKNESS_TOLERANCE * seed.thickness,
+    THICKNESS_TOLERANCE_SHARE * seed.thickness,
   );
   const members = [seed];
-  let band = alignWithPage(seed, skew, tolerance);
-  const nearby = [];
-  for (const other of unused) {
-    if (
+  let core = alignWithPage(seed, options);
+  const nearby = Array.from(unused).filter(
+    other =>
       Math.abs(other.thickness - seed.thickness) <= thicknessTolerance &&
-      Math.abs(getLateralOffset(band, other.start)) < 0.3
-    ) {
-      nearby.push(other);
-    }
-  }
+      Math.abs(getLateralOffset(core, other.start)) < SEARCH_HALF_WIDTH,
+  );
   for (;;) {
-    const from = -measureExtension(mask, reverseBand(band), MAX_JOIN_DISTANCE);
-    const to = band.length + measureExtension(mask, band, MAX_JOIN_DISTANCE);
-    const axis = band;
-    const found = nearby.filter(other => {
-      const { from: first, to: last } = projectBand(axis, other);
-      const slack = tolerance + 0.01 * Math.max(0, last - axis.length, -first);
-      return (
-        unused.has(other) &&
-        first <= to + 3 * tolerance &&
-        last >= from - 3 * tolerance &&
-        last - first > 0.8 * other.length &&
-        Math.abs(getLateralOffset(axis, other.start)) <= slack &&
-        Math.abs(getLateralOffset(axis, other.end)) <= slack
-      );
-    });
+    yield;
+    const from = -measureExtension(mask, reverseBand(core));
+    const to = core.length + measureExtension(mask, core);
+    const reach = { core, from, to };
+    const found = nearby.filter(
+      other => unused.has(other) && continuesCore(reach, other, tolerance),
+    );
     if (found.length === 0) {
-      return {
-        core: band,
-        from: Math.max(from, -MAX_EXTENSION),
-        to: Math.min(to, band.length + MAX_EXTENSION),
-        support: sumBy(members, ({ length }) => length),
-      };
+      const extended = sliceBand(
+        core,
+        Math.max(from, -MAX_EXTENSION),
+        Math.min(to, core.length + MAX_EXTENSION),
+      );
+      return { core, extended, support: sumBy(members, getLength) };
     }
     found.forEach(other => unused.delete(other));
     members.push(...found);
-    band = alignWithPage(fitBands(band, members), skew, tolerance);
+    core = alignWithPage(fitBands(core, members), options);
   }
-};
+}
 
 const measureUncoveredShare = (covered, band) => {
-  const count = 9;
-  let uncoveredCount = 0;
-  for (let index = 0; index < count; index++) {
-    for (const share of SECTION_SHARES) {
-      uncoveredCount +=
-        1 -
-        samplePixel(
-          covered,
-          band,
-          ((index + 0.5) / count) * band.length,
-          share * band.thickness,
-        );
-    }
-  }
-  return uncoveredCount / (count * SECTION_SHARES.length);
+  const samples = ALONG_SHARES.flatMap(along =>
+    ACROSS_SHARES.map(across =>
+      samplePixel(covered, band, along * band.length, across * band.thickness),
+    ),
+  );
+  return samples.filter(sample => sample === 0).length / samples.length;
 };
 
+/** A pier is traced both ways. The more elongated reading comes first and covers the other. */
+function* removeCovered(candidates, mask) {
+  const getElongation = ({ support, extended }) =>
+    (support + extended.length) / extended.thickness;
+  const covered = createRaster(mask);
+  const kept = [];
+  for (const candidate of candidates.sort(
+    (a, b) => getElongation(b) - getElongation(a),
+  )) {
+    if (measureUncoveredShare(covered, candidate.core) >= MIN_UNCOVERED_SHARE) {
+      kept.push(candidate);
+      paintBand(covered, candidate.extended, 1, mask.metresPerPixel);
+    }
+    yield;
+  }
+  return kept;
+}
+
 /** Stops a piece's extensions where they run into a thicker piece that goes the same way. */
-const trimExtensions = (candidate, candidates) => {
-  const { core, support } = candidate;
-  let { from, to } = candidate;
-  for (const other of candidates) {
+const trimExtensions = ({ core, extended, support }, candidates) => {
+  let { from, to } = projectBand(core, extended);
+  for (const { extended: other } of candidates) {
     const crossing =
-      other.core.thickness > core.thickness &&
-      areParallel(core, other.core) &&
-      findCrossing(core, other.extended, -core.thickness / 4);
+      other.thickness > core.thickness &&
+      areParallel(core, other) &&
+      findCrossing(core, other, -core.thickness / 4);
     if (crossing && crossing.to > core.length && crossing.from > 0) {
-      to = Math.min(to, crossing.from + 0.01);
+      to = Math.min(to, crossing.from + OVERLAP);
     }
     if (crossing && crossing.from < 0 && crossing.to < core.length) {
-      from = Math.max(from, crossing.to - 0.01);
+      from = Math.max(from, crossing.to - OVERLAP);
     }
   }
   return { ...sliceBand(core, from, to), support };
@@ -190,48 +183,33 @@ export function* growPieces(
   fragments,
   mask,
   {
-    minThickness,
-    maxThickness = MAX_THICKNESS,
     skew,
+    minThickness,
+    maxThickness = WALL_THICKNESS_RANGE.max,
     tolerance = TOLERANCE_PIXELS * mask.metresPerPixel,
   },
 ) {
   const unused = new Set(
-    fragments
-      .filter(
+    keepLongest(
+      fragments.filter(
         ({ thickness }) =>
           thickness >= minThickness && thickness <= maxThickness,
-      )
-      .sort((a, b) => b.length - a.length),
+      ),
+      MAX_FRAGMENT_COUNT,
+    ),
   );
   const candidates = [];
   for (const seed of unused) {
     unused.delete(seed);
     if (seed.length >= MIN_SEED_LENGTH) {
-      const candidate = growSeed(seed, unused, mask, { skew, tolerance });
-      if (candidate.core.isSquare || candidate.support >= MIN_OBLIQUE_LENGTH) {
-        candidates.push({
-          ...candidate,
-          extended: sliceBand(candidate.core, candidate.from, candidate.to),
-        });
-      }
-      yield;
+      candidates.push(yield* growSeed(seed, unused, mask, { skew, tolerance }));
     }
   }
-
-  // A pier is traced both ways. The more elongated reading comes first and covers the other.
-  const getElongation = ({ support, core, extended }) =>
-    (support + extended.length) / core.thickness;
-  const covered = createRaster(mask);
-  const accepted = [];
-  for (const candidate of candidates.sort(
-    (a, b) => getElongation(b) - getElongation(a),
-  )) {
-    if (measureUncoveredShare(covered, candidate.core) >= MIN_NEW_SHARE) {
-      accepted.push(candidate);
-      paintBand(covered, candidate.extended, 1, mask.metresPerPixel);
-      yield;
-    }
-  }
-  return accepted.map(candidate => trimExtensions(candidate, accepted));
+  const kept = yield* removeCovered(
+    candidates.filter(
+      ({ core, support }) => core.isSquare || support >= MIN_OBLIQUE_SUPPORT,
+    ),
+    mask,
+  );
+  return yield* mapInSlices(kept, candidate => trimExtensions(candidate, kept));
 }

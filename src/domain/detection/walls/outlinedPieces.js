@@ -5,7 +5,7 @@ import {
   getIntervalOverlap,
   getLateralOffset,
 } from '../../geometry/segment.js';
-import { areParallel, getCentre, projectBand } from '../band.js';
+import { areParallel, getCenter, projectBand } from '../band.js';
 import { filterInSlices, mapInSlices } from '../slices.js';
 import { getWeightedQuantile } from '../statistics.js';
 import { refineFaces } from './faces.js';
@@ -26,7 +26,7 @@ const MAX_ASKEW_DEVIATION = toRadians(17);
 
 const MIN_FACE_WEIGHT_RATIO = 0.5;
 const MIN_THICKNESS_IN_LINES = 1.5;
-const MIN_REFERENCE_LENGTH = 2;
+const MIN_REFERENCE_LENGTH = 1.5;
 const MIN_REFERENCE_SUPPORT = 1.2;
 const MIN_TOTAL_REFERENCE_SUPPORT = 4;
 const MIN_RESEMBLANCE = 0.75;
@@ -91,7 +91,7 @@ const getPrecedence = ({ support, isTight }) =>
 const isDuplicateOf = (piece, other) =>
   getPrecedence(other) > getPrecedence(piece) &&
   areParallel(piece, other) &&
-  Math.abs(getLateralOffset(other, getCentre(piece))) <
+  Math.abs(getLateralOffset(other, getCenter(piece))) <
     Math.max(piece.thickness, other.thickness) / 2 &&
   getIntervalOverlap({ from: 0, to: piece.length }, projectBand(piece, other)) >
     (piece.isTight ? 0.7 * piece.length : piece.length - 0.15);
@@ -134,5 +134,5 @@ export function* findOutlinedPieces(
     candidates,
     piece => !candidates.some(other => isDuplicateOf(piece, other)),
   );
-  return { mask: filled, pieces: pieces.map(removeOutline) };
+  return { style: 'outlined', mask: filled, pieces: pieces.map(removeOutline) };
 }

@@ -1,7 +1,8 @@
 /** Reads walls that are drawn as single lines, which may wander and vary in width. */
-import { paintBand } from '../band.js';
+import { sumBy } from '../../geometry/collections.js';
+import { getLength, paintBand } from '../band.js';
 import { createRaster } from '../raster/raster.js';
-import { mapInSlices } from '../slices.js';
+import { forEachInSlices, mapInSlices } from '../slices.js';
 import { getWeightedQuantile } from '../statistics.js';
 import { refineFaces } from './faces.js';
 import { growPieces } from './growPieces.js';
@@ -10,6 +11,7 @@ import { growPieces } from './growPieces.js';
 const PEN_WALL_THICKNESS = 0.15;
 const WOBBLE = 0.07;
 const MIN_WEIGHT_SHARE = 0.52;
+const MIN_HEAVY_SHARE = 0.72;
 const MIN_FRAGMENT_LENGTH = 0.08;
 
 export function* findPenPieces({ filledFragments, skew }, { darkness }) {
@@ -26,15 +28,26 @@ export function* findPenPieces({ filledFragments, skew }, { darkness }) {
     ({ inkWidth }) => inkWidth,
     ({ length, inkWidth }) => length * inkWidth,
   );
-  const strokes = measured
-    .filter(
-      ({ inkWidth, thickness }) =>
-        inkWidth >= MIN_WEIGHT_SHARE * Math.max(penWidth, thickness),
-    )
-    .map(stroke => ({ ...stroke, thickness: WOBBLE }));
+  const heavy = measured.filter(
+    ({ inkWidth, thickness }) =>
+      inkWidth >= MIN_WEIGHT_SHARE * Math.max(penWidth, thickness),
+  );
+  // In a sketch of walls alone, a faint stroke is a wall drawn with a lighter hand.
+  const hasFineDetail =
+    sumBy(heavy, getLength) < MIN_HEAVY_SHARE * sumBy(measured, getLength);
+  const strokes = (hasFineDetail ? heavy : measured).map(stroke => ({
+    ...stroke,
+    thickness: WOBBLE,
+  }));
   const mask = createRaster(darkness);
-  strokes.forEach(stroke =>
-    paintBand(mask, { ...stroke, thickness: 3 * WOBBLE }, 1, 0.02),
+  // Widening the strokes lets a straight piece follow a line that wanders.
+  yield* forEachInSlices(strokes, stroke =>
+    paintBand(
+      mask,
+      { ...stroke, thickness: 3 * WOBBLE },
+      1,
+      darkness.metresPerPixel,
+    ),
   );
   const pieces = yield* growPieces(strokes, mask, {
     minThickness: 0,
@@ -42,6 +55,7 @@ export function* findPenPieces({ filledFragments, skew }, { darkness }) {
     tolerance: WOBBLE,
   });
   return {
+    style: 'pen',
     mask,
     pieces: pieces.map(piece => ({ ...piece, thickness: PEN_WALL_THICKNESS })),
   };

@@ -1,56 +1,81 @@
-/** Removes what furniture and fittings leave once the walls are assembled. */
-import { findEnclosedSpaces } from '../../building/index.js';
+/** Removes what fittings leave once the walls are assembled: spaces too small for a room, and short dead ends. */
 import { sumBy } from '../../geometry/collections.js';
 import { containsPoint } from '../band.js';
-import { toWallEntity } from '../createEntities.js';
+import { filterInSlices } from '../slices.js';
+import { findWallSpaces } from '../wallEntities.js';
 
 const MIN_ROOM_AREA = 0.75;
-const MAX_SPUR_LENGTH = 0.95;
 const MAX_FITTING_LENGTH = 1.9;
-const hasFreeEnd = (wall, walls) =>
-  [wall.start, wall.end].some(
-    point =>
-      !walls.some(other => other !== wall && containsPoint(other, point, 0.05)),
+const MAX_SPUR_LENGTH = 0.95;
+const TOUCH_MARGIN = 0.02;
+const END_MARGIN = 0.05;
+
+const FULL_CONFIDENCE_THICKNESS = 0.1;
+const NEUTRAL_SWING_SCORE = 0.85;
+const SWING_CONFIDENCE_FACTOR = 3;
+
+/** A long, thick wall with a clear door symbol is the last to go. */
+const getConfidence = ({ length, thickness, gaps }) =>
+  length * Math.min(1, thickness / FULL_CONFIDENCE_THICKNESS) +
+  sumBy(
+    gaps,
+    ({ swing }) =>
+      SWING_CONFIDENCE_FACTOR * (swing.score - NEUTRAL_SWING_SCORE),
   );
 
-const isSpur = (wall, walls) =>
-  wall.gaps.length === 0 &&
-  wall.length <= MAX_SPUR_LENGTH &&
-  hasFreeEnd(wall, walls);
+const isRoom = ({ area }) => area >= MIN_ROOM_AREA;
 
-const countRooms = spaces =>
-  spaces.filter(({ area }) => area >= MIN_ROOM_AREA).length;
+const bordersSmallSpace = (wall, spaces) =>
+  spaces.some(
+    space =>
+      !isRoom(space) &&
+      space.outer.filter(point => containsPoint(wall, point, TOUCH_MARGIN))
+        .length >= 2,
+  );
 
-export function* pruneWalls(allWalls, style) {
-  let walls = allWalls;
-  let spaces = findEnclosedSpaces(walls.map(toWallEntity));
-  const getConfidence = wall =>
-    wall.length * Math.min(0.1, wall.thickness) * 10 +
-    sumBy(wall.gaps, gap => 3 * (gap.swing.score - 0.85));
-  for (const wall of allWalls
+/** Opens each small space by removing one of its walls, unless that would also open a room. */
+function* openSmallSpaces(assembled) {
+  let walls = assembled;
+  let spaces = findWallSpaces(walls);
+  const candidates = assembled
     .filter(({ length }) => length <= MAX_FITTING_LENGTH)
-    .sort((a, b) => getConfidence(a) - getConfidence(b))) {
-    if (
-      !spaces.some(
-        ({ area, outer }) =>
-          area < MIN_ROOM_AREA &&
-          outer.filter(point => containsPoint(wall, point, 0.02)).length >= 2,
-      )
-    )
-      continue;
-    const others = walls.filter(other => other !== wall);
-    const remaining = findEnclosedSpaces(others.map(toWallEntity));
-    if (
-      remaining.length < spaces.length &&
-      countRooms(remaining) >= countRooms(spaces)
-    ) {
-      walls = others;
-      spaces = remaining;
-    }
+    .sort((a, b) => getConfidence(a) - getConfidence(b));
+  for (const wall of candidates) {
     yield;
-  }
-  for (let pass = 0; pass < 2 && style === 'outlined'; pass++) {
-    walls = walls.filter((wall, index, all) => !isSpur(wall, all));
+    if (bordersSmallSpace(wall, spaces)) {
+      const others = walls.filter(other => other !== wall);
+      const remaining = findWallSpaces(others);
+      if (
+        remaining.length < spaces.length &&
+        remaining.filter(isRoom).length >= spaces.filter(isRoom).length
+      ) {
+        walls = others;
+        spaces = remaining;
+      }
+    }
   }
   return walls;
+}
+
+function* removeSpurs(walls) {
+  const isDeadEnd = wall =>
+    [wall.start, wall.end].some(
+      point =>
+        !walls.some(
+          other => other !== wall && containsPoint(other, point, END_MARGIN),
+        ),
+    );
+  return yield* filterInSlices(
+    walls,
+    wall =>
+      wall.gaps.length > 0 || wall.length > MAX_SPUR_LENGTH || !isDeadEnd(wall),
+  );
+}
+
+export function* pruneWalls(assembled, { style }) {
+  const walls = yield* openSmallSpaces(assembled);
+  // A fitting leaves an L, whose second leg is a spur once the first is gone.
+  return style === 'outlined'
+    ? yield* removeSpurs(yield* removeSpurs(walls))
+    : walls;
 }

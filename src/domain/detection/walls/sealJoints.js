@@ -2,16 +2,11 @@
  * The building draws each wall end back to the centre line that it meets. Where walls of different thickness meet
  * off centre, that can open a slit between two rooms, which a short wall closes again.
  */
-import { WALL_LENGTH_RANGE } from '../../../constants/limits.js';
-import { findEnclosedSpaces } from '../../building/index.js';
-import { TOLERANCE } from '../../geometry/point.js';
 import { getPolygonEdges } from '../../geometry/polygon.js';
-import {
-  getClosestSegmentPoint,
-  intersectSegments,
-} from '../../geometry/segment.js';
-import { containsPoint, createBand, sliceBand } from '../band.js';
-import { buildLevel, toWallEntity } from '../createEntities.js';
+import { intersectSegments } from '../../geometry/segment.js';
+import { containsPoint } from '../band.js';
+import { buildWallLevel, findWallSpaces } from '../wallEntities.js';
+import { createLink } from './link.js';
 
 const REACH = 0.08;
 
@@ -22,37 +17,29 @@ const doOutlinesTouch = (first, second) =>
     ),
   );
 
-/** Returns a band from the wall's end into each wall that is near that end and does not touch the wall. */
-const listLinks = (wall, end, walls) =>
+/** Returns a link from `point`, an end of the wall, to each wall that is near it and does not touch the wall. */
+const listLinks = (wall, point, walls) =>
   walls
     .filter(
       other =>
         other !== wall &&
         containsPoint(
           other,
-          end,
+          point,
           (wall.thickness + other.thickness) / 2 + REACH,
         ) &&
         !doOutlinesTouch(wall, other),
     )
-    .map(other => {
-      const link = createBand(
-        end,
-        getClosestSegmentPoint(end, other.startJoin.point, other.endJoin.point),
-        Math.min(wall.thickness, other.thickness),
-      );
-      const shortfall = Math.max(
-        0,
-        WALL_LENGTH_RANGE.min + TOLERANCE - link.length,
-      );
-      return {
-        ...sliceBand(link, -shortfall / 2, link.length + shortfall / 2),
-        gaps: [],
-      };
-    });
+    .map(other =>
+      createLink(wall, point, {
+        start: other.startJoin.point,
+        end: other.endJoin.point,
+        thickness: other.thickness,
+      }),
+    );
 
 export function* sealJoints(bands) {
-  const level = buildLevel(bands.map(toWallEntity));
+  const level = yield* buildWallLevel(bands);
   const sealed = [...bands];
   let roomCount = level.rooms.length;
   for (const wall of level.walls) {
@@ -60,9 +47,7 @@ export function* sealJoints(bands) {
     for (const link of [wall.startJoin, wall.endJoin].flatMap(({ point }) =>
       listLinks(wall, point, level.walls),
     )) {
-      const { length } = findEnclosedSpaces(
-        [...sealed, link].map(toWallEntity),
-      );
+      const { length } = findWallSpaces([...sealed, link]);
       if (length > roomCount) {
         sealed.push(link);
         roomCount = length;

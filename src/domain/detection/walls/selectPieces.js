@@ -1,8 +1,13 @@
 /** Drops the short pieces that letters, arrowheads and furniture leave, and keeps door nibs and window piers. */
 import { sumBy } from '../../geometry/collections.js';
-import { areTouching } from '../band.js';
+import { areTouching, keepLongest } from '../band.js';
 import { filterInSlices, mapInSlices } from '../slices.js';
 
+// Bounds the quadratic work on an image that is no plan.
+const MAX_PIECE_COUNT = 400;
+
+const THICKNESS_TOLERANCE = 0.02;
+const THICKNESS_TOLERANCE_SHARE = 0.2;
 const MIN_MAJOR_LENGTH = 0.55;
 const MIN_MAJOR_SUPPORT = 0.3;
 const MIN_MAJOR_ELONGATION = 1.5;
@@ -12,7 +17,8 @@ const MIN_PILASTER_SIDE = 0.15;
 const TOUCH_MARGIN = 0.02;
 
 export const haveSameThickness = (first, second) =>
-  Math.abs(first - second) <= 0.02 + 0.2 * Math.min(first, second);
+  Math.abs(first - second) <=
+  THICKNESS_TOLERANCE + THICKNESS_TOLERANCE_SHARE * Math.min(first, second);
 
 const isMajor = ({ length, thickness, support }) =>
   length >= Math.max(MIN_MAJOR_LENGTH, MIN_MAJOR_ELONGATION * thickness) &&
@@ -20,7 +26,7 @@ const isMajor = ({ length, thickness, support }) =>
 
 /** Returns the long pieces, and the plausible short ones marked `isMinor` and, if they touch no long one, `isDetached`. */
 export function* selectPieces(pieces) {
-  const majors = pieces.filter(isMajor);
+  const majors = keepLongest(pieces.filter(isMajor), MAX_PIECE_COUNT);
   const isTypical = thickness =>
     sumBy(
       majors.filter(major => haveSameThickness(major.thickness, thickness)),
@@ -45,5 +51,5 @@ export function* selectPieces(pieces) {
         : Math.min(length, thickness) >= MIN_PILASTER_SIDE ||
           isTypical(thickness),
   );
-  return [...majors, ...plausible];
+  return [...majors, ...keepLongest(plausible, MAX_PIECE_COUNT)];
 }

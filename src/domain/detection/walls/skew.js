@@ -1,14 +1,13 @@
+import { toRadians } from '../../geometry/point.js';
 import { getWeightedQuantile } from '../statistics.js';
 
 const RIGHT_ANGLE = Math.PI / 2;
-const MAX_SKEW = (10 * Math.PI) / 180;
-
-export const getAngle = ({ direction }) =>
-  Math.atan2(direction[1], direction[0]);
+const MAX_SKEW = toRadians(10);
+const MIN_LENGTH = 0.3;
 
 /** Returns the angle, in radians, from the nearest axis of a page turned by `skew` to the band. */
 export const getAxisDeviation = (band, skew) => {
-  const angle = getAngle(band) - skew;
+  const angle = Math.atan2(band.direction[1], band.direction[0]) - skew;
   return angle - Math.round(angle / RIGHT_ANGLE) * RIGHT_ANGLE;
 };
 
@@ -17,7 +16,8 @@ export const estimateSkew = bands =>
   getWeightedQuantile(
     bands.filter(
       band =>
-        band.length > 0.3 && Math.abs(getAxisDeviation(band, 0)) <= MAX_SKEW,
+        band.length > MIN_LENGTH &&
+        Math.abs(getAxisDeviation(band, 0)) <= MAX_SKEW,
     ),
     0.5,
     band => getAxisDeviation(band, 0),

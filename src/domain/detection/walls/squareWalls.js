@@ -6,7 +6,9 @@ import {
   getLateralOffset,
 } from '../../geometry/segment.js';
 import { areParallel, containsPoint, sliceBand, turnBand } from '../band.js';
-import { getAngle, getAxisDeviation } from './skew.js';
+import { mapInSlices } from '../slices.js';
+import { hasValidLength } from '../wallEntities.js';
+import { getAxisDeviation } from './skew.js';
 
 const MAX_DEVIATION = toRadians(6);
 // A printed wall is where it is drawn, so its ends may move by only half of this. A sketched one is an intention.
@@ -18,12 +20,12 @@ const squareWall = (wall, skew, style) => {
   const isNearlySquare =
     Math.abs(deviation) <= MAX_DEVIATION &&
     (style === 'pen' || Math.abs(deviation) * wall.length <= MAX_PRINTED_DRIFT);
-  return isNearlySquare ? turnBand(wall, getAngle(wall) - deviation) : wall;
+  return isNearlySquare ? turnBand(wall, -deviation) : wall;
 };
 
-export const squareWalls = (walls, { skew, style }) => {
+export function* squareWalls(walls, { skew, style }) {
   const squared = walls.map(wall => squareWall(wall, skew, style));
-  return walls.map((wall, index) => {
+  const joined = yield* mapInSlices(walls.entries(), ([index, wall]) => {
     const moveEnd = point => {
       const hostIndex = walls.findIndex(
         other =>
@@ -39,4 +41,5 @@ export const squareWalls = (walls, { skew, style }) => {
     };
     return sliceBand(squared[index], moveEnd(wall.start), moveEnd(wall.end));
   });
-};
+  return joined.filter(hasValidLength);
+}

@@ -2,6 +2,7 @@
 import { createBand } from '../band.js';
 import { forEachRow } from '../raster/raster.js';
 import { findRuns, transposeMask } from '../raster/runs.js';
+import { forEachInSlices } from '../slices.js';
 
 const MAX_RUN_METRES = 1.3;
 const MIN_CHAIN_RUNS = 3;
@@ -10,8 +11,7 @@ const MAX_EDGE_DEVIATION_PIXELS = 1.6;
 // Just over 45 degrees. Steeper strips are found in the transposed mask.
 const MAX_SLOPE = 1.15;
 const MAX_TAPER = 0.25;
-const CHAINS_PER_SLICE = 100;
-
+const TAPER_NOISE_PIXELS = 1.5;
 /** Returns lists of runs, one run a row, whose two edges continue without a step. */
 function* findChains(mask, value) {
   const maxRunLength = MAX_RUN_METRES / mask.metresPerPixel;
@@ -71,7 +71,7 @@ const splitAtBends = runs => {
 };
 
 /** Returns the least-squares band through the runs, or null if they are too few, too steep or tapered. */
-const fitBand = (runs, toMetres) => {
+const fitBand = (runs, toMetres, metresPerPixel) => {
   const count = runs.length;
   let startSum = 0;
   let endSum = 0;
@@ -91,7 +91,7 @@ const fitBand = (runs, toMetres) => {
   if (
     count < MIN_CHAIN_RUNS ||
     Math.abs(slope) > MAX_SLOPE ||
-    taper > MAX_TAPER + 1.5 / count
+    taper > MAX_TAPER + TAPER_NOISE_PIXELS / count
   ) {
     return null;
   }
@@ -99,21 +99,19 @@ const fitBand = (runs, toMetres) => {
   return createBand(
     toMetres(centre - (slope * count) / 2, runs[0].y),
     toMetres(centre + (slope * count) / 2, runs[0].y + count),
-    toMetres((endSum - startSum) / count / Math.hypot(1, slope), 0).reduce(
-      (x, y) => x + y,
-    ),
+    ((endSum - startSum) / count / Math.hypot(1, slope)) * metresPerPixel,
   );
 };
 
 function* traceRows(mask, value, toMetres) {
   const bands = [];
-  for (const [index, chain] of (yield* findChains(mask, value)).entries()) {
-    bands.push(...splitAtBends(chain).map(runs => fitBand(runs, toMetres)));
-    if (index % CHAINS_PER_SLICE === 0) {
-      yield;
-    }
-  }
-  return bands.filter(Boolean);
+  yield* forEachInSlices(yield* findChains(mask, value), chain => {
+    const fitted = splitAtBends(chain).map(runs =>
+      fitBand(runs, toMetres, mask.metresPerPixel),
+    );
+    bands.push(...fitted.filter(Boolean));
+  });
+  return bands;
 }
 
 /** Returns the bands of the pixels that hold `value`. */
