@@ -1,23 +1,9 @@
-import { useState } from 'react';
-
 import { Screen, ScreenHeader } from '../components/Common/index.js';
 import CalibrationForm from '../components/Prices/CalibrationForm.js';
-import { getEstimateSettings } from '../domain/estimate/index.js';
 import { useEstimate } from '../hooks/useEstimate.js';
-import { useTotalToast } from '../hooks/useTotalToast.js';
 
-const CalibrationScreen = ({ navigation }) => {
+const CalibrationScreen = () => {
   const { project, t } = useEstimate();
-  const showTotal = useTotalToast('estimate:calibration.done');
-  const [code, setCode] = useState(
-    getEstimateSettings(project).referenceCode ?? 'cement',
-  );
-
-  const handleApplied = calibratedProject => {
-    showTotal(calibratedProject);
-    navigation.goBack();
-  };
-
   return (
     <Screen
       header={
@@ -27,11 +13,7 @@ const CalibrationScreen = ({ navigation }) => {
         />
       }
     >
-      <CalibrationForm
-        code={code}
-        onSelectItem={setCode}
-        onApplied={handleApplied}
-      />
+      <CalibrationForm />
     </Screen>
   );
 };

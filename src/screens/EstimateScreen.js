@@ -54,13 +54,11 @@ const EstimateScreen = ({ navigation }) => {
       ) : (
         <EstimateLayout
           overview={<EstimateOverview />}
-          action={
-            <Button
-              icon="share-outline"
-              label={t('estimate:export')}
-              onPress={() => openScreen('Export')}
-            />
-          }
+          action={{
+            icon: 'share-outline',
+            label: t('estimate:export'),
+            onPress: () => openScreen('Export'),
+          }}
         >
           <Segments
             isTabs

@@ -27,13 +27,11 @@ const QuickEstimateScreen = ({ navigation }) => {
     label: t('estimate:export'),
     onPress: () => navigation.navigate('Export', { projectId: project.id }),
   };
-  const addButton = (
-    <Button
-      icon="add"
-      label={t('estimate:quick.addRoom')}
-      onPress={() => setIsAdding(true)}
-    />
-  );
+  const addAction = {
+    icon: 'add',
+    label: t('estimate:quick.addRoom'),
+    onPress: () => setIsAdding(true),
+  };
 
   return (
     <Screen
@@ -55,7 +53,7 @@ const QuickEstimateScreen = ({ navigation }) => {
             </>
           }
           overview={<EstimateOverview />}
-          action={addButton}
+          action={addAction}
         >
           <TotalsCard>
             <SectionTitle>{t('estimate:quick.byLot')}</SectionTitle>
@@ -69,7 +67,7 @@ const QuickEstimateScreen = ({ navigation }) => {
           title={t('estimate:quick.empty.title')}
           message={t('estimate:quick.empty.message')}
         >
-          {addButton}
+          <Button {...addAction} />
         </MessageState>
       )}
       {isAdding && <RoomSheet onClose={() => setIsAdding(false)} />}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
-import { ScreenScroll } from '../Common/index.js';
+import { Button, ScreenScroll } from '../Common/index.js';
 import TotalBar from './TotalBar.js';
 
 /**
@@ -19,7 +19,7 @@ const EstimateLayout = ({ input, overview, action, children }) => {
           {overview}
           {children}
         </ScreenScroll>
-        <TotalBar>{action}</TotalBar>
+        <TotalBar action={action} />
       </>
     );
   }
@@ -28,7 +28,7 @@ const EstimateLayout = ({ input, overview, action, children }) => {
       <View style={styles.side}>
         <ScreenScroll>
           {overview}
-          {action}
+          <Button {...action} />
         </ScreenScroll>
       </View>
       <View style={styles.main}>

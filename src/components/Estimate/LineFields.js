@@ -24,6 +24,7 @@ export const FigureFields = ({ form, unit, priceCode, hasPrice = true }) => {
         <TextField
           label={t('estimate:line.unitPrice')}
           {...form.getFieldProps('unitPrice')}
+          {...(!('unitPrice' in form.changedValues) && { reading: null })}
         />
       )}
     </FieldRow>

@@ -41,6 +41,7 @@ const LinePriceOptions = ({ line, form }) => {
         <Card isFlush>
           <CheckboxRow
             title={t('estimate:line.confirmPrice')}
+            subtitle={t('estimate:line.confirmPriceHint')}
             {...form.getChoiceProps('isPriceRight')}
           />
         </Card>

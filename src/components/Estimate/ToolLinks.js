@@ -20,7 +20,6 @@ const ToolLinks = () => {
       {Object.entries(ICONS_BY_ROUTE_NAME).map(([routeName, icon]) => (
         <Touchable
           key={routeName}
-          aria-label={t(`estimate:links.${routeName}`)}
           onPress={() =>
             navigation.navigate(routeName, { projectId: project.id })
           }

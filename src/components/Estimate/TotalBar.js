@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../constants/theme.js';
+import { sizes, spacing } from '../../constants/theme.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
-import { AppText, PinnedBar } from '../Common/index.js';
+import { AppText, Button, IconButton, PinnedBar } from '../Common/index.js';
 import Note from './Note.js';
 
-/** The grand total, pinned under the screen beside its main action. */
-const TotalBar = ({ children }) => {
+/** The grand total, pinned under the screen beside its main `action` (`{ icon, label, onPress }`). */
+const TotalBar = ({ action }) => {
   const { summary, t, formatter } = useEstimate();
+  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
   return (
     <PinnedBar>
       <View style={styles.row}>
@@ -22,7 +23,8 @@ const TotalBar = ({ children }) => {
             {formatter.formatMoney(summary.grandTotal)}
           </AppText>
         </View>
-        {children && <View style={styles.action}>{children}</View>}
+        {action && isNarrow && <IconButton variant="primary" {...action} />}
+        {action && !isNarrow && <Button {...action} style={styles.action} />}
       </View>
     </PinnedBar>
   );

@@ -30,6 +30,14 @@ const describeBudget = ({ remainder, affordableArea }, { t, formatter }) =>
     .filter(Boolean)
     .join(' ');
 
+/** A budget is safe only when it also covers the top of the range. */
+const getBudgetTone = ({ budget, range }) => {
+  if (budget.remainder < 0) {
+    return 'warning';
+  }
+  return budget.amount >= range.high ? 'success' : 'info';
+};
+
 /** The grand total, with how far it can be trusted and what it leaves out. */
 const TotalCard = () => {
   const { summary, context, t, formatter } = useEstimate();
@@ -63,15 +71,15 @@ const TotalCard = () => {
         {range && (
           <AppText variant="label">
             {t('estimate:summary.range', {
-              low: formatter.formatMoney(range.low),
-              high: formatter.formatMoney(range.high),
+              low: formatter.formatRoundMoney(range.low),
+              high: formatter.formatRoundMoney(range.high),
             })}
           </AppText>
         )}
       </View>
       {budget && (
         <Banner
-          tone={budget.remainder < 0 ? 'warning' : 'success'}
+          tone={getBudgetTone(summary)}
           message={describeBudget(budget, context)}
         />
       )}

@@ -80,7 +80,9 @@ const TotalsCard = ({ children }) => {
         {OPTIONAL_SETTINGS.filter(name => !settings[name]).map(name => (
           <Chip
             key={name}
-            label={t(`estimate:settings.${name}.add`)}
+            icon="add"
+            label={t(`estimate:settings.${name}.label`)}
+            aria-label={t(`estimate:settings.${name}.add`)}
             onPress={() => setEditedName(name)}
           />
         ))}

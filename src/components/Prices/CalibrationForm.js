@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
 import {
   calibratePrices,
   CALIBRATION_PRICE_RANGE,
   getCalibrationFactor,
+  getEstimateSettings,
   getItemName,
   getPriceItem,
   previewGrandTotal,
@@ -9,6 +12,7 @@ import {
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { useQuoteForm } from '../../hooks/useQuoteForm.js';
 import { useSubmitEdit } from '../../hooks/useSubmitEdit.js';
+import { useTotalToast } from '../../hooks/useTotalToast.js';
 import {
   AppText,
   Banner,
@@ -22,6 +26,7 @@ import {
 import AmountRow from '../Estimate/AmountRow.js';
 import { BagWeightField } from '../Estimate/MethodChoices.js';
 import TintBox from '../Estimate/TintBox.js';
+import LeaveGuard from './LeaveGuard.js';
 import ProjectCurrencyField from './ProjectCurrencyField.js';
 import QuoteFields from './QuoteFields.js';
 
@@ -58,21 +63,34 @@ const CalibrationPreview = ({ form }) => {
   );
 };
 
-/** The body of the calibration screen, for the item `code`. */
-const CalibrationForm = ({ code, onSelectItem, onApplied }) => {
+const CalibrationForm = () => {
   const { project, context, t } = useEstimate();
   const submitEdit = useSubmitEdit();
+  const showTotal = useTotalToast('estimate:calibration.done');
+  const [code, setCode] = useState(
+    getEstimateSettings(project).referenceCode ?? 'cement',
+  );
+  const [isApplied, setIsApplied] = useState(false);
+
+  const handleApplied = calibratedProject => {
+    showTotal(calibratedProject);
+    setIsApplied(true);
+  };
+
   const form = useQuoteForm({
     item: getPriceItem(project, code),
     range: CALIBRATION_PRICE_RANGE,
     onSubmit: quote =>
-      submitEdit(current => calibratePrices(current, code, quote), onApplied),
+      submitEdit(
+        current => calibratePrices(current, code, quote),
+        handleApplied,
+      ),
   });
 
   const handleSelectItem = newCode => {
     form.reset();
     form.selectQuoteUnit(getPriceItem(project, newCode).pack?.name);
-    onSelectItem(newCode);
+    setCode(newCode);
   };
 
   return (
@@ -103,6 +121,7 @@ const CalibrationForm = ({ code, onSelectItem, onApplied }) => {
         )}
         <Button label={t('common:actions.apply')} onPress={form.submit} />
       </PinnedBar>
+      <LeaveGuard isDirty={form.isDirty} isDone={isApplied} />
     </>
   );
 };

@@ -21,7 +21,7 @@ const PriceListActions = () => {
         </View>
         <ListRow
           icon="options-outline"
-          title={t('estimate:links.Calibration')}
+          title={t('estimate:prices.calibrate')}
           onPress={() =>
             navigation.navigate('Calibration', { projectId: project.id })
           }

@@ -3,6 +3,7 @@ import {
   isUnusualPrice,
 } from '../../domain/estimate/index.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { Banner, ChipGroup, TextField } from '../Common/index.js';
 import FieldRow from '../Estimate/FieldRow.js';
 import Note from '../Estimate/Note.js';
@@ -10,6 +11,7 @@ import Note from '../Estimate/Note.js';
 /** The fields of a `useQuoteForm` form. */
 const QuoteFields = ({ form, autoFocus = false }) => {
   const { t, formatter } = useEstimate();
+  const isWide = useIsWide();
   const { item, quote, quoteUnit, quoteUnits } = form;
   const [itemUnit] = quoteUnits;
   const unitPrice = quote && getQuoteUnitPrice(quote);
@@ -23,6 +25,7 @@ const QuoteFields = ({ form, autoFocus = false }) => {
     <>
       {quoteUnits.length > 1 && (
         <ChipGroup
+          isScrollable={!isWide}
           label={t('estimate:prices.quotedBy')}
           options={quoteUnits.map(({ name, label }) => ({
             value: name,

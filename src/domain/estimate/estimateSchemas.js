@@ -19,7 +19,10 @@ import {
   SETTING_RANGES,
 } from './settings.js';
 
-const amount = number().min(0).max(Number.MAX_SAFE_INTEGER);
+// Far above the forms' limits, because calibration multiplies what they accept.
+const MAX_STORED_AMOUNT = 1e30;
+
+const amount = number().min(0).max(MAX_STORED_AMOUNT);
 const unit = string().oneOf(PRICE_UNITS);
 const lot = string().oneOf(LOTS);
 const itemCode = string().oneOf(ITEM_CODES);
@@ -110,6 +113,7 @@ export const ESTIMATE_FIELD_SCHEMAS = {
   materialRows: array(materialRow.required()).required(),
   estimateSettings: object({
     ...numericSettings,
+    dwellingCount: numericSettings.dwellingCount.integer(),
     wallSystem: string().oneOf(WALL_SYSTEMS),
     roofCovering: string().oneOf(ROOF_COVERINGS),
     cementBagKg: number().oneOf(CEMENT_BAG_WEIGHTS),

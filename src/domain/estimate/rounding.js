@@ -5,7 +5,8 @@ import { getCurrencyDecimals } from '../../utils/currencyDecimals.js';
 import { sumBy } from '../geometry/collections.js';
 
 const SIGNIFICANT_DIGITS = 15;
-const GEOMETRIC_UNITS = ['m', 'm²', 'm³'];
+
+export const GEOMETRIC_UNITS = ['m', 'm²', 'm³'];
 
 /** Removes binary floating-point error: 0.89 * 1.2 becomes 1.068. */
 export const removeFloatError = value =>

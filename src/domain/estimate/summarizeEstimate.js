@@ -27,6 +27,9 @@ const WIDEST_RANGE_PCT = 30;
 const NARROWEST_RANGE_PCT = 10;
 const RANGE_DIGIT_COUNT = 3;
 
+// A smaller house still needs its site hut, drains and power.
+const FIXED_COST_LOTS = ['sitePrep', 'plumbing', 'electrical'];
+
 const sumTotals = lines => sumDecimals(lines.map(line => line.total));
 
 /** Groups `lines` in the order of `keys`, with whole percentages that add up to 100. */
@@ -120,6 +123,17 @@ const addMarkups = (subtotal, project) => {
   };
 };
 
+/** Returns the share of the floor area that `budgetRatio` times the total buys. */
+const getAffordableRatio = (budgetRatio, lines) => {
+  if (budgetRatio >= 1) {
+    return budgetRatio;
+  }
+  const fixedRatio =
+    sumTotals(lines.filter(line => FIXED_COST_LOTS.includes(line.lot))) /
+    sumTotals(lines);
+  return Math.max(0, (budgetRatio - fixedRatio) / (1 - fixedRatio));
+};
+
 const getFloorArea = project =>
   project.kind === 'quick'
     ? sumBy(project.quickRooms, room => room.area)
@@ -156,7 +170,8 @@ export const summarizeEstimate = memoizeByObject(project => {
         ? {
             amount: budget,
             remainder: sumDecimals([budget, -grandTotal]),
-            affordableArea: (floorArea * budget) / grandTotal,
+            affordableArea:
+              floorArea * getAffordableRatio(budget / grandTotal, lines),
           }
         : null,
   };

@@ -43,7 +43,7 @@ export default {
       'Margin included. It leaves out delivery, the boundary wall, land and fees.',
     showBasis: 'What this total covers',
     floorArea: 'Floor area',
-    costPerArea: 'Per {{unit}}',
+    costPerArea: 'Average cost',
     overBudget: '{{amount}} over your budget.',
     underBudget: '{{amount}} under your budget.',
     affordableArea: 'The budget buys about {{area}}.',
@@ -55,9 +55,9 @@ export default {
     weight: '{{pct}} of the total',
   },
   links: {
-    Materials: 'Materials list',
+    Materials: 'Materials',
     PriceList: 'Price list',
-    Calibration: 'Calibrate prices',
+    Calibration: 'Calibrate',
     BuildingMethod: 'Way of building',
   },
   lots: {
@@ -88,7 +88,8 @@ export default {
     ownPrice: 'A price of my own',
     total: 'Line total',
     finishFactor: '{{level}} finish',
-    confirmPrice: 'This price is right',
+    confirmPrice: 'Confirm this price',
+    confirmPriceHint: 'Until then it is only an estimate.',
     sharedPrice: 'This price applies wherever the item is used.',
     quote: 'Type the price as it is quoted',
     priceCovers: 'Does this price include the materials?',
@@ -150,6 +151,7 @@ export default {
   },
   prices: {
     title: 'Price list',
+    calibrate: 'Calibrate prices',
     search: 'Search prices',
     filter: 'Show',
     filters: { all: 'All', toCheck: 'To check', user: 'Yours' },
@@ -245,7 +247,7 @@ export default {
     packDetail: '{{quantity}}, at {{size}} each',
     barDetail: '{{quantity}}, counted as {{size}}',
     missing: '{{quantity}} more needed',
-    topUp: 'Bought',
+    topUp: 'Mark bought',
     empty: {
       title: 'Nothing to buy yet',
       message: 'Add a room to the project and its materials appear here.',

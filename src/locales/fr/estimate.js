@@ -44,7 +44,7 @@ export default {
       'Marge comprise, hors livraison, clôture, terrain et honoraires.',
     showBasis: 'Ce que couvre ce total',
     floorArea: 'Surface',
-    costPerArea: 'Par {{unit}}',
+    costPerArea: 'Coût moyen',
     overBudget: '{{amount}} au-dessus de votre budget.',
     underBudget: '{{amount}} en dessous de votre budget.',
     affordableArea: 'Ce budget permet environ {{area}}.',
@@ -56,9 +56,9 @@ export default {
     weight: '{{pct}} du total',
   },
   links: {
-    Materials: 'Liste des matériaux',
+    Materials: 'Matériaux',
     PriceList: 'Liste des prix',
-    Calibration: 'Calibrer les prix',
+    Calibration: 'Calibrer',
     BuildingMethod: 'Mode constructif',
   },
   lots: {
@@ -89,7 +89,8 @@ export default {
     ownPrice: 'Mon propre prix',
     total: 'Montant de la ligne',
     finishFactor: 'Finition {{level}}',
-    confirmPrice: 'Ce prix est le bon',
+    confirmPrice: 'Confirmer ce prix',
+    confirmPriceHint: 'Sinon, il reste une estimation.',
     sharedPrice: 'Ce prix s’applique partout où l’article est utilisé.',
     quote: 'Saisir le prix tel qu’il est annoncé',
     priceCovers: 'Ce prix comprend-il les fournitures ?',
@@ -152,6 +153,7 @@ export default {
   },
   prices: {
     title: 'Liste des prix',
+    calibrate: 'Calibrer les prix',
     search: 'Rechercher un prix',
     filter: 'Afficher',
     filters: { all: 'Tous', toCheck: 'À vérifier', user: 'Les vôtres' },
@@ -248,7 +250,7 @@ export default {
     packDetail: '{{quantity}}, à {{size}} l’unité',
     barDetail: '{{quantity}}, comptés en {{size}}',
     missing: 'Il manque {{quantity}}',
-    topUp: 'Acheté',
+    topUp: 'C’est acheté',
     empty: {
       title: 'Rien à acheter pour l’instant',
       message: 'Ajoutez une pièce au projet et ses matériaux apparaîtront ici.',

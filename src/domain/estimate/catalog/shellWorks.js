@@ -4,6 +4,7 @@ import {
   getFoundationWallRecipe,
   getWallRecipe,
   getWallReinforcementRecipe,
+  LEAN_CONCRETE,
 } from './wallRecipes.js';
 
 const FRAME_CONCRETE = {
@@ -35,7 +36,7 @@ export const SHELL_WORKS = {
   foundations: {
     digTrenches: ['m³', { labourer: 0.75 }],
     digPads: ['m³', { labourer: 0.75 }],
-    blinding: ['m³', { ...FOOTING_CONCRETE, cement: 3.57, sand: 0.4935 }],
+    blinding: ['m³', LEAN_CONCRETE],
     stripFooting: ['m³', FOOTING_CONCRETE],
     padFooting: ['m³', FOOTING_CONCRETE],
     footingSteel: ['kg', STEEL],

@@ -33,6 +33,13 @@ export const FOOTING_CONCRETE = {
   labourer: 2.33,
 };
 
+/** 1:4:8. */
+export const LEAN_CONCRETE = {
+  ...FOOTING_CONCRETE,
+  cement: 3.57,
+  sand: 0.4935,
+};
+
 const createMortar = mix => ({
   cement: MORTAR_BAGS[mix],
   sand: 1.07,
@@ -95,13 +102,13 @@ export const getWallRecipe = ({ material, thicknessMm }) => {
   return createBlockRecipe(system, thicknessMm);
 };
 
-/** Below the floor, block cells are filled with concrete: 0.08 m³ in a 225 mm wall. */
+/** Below the floor, block cells are filled with lean concrete: 0.08 m³ in a 225 mm wall. */
 export const getFoundationWallRecipe = variant =>
   variant.material === 'clayBrick'
     ? getWallRecipe(variant)
     : combineRecipes([
         [getWallRecipe(variant), 1],
-        [FOOTING_CONCRETE, (0.08 * variant.thicknessMm) / 225],
+        [LEAN_CONCRETE, (0.08 * variant.thicknessMm) / 225],
       ]);
 
 export const getWallReinforcementRecipe = ({ thicknessMm }) =>

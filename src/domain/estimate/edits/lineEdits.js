@@ -44,10 +44,13 @@ const mergeOverrides = (line, changes) => {
     isCatalogUnit && line.overrides.unit
       ? omitKeys(line.overrides, getResetKeys(line, 'unit'))
       : line.overrides;
-  return omitKeys({ ...keptOverrides, ...changes }, [
+  const overrides = { ...keptOverrides, ...changes };
+  const includesMaterials =
+    overrides.includesMaterials && 'unitPrice' in overrides;
+  return omitKeys(overrides, [
     isCatalogUnit && 'unit',
     changes.description === '' && 'description',
-    changes.includesMaterials === false && 'includesMaterials',
+    !includesMaterials && 'includesMaterials',
     'unitPrice' in changes && 'isPriceUnconfirmed',
   ]);
 };

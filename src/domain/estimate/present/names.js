@@ -1,13 +1,14 @@
 /** Names of items, works and units. `context` is `{ t, formatter }` throughout this folder. */
 import { getDisplayUnit, METRES_PER_INCH } from '../../../utils/units.js';
 import { ITEMS } from '../catalog/items.js';
-import { roundHalfUp } from '../rounding.js';
+import { GEOMETRIC_UNITS, roundHalfUp } from '../rounding.js';
 import { getEstimateSettings } from '../settings.js';
 
-const SYMBOL_UNITS = ['m', 'm²', 'm³', 'kg'];
-const TWO_DECIMAL_UNITS = ['m', 'm²', 'm³'];
+const SYMBOL_UNITS = [...GEOMETRIC_UNITS, 'kg'];
 const BAR_PACK = /^bar(\d+)x(\d+)$/;
 const MAX_QUANTITY_DECIMALS = 4;
+
+export const NO_BREAK_SPACE = '\u00a0';
 
 export const getItemName = (project, code, { t, formatter }) =>
   t(`catalog:items.${code}`, {
@@ -57,7 +58,7 @@ export const getPackLabel = ({ name }, count, { t }) =>
 export const getFixedPackSize = ({ name }, { t }) => {
   const [, diameter, length] = BAR_PACK.exec(name) ?? [];
   if (diameter) {
-    return `${diameter} mm × ${length} m`;
+    return [diameter, 'mm', '×', length, 'm'].join(NO_BREAK_SPACE);
   }
   return ['plank', 'tin'].includes(name)
     ? t(`catalog:packSizes.${name}`)
@@ -72,7 +73,7 @@ export const presentQuantity = (entry, context) => {
     metricPerUnit === 1
       ? entry.quantity
       : roundHalfUp(entry.quantity / metricPerUnit, 2);
-  const minDecimals = TWO_DECIMAL_UNITS.includes(entry.unit) ? 2 : 0;
+  const minDecimals = GEOMETRIC_UNITS.includes(entry.unit) ? 2 : 0;
   return {
     quantity,
     quantityText: formatNumber(quantity, MAX_QUANTITY_DECIMALS, minDecimals),

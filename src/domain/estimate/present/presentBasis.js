@@ -46,8 +46,8 @@ const describePrices = (summary, { t, formatter }) => {
   return (
     summary.range &&
     t('estimate:basis.range', {
-      low: formatter.formatMoney(summary.range.low),
-      high: formatter.formatMoney(summary.range.high),
+      low: formatter.formatRoundMoney(summary.range.low),
+      high: formatter.formatRoundMoney(summary.range.high),
       pct: formatter.formatPercent(summary.confirmedPct),
     })
   );

@@ -9,6 +9,7 @@ import {
   getLineDescription,
   getPackLabel,
   getUnitLabel,
+  NO_BREAK_SPACE,
   presentQuantity,
 } from './names.js';
 
@@ -40,7 +41,7 @@ const describePack = (row, context) => {
       quantity: formatQuantity(row, context),
       size:
         getFixedPackSize(row.pack, context) ??
-        `${formatter.formatNumber(size.quantity)} ${size.unit}`,
+        `${formatter.formatNumber(size.quantity)}${NO_BREAK_SPACE}${size.unit}`,
     },
   );
 };
