@@ -145,6 +145,15 @@ export const createPlanEditorStore = ({
       setTool: name => resetTool({ toolName: name }),
       setToolState: toolState => set({ toolState }),
       setLevel: id => resetTool({ levelId: id }),
+      /** Opens the level that differs from `previousProject`, so that an Undo is never out of sight. */
+      showChangedLevel: previousProject => {
+        const { project, level } = getContext();
+        const isChanged = other => !previousProject.levels.includes(other);
+        const changedLevel = project.levels.find(isChanged);
+        if (changedLevel && !isChanged(level.source)) {
+          resetTool({ levelId: changedLevel.id });
+        }
+      },
       setFurnitureShown: isFurnitureShown => resetTool({ isFurnitureShown }),
       showElement: ({ levelId: id, selection, bounds }) =>
         resetTool({

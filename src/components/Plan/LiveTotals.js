@@ -33,6 +33,7 @@ const LiveTotals = () => {
     ({ preview }) => getBuilding(preview?.project ?? project).floorArea,
   );
   const { grandTotal, isReferencePriced } = summarizeEstimate(project);
+  const isMarked = isReferencePriced && grandTotal > 0;
   const costChange = useCostChange(project);
   const changeText = `${costChange > 0 ? '+' : '−'}${formatMoney(Math.abs(costChange))}`;
 
@@ -49,11 +50,9 @@ const LiveTotals = () => {
       <View accessible aria-live="polite" style={styles.cost}>
         <AppText
           variant="caption"
-          color={isReferencePriced ? 'warning' : 'textSecondary'}
+          color={isMarked ? 'warning' : 'textSecondary'}
         >
-          {t(
-            isReferencePriced ? 'plan:live.referenceTotal' : 'plan:live.total',
-          )}
+          {t(isMarked ? 'plan:live.referenceTotal' : 'plan:live.total')}
         </AppText>
         <View style={styles.amounts}>
           <AppText testID="live-total" variant="subheading" color="brand">

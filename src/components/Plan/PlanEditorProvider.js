@@ -54,6 +54,12 @@ const PlanEditorProvider = ({
   );
   useEffect(() => store.getState().cancelPointer, [store]);
 
+  const previousProjectRef = useRef(project);
+  useLayoutEffect(() => {
+    store.getState().showChangedLevel(previousProjectRef.current);
+    previousProjectRef.current = project;
+  }, [store, project]);
+
   const contextState = useStore(store, useShallow(selectContextState));
   const context = useMemo(
     () => getEditorContext(project, contextState),

@@ -33,6 +33,7 @@ const useMeasuredHeight = () => {
 const PlanWorkspace = ({
   toolNames = TOOL_NAMES,
   underlayOpacity = UNDERLAY_OPACITY,
+  tracingPaints,
   hasFurniture = false,
   isAboveBar = false,
   topBar,
@@ -58,7 +59,11 @@ const PlanWorkspace = ({
   return (
     <View style={styles.workspace}>
       <View style={styles.stage}>
-        <PlanCanvas viewport={viewport} underlayOpacity={underlayOpacity} />
+        <PlanCanvas
+          viewport={viewport}
+          underlayOpacity={underlayOpacity}
+          tracingPaints={tracingPaints}
+        />
         <View
           onLayout={handleTopBarLayout}
           style={[styles.floating, styles.top]}

@@ -14,7 +14,7 @@ const PADDING = 0.15;
 const TEXT_SCALES = [1, 0.82];
 
 const TRUNCATED_LENGTHS = [24, 16, 10, 6, 4];
-const MIN_UPRIGHT_ASPECT = 1.25;
+const MIN_UPRIGHT_ASPECT = 1.15;
 
 const createTextLine = (style, text, size) => ({
   style,

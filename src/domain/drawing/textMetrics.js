@@ -4,8 +4,10 @@ export const CAP_HEIGHT = 0.727;
 export const LINE_HEIGHT = 1.25;
 
 const ADVANCE_GROUPS = [
-  [0.33, " .,:;!'’|iíîïjlI"],
-  [0.47, 'frt1²/-()'],
+  [0.28, ' iíîïjlI'],
+  [0.33, ".,:;!'’|"],
+  [0.42, 'frt1/()'],
+  [0.52, '²-"'],
   [0.95, 'mwMWœŒæÆжмфшщыюЖМФШЩЫЮ…%@'],
 ];
 const ADVANCES = new Map(

@@ -18,7 +18,6 @@ import {
 } from '../geometry/point.js';
 import { getChords } from '../geometry/region.js';
 import {
-  clamp,
   createAxis,
   getAxisOffset,
   getAxisPoint,
@@ -31,6 +30,9 @@ import { moveWalls, setWallLength } from './edits/walls.js';
 import { roundMetres } from './wallGeometry.js';
 
 const PROBE_DISTANCE = 0.01;
+
+// Near the top of a wall, a line across the room is clear of the room's label and of the hand.
+const CLEARANCE_INSET_FRACTION = 0.14;
 
 export const createMeasure = (start, end, side, resize) => ({
   start,
@@ -65,9 +67,8 @@ const measureClearance = (level, wall, offset, side) => {
 const measureWall = (wall, level, point) => {
   const pointOffset = point ? getAxisOffset(wall, point) : wall.length / 2;
   const bay = findBay(wall, pointOffset);
-  // Near the end of the bay, the line stays clear of the room's label.
-  const inset = (bay.to - bay.from) * 0.18;
-  const offset = clamp(bay.from + inset, 0, wall.length);
+  const inset = (bay.to - bay.from) * CLEARANCE_INSET_FRACTION;
+  const offset = wall.direction[1] < 0 ? bay.to - inset : bay.from + inset;
   return [
     measureAlongWall(
       wall,

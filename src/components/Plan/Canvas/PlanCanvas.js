@@ -39,7 +39,11 @@ const GridLayer = ({ viewport, unitSystem }) => {
 };
 
 /** The open level on its grid. It hands strokes to the tool, except a tap on a length, which asks for a new one. */
-const PlanCanvas = ({ viewport, underlayOpacity }) => {
+const PlanCanvas = ({
+  viewport,
+  underlayOpacity,
+  tracingPaints = tracingStyles,
+}) => {
   const { t } = useTranslation();
   const actions = useEditorActions();
   const { project } = useEditorContext();
@@ -99,7 +103,7 @@ const PlanCanvas = ({ viewport, underlayOpacity }) => {
         )}
         <ShapeLayer
           {...scene.drawing}
-          paints={underlay?.isVisible ? tracingStyles : drawingStyles}
+          paints={underlay?.isVisible ? tracingPaints : drawingStyles}
           viewport={viewport}
         />
         <ShapeLayer

@@ -7,6 +7,7 @@ import { drawDimensionChains } from '../../../domain/drawing/drawDimensionChains
 import { drawSolidWalls } from '../../../domain/drawing/drawStructure.js';
 import { drawLevel } from '../../../domain/drawing/index.js';
 import { getLevelFurniture } from '../../../domain/furniture/index.js';
+import { removeCoveredLabels } from '../../../domain/plan/overlay/drawMeasures.js';
 import { drawOverlay } from '../../../domain/plan/overlay/drawOverlay.js';
 import { TOOLS } from '../../../domain/plan/tools/index.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
@@ -74,6 +75,10 @@ export const usePlanScene = scale => {
     [project, level, context, preview, toolName, toolState, formatter, scale],
   );
 
+  const planShapes = useMemo(
+    () => removeCoveredLabels(drawing.shapes, overlay.tags),
+    [drawing, overlay],
+  );
   const hasChains =
     overlay.tags.length === 0 && !TOOLS_WITHOUT_CHAINS.includes(toolName);
   const dimensions = useMemo(
@@ -90,7 +95,7 @@ export const usePlanScene = scale => {
 
   return {
     level,
-    drawing,
+    drawing: { ...drawing, shapes: planShapes },
     dimensions,
     wallsBelow,
     overlayShapes: overlay.shapes,

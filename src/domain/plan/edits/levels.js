@@ -4,7 +4,7 @@ import { TOLERANCE } from '../../geometry/point.js';
 import { createLevel } from '../../project/entities.js';
 import { copyOuterWalls, copyWholeLevel } from './copyLevel.js';
 import { createRefusal } from './document.js';
-import { getStepCount } from './stairs.js';
+import { refitStair } from './stairs.js';
 
 const CONTENT_GETTERS = {
   empty: () => ({}),
@@ -12,7 +12,8 @@ const CONTENT_GETTERS = {
   copy: copyWholeLevel,
 };
 
-const linkStairs = levels =>
+/** Points each stair at the level above it. */
+export const linkStairs = levels =>
   levels.map((level, index) => {
     const toLevelId = levels[index + 1]?.id ?? null;
     return level.stairs.every(stair => stair.toLevelId === toLevelId)
@@ -68,10 +69,7 @@ const setFloorHeight = (level, floorHeight) => {
     walls: level.walls.map(wall =>
       wall.height >= minFullHeight ? { ...wall, height: floorHeight } : wall,
     ),
-    stairs: level.stairs.map(stair => ({
-      ...stair,
-      steps: getStepCount(floorHeight),
-    })),
+    stairs: level.stairs.map(stair => refitStair(stair, floorHeight)),
   };
 };
 

@@ -28,23 +28,28 @@ const listFreeSpans = (wall, span, { id, sillHeight, height }) => {
   return subtractSpans(span, [...wall.junctions, ...blockingCuts]);
 };
 
+/** Returns the free parts of `span`, by default the whole wall, that are wide enough for `opening`. */
+export const listWideSpans = (wall, opening, span = getClearSpan(wall)) =>
+  listFreeSpans(wall, span, opening).filter(
+    ({ from, to }) => to - from >= opening.width - TOLERANCE,
+  );
+
+/** Returns the id of the room on one `side` of `wall` at `offset`, or null. */
+export const findRoomIdBeside = (wall, offset, side) =>
+  wall.faces.find(
+    face => face.side === side && face.from <= offset && offset <= face.to,
+  )?.roomId ?? null;
+
 /** Returns the free part of the bay at `offset` that is wide enough for `opening`, or else the whole bay. */
 export const findFreeSpan = (wall, opening, offset) => {
   const bay = findBay(wall, offset);
-  const wideSpans = listFreeSpans(wall, bay, opening).filter(
-    ({ from, to }) => to - from >= opening.width - TOLERANCE,
-  );
-  return findNearestSpan(wideSpans, offset) ?? bay;
+  return findNearestSpan(listWideSpans(wall, opening, bay), offset) ?? bay;
 };
 
 /** A door opens indoors, out of a corridor, and into the smaller room. */
 const getSwingSide = (level, wall, offset) =>
   maxBy([1, -1], side => {
-    const face = wall.faces.find(
-      other =>
-        other.side === side && other.from <= offset && offset <= other.to,
-    );
-    const room = level.roomsById.get(face?.roomId);
+    const room = level.roomsById.get(findRoomIdBeside(wall, offset, side));
     if (!room || room.isOutdoor) {
       return -1;
     }

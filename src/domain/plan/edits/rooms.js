@@ -93,7 +93,7 @@ const getDisturbance = (plan, edges) => {
 };
 
 /** Returns the sides that can move to change `sizeName`, which is 'width' or 'depth': right or bottom first. */
-export const listMovableSides = (room, sizeName) => {
+const listMovableSides = (room, sizeName) => {
   const axis =
     sizeName === 'width' ? room.widthDirection : getNormal(room.widthDirection);
   return [axis, scale(axis, -1)]

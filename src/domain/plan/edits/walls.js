@@ -15,11 +15,11 @@ import { checkRoomsKept } from './checkEdit.js';
 import { addItems, chainEdits, createRefusal, updateItem } from './document.js';
 import { moveCorner } from './moveCorner.js';
 import { offsetWalls } from './offsetWalls.js';
+import { pushOpenings } from './pushOpenings.js';
 
 const getWall = (level, wallId) => getLevelPlan(level).wallsById.get(wallId);
 
-/** Moves building `walls` by the part of `vector` that is across each. */
-export const moveWalls = (level, walls, vector) =>
+const translateWalls = (level, walls, vector) =>
   checkRoomsKept(
     level,
     offsetWalls(
@@ -28,6 +28,12 @@ export const moveWalls = (level, walls, vector) =>
         walls.map(({ id, normal }) => [id, roundMetres(dot(vector, normal))]),
       ),
     ),
+  );
+
+/** Moves building `walls` by the part of `vector` that is across each. They push aside the openings in their way. */
+export const moveWalls = (level, walls, vector) =>
+  chainEdits(translateWalls(level, walls, vector), movedLevel =>
+    pushOpenings(level, movedLevel, Math.hypot(...vector)),
   );
 
 /** Sets the clear length by moving a free end, or else the right or lower end with the wall across it. */
@@ -43,7 +49,7 @@ export const setWallLength = (level, wallId, length) => {
     .map(id => getWall(level, id))
     .filter(other => !isParallel(wall, other));
   return crossWalls.length > 0
-    ? moveWalls(level, crossWalls, vector)
+    ? translateWalls(level, crossWalls, vector)
     : moveCorner(level, join.point, add(join.point, vector));
 };
 

@@ -1,6 +1,10 @@
 /** Measures as lines with a tag that holds the length. */
 import { canvasSizes } from '../../../constants/drawingTheme.js';
-import { createLabel, createLine } from '../../drawing/shapes.js';
+import {
+  createLabel,
+  createLine,
+  getLabelOutline,
+} from '../../drawing/shapes.js';
 import { estimateTextWidth } from '../../drawing/textMetrics.js';
 import { doBoundsOverlap, getBounds } from '../../geometry/bounds.js';
 import {
@@ -100,4 +104,16 @@ export const drawMeasures = (measures, view) => {
       );
     });
   return { shapes: [...lines, ...tagShapes], tags };
+};
+
+/** Returns `shapes` without the labels that one of `tags` would half cover. */
+export const removeCoveredLabels = (shapes, tags) => {
+  const isCovered = label => {
+    const labelBounds = getBounds(getLabelOutline(label));
+    return tags.some(({ bounds }) => doBoundsOverlap(bounds, labelBounds));
+  };
+  const keptShapes = shapes.filter(
+    shape => tags.length === 0 || shape.type !== 'label' || !isCovered(shape),
+  );
+  return keptShapes.length === shapes.length ? shapes : keptShapes;
 };

@@ -45,7 +45,7 @@ export const drawHighlight = (scene, selection, style, margin = 0) => {
  *
  * `scene` is `{ project, level, selection, overlay, isRefused }`. A tool's
  * `overlay` holds any of `highlight` and `hovered` (selections), `outline`,
- * `guides`, `markers` and `measures`.
+ * `guides`, `markers`, `measures` and `hasOnlyClearances`.
  */
 export const drawOverlay = (scene, view) => {
   const { level, overlay, isRefused } = scene;
@@ -66,11 +66,11 @@ export const drawOverlay = (scene, view) => {
   const drawHandles = (points, pixels) =>
     points.map(point => createCircle('handle', point, toMetres(pixels)));
 
+  const elementMeasures = (
+    element ? measureElement(level, selection, element) : []
+  ).filter(({ side }) => side === 0 || !overlay.hasOnlyClearances);
   const { shapes, tags } = drawMeasures(
-    [
-      ...measures,
-      ...(element ? measureElement(level, selection, element) : []),
-    ],
+    [...measures, ...elementMeasures],
     view,
   );
   return {

@@ -15,9 +15,8 @@ import {
   isParallel,
 } from '../wallGeometry.js';
 
-/** Also true for the walls of a room that has been opened, which have moved out already. */
-const hasBoundedRoom = (wall, documentRooms) =>
-  wall.faces.some(face => face.roomId !== null) ||
+/** True for the walls of a room that has been opened, which have moved out already. */
+export const isOnRoomOutline = (wall, documentRooms) =>
   [1, -1].some(side => {
     const facePoint = getAxisPoint(
       wall,
@@ -28,6 +27,10 @@ const hasBoundedRoom = (wall, documentRooms) =>
       ({ polygon }) => getBoundaryDistance(facePoint, polygon) <= TOLERANCE,
     );
   });
+
+const hasBoundedRoom = (wall, documentRooms) =>
+  wall.faces.some(face => face.roomId !== null) ||
+  isOnRoomOutline(wall, documentRooms);
 
 /** Splits the walls into `draftWalls` and `fixedWalls`, which include those of the level below. */
 export const classifyWalls = ({ level, levelBelow, draftWallIds }) => {

@@ -108,7 +108,11 @@ export const dragElement = (selection, { origin, point }, context) => {
   return {
     project,
     selection: getSelectionAfterDrag(selection, context),
-    overlay: { highlight: selection, guides },
+    overlay: {
+      highlight: selection,
+      guides,
+      hasOnlyClearances: selection.type === 'wall',
+    },
   };
 };
 

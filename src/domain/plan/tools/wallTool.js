@@ -24,6 +24,7 @@ import {
   getStartInset,
   isDrawnByCentre,
   isInLineWith,
+  isOnRoomOutline,
   moveOutClosedWalls,
 } from './draftWalls.js';
 
@@ -63,11 +64,13 @@ const findWallRefusal = (axis, chain) => {
 
 /** After a typed length, the next corner is an inside corner even if it is on another wall's line by chance. */
 const isDraftAxis = (state, axis, context) => {
-  const previousWall = getChain(state, context.level).at(-1);
+  const { level, settings } = context;
+  const previousWall = getChain(state, level).at(-1);
   const isCornerTyped =
     state.isLengthTyped && previousWall && !isParallel(axis, previousWall);
   return (
-    !isDrawnByCentre(context.level, axis) &&
+    !isDrawnByCentre(level, axis) &&
+    !isOnRoomOutline({ ...axis, ...settings.wall }, level.source.rooms) &&
     (isCornerTyped || !isInLineWith(axis, classifyWalls(context).fixedWalls))
   );
 };
