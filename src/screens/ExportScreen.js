@@ -6,12 +6,12 @@ import {
   ScreenHeader,
   ScreenScroll,
 } from '../components/Common/index.js';
+import ExportStatus from '../components/Export/ExportStatus.js';
 import OtherFormatsGroup from '../components/Export/OtherFormatsGroup.js';
 import PdfActionBar from '../components/Export/PdfActionBar.js';
 import PdfContentGroup from '../components/Export/PdfContentGroup.js';
 import PdfPreview from '../components/Export/PdfPreview.js';
 import RecipientGroup from '../components/Export/RecipientGroup.js';
-import ExportStatus from '../components/Export/ExportStatus.js';
 import { sizes, spacing } from '../constants/theme.js';
 import {
   getAvailableContent,
@@ -85,18 +85,17 @@ const ExportScreen = ({ navigation, route }) => {
                   }
                 />
               )}
-            {!scope && (
-              <PdfContentGroup
-                available={available}
-                onTakeSnapshot={() =>
-                  navigation.navigate('Viewer', {
-                    projectId,
-                    returnAfterSnapshot: true,
-                  })
-                }
-              />
-            )}
-            <RecipientGroup />
+            <PdfContentGroup
+              scope={scope}
+              available={available}
+              onTakeSnapshot={() =>
+                navigation.navigate('Viewer', {
+                  projectId,
+                  returnAfterSnapshot: true,
+                })
+              }
+            />
+            <RecipientGroup scope={scope} />
             {otherFormats}
           </ScreenScroll>
           <PdfActionBar

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { spacing } from '../../constants/theme.js';
+import { sizes, spacing } from '../../constants/theme.js';
 import {
   getSelectedContent,
   isContentEmpty,
@@ -24,10 +24,11 @@ const PREVIEW_HEIGHT_FRACTION = 0.7;
 const PdfActionBar = ({ options, fileExport, hasPreviewButton }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION;
+  const { width, height } = useWindowDimensions();
   const [isPreviewing, setIsPreviewing] = useState(false);
   const { sharing } = services;
   const canShare = sharing.hasShareSheet();
+  const mainIcon = canShare ? 'share-outline' : 'download-outline';
   const isEmpty = isContentEmpty(
     getSelectedContent(options.project, options.scope),
   );
@@ -74,7 +75,7 @@ const PdfActionBar = ({ options, fileExport, hasPreviewButton }) => {
           />
         )}
         <Button
-          icon={canShare ? 'share-outline' : 'download-outline'}
+          icon={width < sizes.narrowBreakpoint ? undefined : mainIcon}
           label={t(`documents:screen.${canShare ? 'sharePdf' : 'downloadPdf'}`)}
           isBusy={isBuilding}
           disabled={isEmpty}
@@ -87,7 +88,10 @@ const PdfActionBar = ({ options, fileExport, hasPreviewButton }) => {
           title={t('documents:preview.title')}
           onClose={() => setIsPreviewing(false)}
         >
-          <PdfPreview options={options} style={{ height: previewHeight }} />
+          <PdfPreview
+            options={options}
+            style={{ height: height * PREVIEW_HEIGHT_FRACTION }}
+          />
         </Sheet>
       )}
     </PinnedBar>

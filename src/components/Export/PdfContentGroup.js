@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { paperSizes } from '../../constants/documentTheme.js';
 import { sizes } from '../../constants/theme.js';
-import { summarizeEstimate } from '../../domain/estimate/summarizeEstimate.js';
+import {
+  listMaterials,
+  summarizeEstimate,
+} from '../../domain/estimate/index.js';
 import { getLevelName } from '../../domain/project/names.js';
 import { useExportSettings } from '../../hooks/useExportSettings.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
@@ -16,13 +19,27 @@ const PAPER_OPTIONS = Object.keys(paperSizes).map(name => ({
   label: name,
 }));
 
-const PdfContentGroup = ({ available, onTakeSnapshot }) => {
+const PdfContentGroup = ({ scope, available, onTakeSnapshot }) => {
   const { t } = useTranslation();
   const { formatArea, formatMoney } = useFormatter();
-  const { grandTotal } = summarizeEstimate(useProject());
+  const project = useProject();
+  const { grandTotal } = summarizeEstimate(project);
   const { settings, getSettingProps, getInclusionProps } = useExportSettings();
   const { levels, snapshots, hasEstimate, hasMaterials } = available;
+  const materialsProps = {
+    title: t('documents:sheetNames.materials'),
+    subtitle: t('documents:screen.materialsHint', {
+      count: listMaterials(project, { lot: scope?.lot }).length,
+    }),
+  };
 
+  if (scope) {
+    return (
+      <RowGroup title={t('documents:screen.content')}>
+        <ListRow icon="cart-outline" {...materialsProps} />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup title={t('documents:screen.content')}>
       {levels.map(level => (
@@ -62,11 +79,7 @@ const PdfContentGroup = ({ available, onTakeSnapshot }) => {
         />
       )}
       {hasMaterials && (
-        <CheckboxRow
-          title={t('documents:sheetNames.materials')}
-          subtitle={t('documents:screen.materialsHint')}
-          {...getSettingProps('hasMaterials')}
-        />
+        <CheckboxRow {...materialsProps} {...getSettingProps('hasMaterials')} />
       )}
       {levels.length > 0 && (
         <ListRow

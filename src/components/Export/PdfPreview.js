@@ -8,20 +8,28 @@ import { usePdfPreview } from '../../hooks/usePdfPreview.js';
 import { AppText, IconButton, LoadingState } from '../Common/index.js';
 import PageView from './PageView.js';
 
-// Brings the smallest print to about the size of the app's captions.
-const ZOOMED_PIXELS_PER_POINT = 1.7;
+// Android paints an SVG into one bitmap, and refuses to draw one of over 100 MB.
+const ZOOMED_LONG_SIDE = 1280;
 
-const ZoomedPage = ({ page }) => (
-  <ScrollView nestedScrollEnabled tabIndex={0}>
-    <ScrollView horizontal nestedScrollEnabled tabIndex={0}>
-      <PageView
-        page={page}
-        width={page.width * ZOOMED_PIXELS_PER_POINT}
-        height={page.height * ZOOMED_PIXELS_PER_POINT}
-      />
+const ZoomedPage = ({ page }) => {
+  const scale = ZOOMED_LONG_SIDE / Math.max(page.width, page.height);
+  return (
+    <ScrollView nestedScrollEnabled tabIndex={0}>
+      <ScrollView
+        horizontal
+        nestedScrollEnabled
+        tabIndex={0}
+        contentContainerStyle={styles.zoomedPage}
+      >
+        <PageView
+          page={page}
+          width={page.width * scale}
+          height={page.height * scale}
+        />
+      </ScrollView>
     </ScrollView>
-  </ScrollView>
-);
+  );
+};
 
 const Pager = ({ pages }) => {
   const { t } = useTranslation();
@@ -102,6 +110,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.border,
   },
   fittedPage: { position: 'absolute', inset: spacing.sm },
+  zoomedPage: { padding: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   pageNumber: { flex: 1 },
 });

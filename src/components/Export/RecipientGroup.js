@@ -10,7 +10,7 @@ import { ListRow, RowGroup, SwitchRow } from '../Common/index.js';
 import PartiesSheet from './PartiesSheet.js';
 
 /** The choices that depend on who will read the PDF or the spreadsheet. */
-const RecipientGroup = () => {
+const RecipientGroup = ({ scope }) => {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const { lines, marginPct } = summarizeEstimate(useProject());
@@ -33,9 +33,12 @@ const RecipientGroup = () => {
         {settings.hasPrices && marginPct > 0 && (
           <SwitchRow
             title={t('documents:screen.foldMargin')}
-            subtitle={t('documents:screen.foldMarginHint', {
-              pct: formatPercent(marginPct, 2),
-            })}
+            subtitle={t(
+              `documents:screen.${scope ? 'foldMaterialsHint' : 'foldMarginHint'}`,
+              {
+                pct: formatPercent(marginPct, 2),
+              },
+            )}
             {...getSettingProps('isMarginFolded')}
           />
         )}

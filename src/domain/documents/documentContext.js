@@ -27,8 +27,9 @@ const numberLots = lots =>
 
 const joinTexts = (texts, separator) => texts.filter(Boolean).join(separator);
 
-const presentMaterialList = (project, { t, formatter, settings, lot }) => {
-  const { hasPrices, isMarginFolded } = settings;
+const presentMaterialList = (project, { t, formatter, settings, scope }) => {
+  const { hasEstimate, isMarginFolded } = settings;
+  const lot = scope?.lot;
   const rows = presentMaterials(project, {
     t,
     formatter,
@@ -46,7 +47,7 @@ const presentMaterialList = (project, { t, formatter, settings, lot }) => {
     note: joinTexts(
       [
         t('documents:materialsNote'),
-        hasPrices && t('documents:materialCostsNote'),
+        hasEstimate && !scope && t('documents:materialCostsNote'),
       ],
       ' ',
     ),
@@ -93,7 +94,7 @@ export const createDocumentContext = ({
       t,
       formatter,
       settings,
-      lot: scope?.lot,
+      scope,
     }),
     /** Marks a total's label for as long as the total is not in real money. */
     markTotal: label =>

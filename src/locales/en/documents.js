@@ -2,26 +2,27 @@ export default {
   screen: {
     title: 'Export',
     materialsTitle: 'Export materials',
-    referencePrices:
-      'These totals are in reference prices, not yet real money.',
-    calibrate: 'Give a local price',
+    referencePrices: 'Totals are in reference prices, not real money.',
+    calibrate: 'Calibrate',
     content: 'In the PDF',
     plan: 'Plan: {{level}}',
     planHint: '{{area}}, to scale',
-    paperSize: 'Plan paper',
+    paperSize: 'Paper for plans',
     snapshots: '3D snapshots',
     snapshot: 'Snapshot {{number}}',
     takeSnapshot: 'Take a 3D snapshot',
     takeSnapshotHint: 'Show the house on the first page',
     estimateHint: '{{total}}, lot by lot',
     quantitiesHint: 'Quantities, with blanks for prices',
-    materialsHint: 'The shopping list',
+    materialsHint_one: '{{count}} item to buy',
+    materialsHint_other: '{{count}} items to buy',
     recipient: 'For the reader',
     prices: 'Show prices',
     pricesHint: 'Turn off to ask for quotes',
     foldMargin: 'Fold margin into the rates',
     foldMarginHint:
       'Your {{pct}} margin gets no line of its own. The total stays the same.',
+    foldMaterialsHint: 'Adds your {{pct}} margin to each cost',
     parties: 'Prepared for and by',
     partiesHint: 'Optional',
     preparedForHint: 'A client, a relative or a bank',
@@ -137,7 +138,7 @@ export default {
     lines: 'Items to price',
   },
   quote: {
-    title: 'Your quotation',
+    title: 'Your quotation, in {{currency}}',
     linesNote:
       'Write your unit price and amount on each line, then carry each subtotal to page 1.',
     cellsNote: 'Type your unit prices in the yellow cells. The totals follow.',
@@ -166,8 +167,16 @@ export default {
     roomSize: 'Inside size',
     sill: 'Sill',
     count: 'Qty',
-    door: { external: 'External door', internal: 'Internal door' },
-    window: { external: 'Window', internal: 'Internal window' },
+    door: {
+      title: 'Doors',
+      external: 'External door',
+      internal: 'Internal door',
+    },
+    window: {
+      title: 'Windows',
+      external: 'Window',
+      internal: 'Internal window',
+    },
   },
   columns: {
     reference: 'No.',
@@ -198,14 +207,14 @@ export default {
   estimatedNote:
     'A price marked “est.” is estimated: it has not been confirmed with a supplier or a builder.',
   referenceNote: 'All amounts are in reference prices, not local ones.',
-  notes: 'Notes',
+  factorNote: 'A factor under a price is for the room’s finish level.',
   viewsNote:
     'For illustration. Furniture and planting are not part of the estimate.',
   materialsTotal: 'Materials total',
   materialsNote:
     'Quantities include waste and are rounded up to what shops sell.',
   materialCostsNote:
-    'These materials are already in the estimate: do not add the two totals.',
+    'These materials are already counted in the lots: do not add the two totals.',
   madeWith: 'Made with Lintel.',
   yes: 'Yes',
 };

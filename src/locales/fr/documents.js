@@ -2,9 +2,8 @@ export default {
   screen: {
     title: 'Exporter',
     materialsTitle: 'Exporter les matériaux',
-    referencePrices:
-      'Ces totaux sont en prix de référence, pas encore en prix réels.',
-    calibrate: 'Saisir un prix local',
+    referencePrices: 'Totaux en prix de référence, pas en prix réels.',
+    calibrate: 'Calibrer',
     content: 'Dans le PDF',
     plan: 'Plan : {{level}}',
     planHint: '{{area}}, à l’échelle',
@@ -15,13 +14,15 @@ export default {
     takeSnapshotHint: 'Montrer la maison en première page',
     estimateHint: '{{total}}, lot par lot',
     quantitiesHint: 'Quantités, avec les prix à remplir',
-    materialsHint: 'La liste d’achats',
+    materialsHint_one: '{{count}} article à acheter',
+    materialsHint_other: '{{count}} articles à acheter',
     recipient: 'Pour le destinataire',
     prices: 'Afficher les prix',
     pricesHint: 'À désactiver pour demander des devis',
     foldMargin: 'Intégrer la marge aux prix',
     foldMarginHint:
       'Votre marge de {{pct}} n’apparaît plus. Le total ne change pas.',
+    foldMaterialsHint: 'Ajoute votre marge de {{pct}} à chaque coût',
     parties: 'Destinataire et auteur',
     partiesHint: 'Facultatif',
     preparedForHint: 'Un client, un proche ou une banque',
@@ -136,7 +137,7 @@ export default {
     lines: 'Postes à chiffrer',
   },
   quote: {
-    title: 'Votre offre',
+    title: 'Votre offre, en {{currency}}',
     linesNote:
       'Inscrivez le prix unitaire et le montant de chaque poste, puis reportez chaque sous-total en page 1.',
     cellsNote:
@@ -166,8 +167,16 @@ export default {
     roomSize: 'Dimensions',
     sill: 'Allège',
     count: 'Qté',
-    door: { external: 'Porte extérieure', internal: 'Porte intérieure' },
-    window: { external: 'Fenêtre', internal: 'Châssis intérieur' },
+    door: {
+      title: 'Portes',
+      external: 'Porte extérieure',
+      internal: 'Porte intérieure',
+    },
+    window: {
+      title: 'Fenêtres',
+      external: 'Fenêtre',
+      internal: 'Châssis intérieur',
+    },
   },
   columns: {
     reference: 'N°',
@@ -199,14 +208,15 @@ export default {
     'Un prix marqué « est. » est estimé : il n’a pas été confirmé auprès d’un fournisseur ou d’une entreprise.',
   referenceNote:
     'Tous les montants sont en prix de référence, et non en prix locaux.',
-  notes: 'Remarques',
+  factorNote:
+    'Le coefficient sous un prix correspond au niveau de finition de la pièce.',
   viewsNote:
     'Illustration non contractuelle. Le mobilier et les plantations ne sont pas chiffrés.',
   materialsTotal: 'Total des matériaux',
   materialsNote:
     'Les quantités comprennent les pertes et sont arrondies aux conditionnements du commerce.',
   materialCostsNote:
-    'Ces matériaux figurent déjà dans l’estimation : n’additionnez pas les deux totaux.',
+    'Ces matériaux sont déjà comptés dans les lots : n’additionnez pas les deux totaux.',
   madeWith: 'Réalisé avec Lintel.',
   yes: 'Oui',
 };

@@ -2,7 +2,7 @@ import { textStyles } from '../../../constants/documentTheme.js';
 import { spacing } from '../../../constants/theme.js';
 import { numberQuickRooms } from '../../estimate/index.js';
 import { getRoomName } from '../../project/names.js';
-import { createSpacer, stackBlocks } from '../layout/items.js';
+import { alignBlocks, createSpacer, stackBlocks } from '../layout/items.js';
 import { keepWithNext, repeatHeader } from '../layout/paginate.js';
 import { createFigureColumn, createTable } from '../layout/table.js';
 import {
@@ -12,36 +12,46 @@ import {
 } from './pageFrame.js';
 
 const BULLET_COLUMN = { width: 12 };
+const ASSUMPTIONS_WIDTH = CONTENT_WIDTH * 0.54;
 
-const createPageTable = ({ fonts }, columns) =>
-  createTable({ fonts, columns, width: CONTENT_WIDTH });
-
-const createBulletList = (context, texts) => {
-  const table = createPageTable(context, [BULLET_COLUMN, {}]);
-  return texts.map(text => table.createRow(['•', text], { rule: null }));
+const createAssumptionList = (context, width) => {
+  const { fonts, t, basis } = context;
+  const columns = [
+    { width: width / 2, isWrapped: true },
+    { style: textStyles.strong },
+  ];
+  const table = createTable({ fonts, columns, width });
+  return stackBlocks([
+    createHeading(context, t('estimate:basis.assumptions')),
+    ...basis.assumptions.map(({ label, value }) =>
+      table.createRow([label, value]),
+    ),
+  ]);
 };
 
-const createAssumptionRows = context => {
-  const table = createPageTable(context, [
-    { width: CONTENT_WIDTH / 2, isWrapped: true },
-    { style: textStyles.strong },
+const createExclusionList = (context, width) => {
+  const { fonts, t, basis } = context;
+  const table = createTable({ fonts, columns: [BULLET_COLUMN, {}], width });
+  return stackBlocks([
+    createHeading(context, t('estimate:basis.exclusions')),
+    ...basis.exclusions.map(text =>
+      table.createRow(['•', text], { rule: null }),
+    ),
   ]);
-  return context.basis.assumptions.map(({ label, value }) =>
-    table.createRow([label, value]),
-  );
 };
 
 const createQuickRoomRows = context => {
-  const { project, t, formatter } = context;
+  const { project, fonts, t, formatter } = context;
   if (project.kind !== 'quick') {
     return [];
   }
   const width = CONTENT_WIDTH / 4;
-  const table = createPageTable(context, [
+  const columns = [
     { title: t('documents:columns.room') },
     { title: t('documents:columns.finishLevel'), width },
     { ...createFigureColumn(t('documents:columns.area')), width },
-  ]);
+  ];
+  const table = createTable({ fonts, columns, width: CONTENT_WIDTH });
   const header = table.createHeaderRow();
   const rows = numberQuickRooms(project.quickRooms).map(room =>
     table.createRow([
@@ -50,27 +60,28 @@ const createQuickRoomRows = context => {
       formatter.formatArea(room.area),
     ]),
   );
-  return [keepWithNext(header), ...repeatHeader(header, rows)];
+  return [
+    createHeading(context, t('documents:schedule.rooms')),
+    keepWithNext(header),
+    ...repeatHeader(header, rows),
+    createSpacer(spacing.lg),
+  ];
 };
 
 export const createBasisBlocks = context => {
-  const { t, basis } = context;
-  const createPart = (heading, rows) =>
-    rows.length > 0
-      ? [createHeading(context, heading), ...rows, createSpacer(spacing.lg)]
-      : [];
+  const { title, exclusions } = context.basis;
+  const pitch = ASSUMPTIONS_WIDTH + spacing.xl;
   return [
-    createSectionTitle(context, basis.title),
-    stackBlocks([
-      ...createPart(
-        t('estimate:basis.assumptions'),
-        createAssumptionRows(context),
-      ),
-      ...createPart(
-        t('estimate:basis.exclusions'),
-        createBulletList(context, basis.exclusions),
-      ),
-    ]),
-    ...createPart(t('documents:schedule.rooms'), createQuickRoomRows(context)),
+    createSectionTitle(context, title),
+    ...createQuickRoomRows(context),
+    exclusions.length > 0
+      ? alignBlocks(
+          [
+            createAssumptionList(context, ASSUMPTIONS_WIDTH),
+            createExclusionList(context, CONTENT_WIDTH - pitch),
+          ],
+          pitch,
+        )
+      : createAssumptionList(context, CONTENT_WIDTH),
   ];
 };

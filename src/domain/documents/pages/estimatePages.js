@@ -100,10 +100,11 @@ const describePrices = ({ t, settings, estimate }) => {
   if (!settings.hasPrices) {
     return t('documents:quote.linesNote');
   }
-  const { lines, isReferencePriced } = estimate.summary;
+  const lines = estimate.lots.flatMap(lot => lot.lines);
   return [
     lines.some(line => line.estimated) && t('documents:estimatedNote'),
-    isReferencePriced && t('documents:referenceNote'),
+    lines.some(line => line.finishFactorText) && t('documents:factorNote'),
+    estimate.summary.isReferencePriced && t('documents:referenceNote'),
   ]
     .filter(Boolean)
     .join(' ');

@@ -95,9 +95,6 @@ export const createSectionTitle = (context, title, introduction) =>
 
 /** Flows `blocks` through as many pages as they need. A page's `sectionTitles` name the sections that start on it. */
 export const flowBlocks = (context, blocks) => {
-  if (blocks.length === 0) {
-    return [];
-  }
   const header = createRunningHeader(context);
   return paginateBlocks(blocks, CONTENT_HEIGHT).map(pageBlocks => ({
     ...createA4Page([

@@ -1,14 +1,18 @@
 import { lineWidths, pageMetrics } from '../../../constants/documentTheme.js';
-import { palette, spacing } from '../../../constants/theme.js';
+import { palette } from '../../../constants/theme.js';
 import { getOpeningSchedule } from '../../drawing/index.js';
 import { getLevelName } from '../../project/names.js';
-import { createGroup, createRectangle, createSpacer } from '../layout/items.js';
 import {
-  arrangeSheets,
-  SCHEDULE_CREATORS,
-} from '../planSheet/arrangeSheets.js';
+  alignBlocks,
+  createGroup,
+  createRectangle,
+  stackBlocks,
+} from '../layout/items.js';
+import { arrangeSheets } from '../planSheet/arrangeSheets.js';
 import { placeDrawing } from '../planSheet/drawingItems.js';
+import { createSchedules, SCHEDULE_GAP } from '../planSheet/schedules.js';
 import {
+  CONTENT_HEIGHT,
   CONTENT_WIDTH,
   createHeading,
   createSectionTitle,
@@ -16,6 +20,7 @@ import {
 } from './pageFrame.js';
 
 const { sheetMargin } = pageMetrics;
+const MAX_UNBROKEN_HEIGHT = CONTENT_HEIGHT / 2;
 
 const createSheet = (layout, index) => {
   const { paper, frame, bounds, scale, planBox, panelOrigin } = layout;
@@ -37,18 +42,33 @@ const createSheet = (layout, index) => {
   };
 };
 
-/** Returns the pages of the schedules that the sheets had no space for. */
-const createSchedulePages = (context, scheduleCreators) => {
-  const blocks = context.content.levels.flatMap(level => {
-    const scheduleBlocks = scheduleCreators
-      .map(createSchedule => createSchedule(context, level, CONTENT_WIDTH))
-      .filter(schedule => schedule.length > 0)
-      .flatMap(schedule => [...schedule, createSpacer(spacing.lg)]);
-    const levelName = getLevelName(level, level.index, context.t);
-    return scheduleBlocks.length > 0
-      ? [createHeading(context, levelName), ...scheduleBlocks]
-      : [];
-  });
+/** Sets a level's schedules side by side, unless they are so long that they should break across pages. */
+const createLevelSchedules = (context, level, names) => {
+  const pitch = (CONTENT_WIDTH + SCHEDULE_GAP) / names.length;
+  const row = alignBlocks(
+    createSchedules(context, level, { names, width: pitch - SCHEDULE_GAP }).map(
+      stackBlocks,
+    ),
+    pitch,
+  );
+  if (row.height === 0) {
+    return [];
+  }
+  return [
+    createHeading(context, getLevelName(level, level.index, context.t)),
+    ...(row.height <= MAX_UNBROKEN_HEIGHT
+      ? [row]
+      : createSchedules(context, level, {
+          names,
+          width: CONTENT_WIDTH,
+        }).flat()),
+  ];
+};
+
+const createSchedulePages = (context, names) => {
+  const blocks = context.content.levels.flatMap(level =>
+    createLevelSchedules(context, level, names),
+  );
   const title = context.t('documents:sections.schedules');
   return blocks.length > 0
     ? flowBlocks(context, [createSectionTitle(context, title), ...blocks])
@@ -72,9 +92,6 @@ export const createPlanPages = documentContext => {
   return [
     { ...firstSheet, sectionTitles: [title] },
     ...otherSheets,
-    ...createSchedulePages(
-      context,
-      SCHEDULE_CREATORS.slice(layout.scheduleCount),
-    ),
+    ...createSchedulePages(context, layout.offSheet),
   ];
 };

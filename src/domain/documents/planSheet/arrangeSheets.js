@@ -7,22 +7,21 @@ import {
 import { drawLevel } from '../../drawing/index.js';
 import { mergeBounds } from '../../geometry/bounds.js';
 import { cacheByKey } from '../cacheByKey.js';
-import { alignBlocks, createSpacer, stackBlocks } from '../layout/items.js';
+import { alignBlocks, stackBlocks } from '../layout/items.js';
 import { getBoundsSize } from './drawingItems.js';
 import { STANDARD_SCALES } from './scales.js';
-import {
-  createOpeningSchedule,
-  createRoomSchedule,
-  SCHEDULE_WIDTHS,
-} from './schedules.js';
+import { createSchedules, SCHEDULE_GAP, SCHEDULE_WIDTHS } from './schedules.js';
 import { createTitleBlock } from './titleBlock.js';
 
 const PLAN_PADDING = 4;
-const PANEL_GAP = 12;
-// Below about 1:100 small rooms lose their labels, so the plan then takes the schedule's space.
-const SMALLEST_RATIO_WITHOUT_SCHEDULE = 96;
 
-export const SCHEDULE_CREATORS = [createOpeningSchedule, createRoomSchedule];
+/** Which schedules go on the sheet and which on a later page, in order of preference. */
+const SCHEDULE_SPLITS = [
+  { onSheet: ['openings', 'rooms'], offSheet: [], minRatio: 0 },
+  { onSheet: ['doors', 'windows'], offSheet: ['rooms'], minRatio: 0 },
+  // Below about 1:100 small rooms lose their labels, so the plan then takes the whole sheet.
+  { onSheet: [], offSheet: ['openings', 'rooms'], minRatio: 96 },
+];
 
 const listPapers = paperSize => {
   const { width, height } = paperSizes[paperSize];
@@ -49,14 +48,14 @@ const doesPlanFit = (bounds, scale, box) => {
 
 /** Sets the schedules side by side under the plan. */
 const arrangeBelow = (area, getSchedules) => {
-  const pitch = (area.width - PANEL_GAP) / SCHEDULE_CREATORS.length;
-  const panels = getSchedules(pitch - PANEL_GAP).map(schedules =>
+  const pitch = (area.width - SCHEDULE_GAP) / 2;
+  const panels = getSchedules(pitch - SCHEDULE_GAP).map(schedules =>
     alignBlocks(schedules, pitch),
   );
   const planHeight = area.height - getMaxHeight(panels);
   return {
     panels,
-    panelOrigin: [PANEL_GAP, planHeight],
+    panelOrigin: [SCHEDULE_GAP, planHeight],
     planBox: { width: area.width, height: planHeight },
   };
 };
@@ -64,18 +63,18 @@ const arrangeBelow = (area, getSchedules) => {
 /** Stacks the schedules to the right of the plan. Returns null if they are too tall. */
 const arrangeBeside = (area, getSchedules, tableWidth) => {
   const panels = getSchedules(tableWidth).map(stackBlocks);
-  const planWidth = area.width - tableWidth - PANEL_GAP;
-  return getMaxHeight(panels) + PANEL_GAP > area.height
+  const planWidth = area.width - tableWidth - SCHEDULE_GAP;
+  return getMaxHeight(panels) + SCHEDULE_GAP > area.height
     ? null
     : {
         panels,
-        panelOrigin: [planWidth, PANEL_GAP],
+        panelOrigin: [planWidth, SCHEDULE_GAP],
         planBox: { width: planWidth, height: area.height },
       };
 };
 
 /** Returns the layout with the most schedules in which `bounds` fit, or undefined. */
-const findLayout = (context, { bounds, scale, getAllSchedules }) => {
+const findLayout = (context, { bounds, scale, splits }) => {
   const { content, settings, formatter } = context;
   const sheets = listPapers(settings.paperSize).map(paper => {
     const frame = getFrameSize(paper);
@@ -85,50 +84,40 @@ const findLayout = (context, { bounds, scale, getAllSchedules }) => {
     const area = { ...frame, height: frame.height - getMaxHeight(titleBlocks) };
     return { paper, frame, titleBlocks, area };
   });
-  const scheduleCounts =
-    scale.ratio >= SMALLEST_RATIO_WITHOUT_SCHEDULE ? [2, 1, 0] : [2, 1];
+  const tableWidth = SCHEDULE_WIDTHS[formatter.unitSystem].table;
 
-  return scheduleCounts
-    .flatMap(scheduleCount => {
-      const getSchedules = width =>
-        getAllSchedules(width).map(schedules =>
-          schedules.slice(0, scheduleCount).filter(Boolean),
-        );
-      return sheets.flatMap(sheet =>
-        [
-          arrangeBeside(
-            sheet.area,
-            getSchedules,
-            SCHEDULE_WIDTHS[formatter.unitSystem].table,
-          ),
-          arrangeBelow(sheet.area, getSchedules),
-        ]
+  return splits
+    .filter(split => scale.ratio >= split.minRatio)
+    .flatMap(({ getSchedules, offSheet }) =>
+      sheets.flatMap(sheet =>
+        [arrangeBeside, arrangeBelow]
+          .map(arrange => arrange(sheet.area, getSchedules, tableWidth))
           .filter(Boolean)
-          .map(arrangement => ({ ...sheet, ...arrangement, scheduleCount })),
-      );
-    })
+          .map(arrangement => ({ ...sheet, ...arrangement, offSheet })),
+      ),
+    )
     .find(layout => doesPlanFit(bounds, scale, layout.planBox));
 };
 
 /**
  * Returns the layout at the largest standard scale that fits. `drawings`,
- * `titleBlocks` and `panels` have an entry for each level, and a panel holds the
- * first `scheduleCount` of SCHEDULE_CREATORS.
+ * `titleBlocks` and `panels` have an entry for each level. `offSheet` names the
+ * schedules that the panels lack.
  */
 export const arrangeSheets = context => {
   const { content, settings, t, formatter, openingSchedule } = context;
   const wallBounds = mergeBounds(content.levels.map(level => level.bounds));
   const frames = listPapers(settings.paperSize).map(getFrameSize);
-  const getAllSchedules = cacheByKey(width =>
-    content.levels.map(level =>
-      SCHEDULE_CREATORS.map(createSchedule => {
-        const blocks = createSchedule(context, level, width);
-        return (
-          blocks.length > 0 && stackBlocks([...blocks, createSpacer(PANEL_GAP)])
-        );
-      }),
+  const splits = SCHEDULE_SPLITS.map(split => ({
+    ...split,
+    getSchedules: cacheByKey(width =>
+      content.levels.map(level =>
+        createSchedules(context, level, { names: split.onSheet, width }).map(
+          stackBlocks,
+        ),
+      ),
     ),
-  );
+  }));
 
   // Drawing is the slow step, so scales at which the bare walls overflow are skipped.
   const scales = STANDARD_SCALES[formatter.unitSystem].filter(scale =>
@@ -145,7 +134,7 @@ export const arrangeSheets = context => {
       }),
     );
     const bounds = mergeBounds(drawings.map(drawing => drawing.bounds));
-    const layout = findLayout(context, { bounds, scale, getAllSchedules });
+    const layout = findLayout(context, { bounds, scale, splits });
     if (layout) {
       return { ...layout, scale, drawings, bounds };
     }

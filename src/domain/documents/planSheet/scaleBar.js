@@ -5,6 +5,7 @@ import { createRectangle, createText } from '../layout/items.js';
 
 const BAR_TOP = 2;
 const BAR_HEIGHT = 3;
+const LABEL_GAP = 1;
 const MIN_SEGMENT_WIDTH = 20;
 const MAX_SEGMENT_COUNT = 5;
 const END_LABEL_OVERHANG = 10;
@@ -25,7 +26,7 @@ export const createScaleBar = ({ formatter }, scale, maxWidth) => {
     MAX_SEGMENT_COUNT,
     Math.floor((maxWidth - END_LABEL_OVERHANG) / width),
   );
-  const height = BAR_TOP + BAR_HEIGHT + textStyles.small.lineHeight;
+  const height = BAR_TOP + BAR_HEIGHT + LABEL_GAP + textStyles.small.lineHeight;
 
   const createSegment = (_, index) =>
     createRectangle(
@@ -43,7 +44,7 @@ export const createScaleBar = ({ formatter }, scale, maxWidth) => {
       textStyles.small,
       {
         x: index * width,
-        y: height - textStyles.small.size / 2,
+        y: height - textStyles.small.lineHeight / 2,
         align: index === 0 ? 'left' : 'center',
       },
     );

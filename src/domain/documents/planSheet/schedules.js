@@ -1,18 +1,20 @@
-/** A level's schedules of openings and of rooms. Each is a list of blocks, empty if it has no rows. */
+/** A level's schedules of openings and of rooms. */
 import { textStyles } from '../../../constants/documentTheme.js';
 import { palette } from '../../../constants/theme.js';
 import { ROOM_TYPES } from '../../project/enums.js';
 import { getRoomName } from '../../project/names.js';
+import { createSpacer, stackBlocks } from '../layout/items.js';
 import { keepWithNext, repeatHeader } from '../layout/paginate.js';
 import { createFigureColumn, createTable } from '../layout/table.js';
 
+export const SCHEDULE_GAP = 12;
 const CELL_PADDING = 2;
 const NO_VALUE = '–';
 
 // Feet and inches with fractions need wider columns.
 export const SCHEDULE_WIDTHS = {
   metric: { table: 194, size: 56, sill: 30, area: 46 },
-  imperial: { table: 236, size: 88, sill: 40, area: 50 },
+  imperial: { table: 244, size: 92, sill: 44, area: 50 },
 };
 
 const createNumberColumn = (title, width) => ({
@@ -20,12 +22,16 @@ const createNumberColumn = (title, width) => ({
   width,
 });
 
-const createSchedule = (fonts, { title, columns, rows, totalRow, width }) => {
+const createScheduleTable = (
+  fonts,
+  { title, columns, rows, totalRow, width },
+) => {
   if (rows.length === 0) {
     return [];
   }
   const table = createTable({ fonts, columns, width, padding: CELL_PADDING });
   const header = table.createHeaderRow(textStyles.smallLabel);
+  const bodyRows = rows.map(cells => table.createRow(cells));
   const createUnruledRow = (cells, style) =>
     table.createRow(cells, { style, rule: null });
   return [
@@ -37,13 +43,18 @@ const createSchedule = (fonts, { title, columns, rows, totalRow, width }) => {
     ),
     keepWithNext(header),
     ...repeatHeader(header, [
-      ...rows.map(cells => table.createRow(cells)),
-      ...(totalRow ? [createUnruledRow(totalRow, textStyles.sheetStrong)] : []),
+      ...bodyRows.slice(0, -1),
+      stackBlocks([
+        bodyRows.at(-1),
+        totalRow && createUnruledRow(totalRow, textStyles.sheetStrong),
+      ]),
     ]),
+    createSpacer(SCHEDULE_GAP),
   ];
 };
 
-export const createOpeningSchedule = (context, level, width) => {
+/** `type` limits the schedule to doors or to windows. */
+const createOpeningSchedule = (context, level, width, type) => {
   const { fonts, t, formatter, openingSchedule } = context;
   const { formatDimension } = formatter;
   const widths = SCHEDULE_WIDTHS[formatter.unitSystem];
@@ -53,11 +64,11 @@ export const createOpeningSchedule = (context, level, width) => {
       ...row,
       count: row.openingIds.filter(id => openingIds.has(id)).length,
     }))
-    .filter(row => row.count > 0);
+    .filter(row => row.count > 0 && (!type || row.type === type));
 
-  return createSchedule(fonts, {
+  return createScheduleTable(fonts, {
     width,
-    title: t('documents:schedule.openings'),
+    title: t(`documents:schedule.${type ? `${type}.title` : 'openings'}`),
     columns: [
       {
         title: t('documents:schedule.mark'),
@@ -89,9 +100,9 @@ const sortRooms = rooms =>
       second.area - first.area,
   );
 
-export const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
+const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
   const widths = SCHEDULE_WIDTHS[formatter.unitSystem];
-  return createSchedule(fonts, {
+  return createScheduleTable(fonts, {
     width,
     title: t('documents:schedule.rooms'),
     columns: [
@@ -111,3 +122,16 @@ export const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
     ],
   });
 };
+
+const SCHEDULE_CREATORS = {
+  openings: createOpeningSchedule,
+  doors: (...args) => createOpeningSchedule(...args, 'door'),
+  windows: (...args) => createOpeningSchedule(...args, 'window'),
+  rooms: createRoomSchedule,
+};
+
+/** Returns a list of blocks for each of the `names` that has rows on `level`. */
+export const createSchedules = (context, level, { names, width }) =>
+  names
+    .map(name => SCHEDULE_CREATORS[name](context, level, width))
+    .filter(blocks => blocks.length > 0);

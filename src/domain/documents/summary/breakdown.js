@@ -70,7 +70,10 @@ export const createQuoteForm = context => {
       ...options,
     });
   return stackBlocks([
-    createHeading(context, t('documents:quote.title')),
+    createHeading(
+      context,
+      t('documents:quote.title', { currency: context.project.currency }),
+    ),
     ...estimate.lots.map(lot => table.createRow([lot.title, BLANK_CELL])),
     createFieldRow('tax'),
     createFieldRow('total', { isStrong: true, fill: palette.brandTint }),

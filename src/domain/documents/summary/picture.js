@@ -14,6 +14,8 @@ import {
 import { createFittedLine } from '../layout/text.js';
 import { getBoundsSize, placeDrawing } from '../planSheet/drawingItems.js';
 
+// In metres. Labels that have to be larger than this to be read would crowd the rooms.
+const MAX_LABEL_SIZE = 0.4;
 const TILE_GAP = 3;
 const MIN_LABELLED_TILE_WIDTH = 28;
 
@@ -26,16 +28,24 @@ const getFittingScale = (bounds, box) => {
 };
 
 const createPlanPicture = ({ project, t, formatter }, level, box) => {
-  const drawing = drawLevel(level, {
+  const textSize = textStyles.small.size / getFittingScale(level.bounds, box);
+  const { bounds, shapes } = drawLevel(level, {
     t,
     formatter,
-    textSize: textStyles.small.size / getFittingScale(level.bounds, box),
+    textSize,
     hasDimensions: false,
     furniture: getLevelFurniture(project, level),
   });
+  const shownShapes = shapes.filter(
+    shape => shape.type !== 'label' || textSize <= MAX_LABEL_SIZE,
+  );
   return [
     createCard(box, { stroke: palette.border, strokeWidth: lineWidths.medium }),
-    placeDrawing(drawing, getFittingScale(drawing.bounds, box), box),
+    placeDrawing(
+      { bounds, shapes: shownShapes },
+      getFittingScale(bounds, box),
+      box,
+    ),
   ];
 };
 
