@@ -47,18 +47,22 @@ export const readPdf = bytes =>
     return { bytes, pages, text: pages.map(page => page.text).join(' ') };
   });
 
-/** Resolves to the `[x, y]` in millimetres of each rendered pixel for which `isMatch([r, g, b])` holds. */
-export const findPixels = (
-  bytes,
-  { pageNumber = 1, pixelsPerMm = 5, isMatch },
-) =>
+/**
+ * Renders `area` of the first page, or all of it. Resolves to the `[x, y]`, in
+ * millimetres from its corner, of each pixel for which `isMatch([r, g, b])` holds.
+ */
+export const findPixels = (bytes, { area, pixelsPerMm, isMatch }) =>
   withDocument(bytes, async pdf => {
-    const pdfPage = await pdf.getPage(pageNumber);
-    const viewport = pdfPage.getViewport({ scale: pixelsPerMm * MM_PER_POINT });
-    const canvas = createCanvas(
-      Math.round(viewport.width),
-      Math.round(viewport.height),
-    );
+    const pdfPage = await pdf.getPage(1);
+    const toPixels = millimetres => Math.round(millimetres * pixelsPerMm);
+    const viewport = pdfPage.getViewport({
+      scale: pixelsPerMm * MM_PER_POINT,
+      offsetX: -toPixels(area?.left ?? 0),
+      offsetY: -toPixels(area?.top ?? 0),
+    });
+    const canvas = area
+      ? createCanvas(toPixels(area.width), toPixels(area.height))
+      : createCanvas(Math.round(viewport.width), Math.round(viewport.height));
     await pdfPage.render({ canvas, viewport }).promise;
     const { width, height } = canvas;
     const { data } = canvas.getContext('2d').getImageData(0, 0, width, height);

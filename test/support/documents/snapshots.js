@@ -6,8 +6,13 @@ const HEIGHT = 120;
 
 /** Returns a snapshot of one colour, with its JPEG `bytes`. */
 export const createSnapshotImage = ([red, green, blue]) => {
-  const data = Buffer.alloc(WIDTH * HEIGHT * 4, Buffer.from([red, green, blue, 255]));
-  const bytes = new Uint8Array(jpeg.encode({ width: WIDTH, height: HEIGHT, data }, 90).data);
+  const data = Buffer.alloc(
+    WIDTH * HEIGHT * 4,
+    Buffer.from([red, green, blue, 255]),
+  );
+  const bytes = new Uint8Array(
+    jpeg.encode({ width: WIDTH, height: HEIGHT, data }, 90).data,
+  );
   const mediaId = createHash('sha256').update(bytes).digest('hex');
   return {
     bytes,

@@ -1,7 +1,10 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
-import { presentEstimate, presentMaterials } from '../../../../src/domain/estimate/index.js';
+import {
+  presentEstimate,
+  presentMaterials,
+} from '../../../../src/domain/estimate/index.js';
 import en from '../../../../src/locales/en/index.js';
 import {
   addCustomLine,
@@ -11,9 +14,15 @@ import {
   renameRooms,
 } from '../../../support/documents/documentOptions.js';
 import { exportPdf } from '../../../support/documents/exportPdf.js';
-import { findPixels, normalizeSpaces } from '../../../support/documents/readPdf.js';
+import {
+  findPixels,
+  normalizeSpaces,
+} from '../../../support/documents/readPdf.js';
 import { createSnapshotImage } from '../../../support/documents/snapshots.js';
-import { createFinalizedProject, createFinalizedTemplate } from '../../../support/storedProjects.js';
+import {
+  createFinalizedProject,
+  createFinalizedTemplate,
+} from '../../../support/storedProjects.js';
 
 const house = applyBuilderPrices(createFinalizedTemplate('bedroom3'));
 const options = createDocumentOptions(house);
@@ -29,20 +38,30 @@ const listLayoutFaults = ({ pages }) =>
   pages.flatMap(({ textRuns, widthMm, heightMm }) => {
     const runs = textRuns.filter(run => !run.isRotated);
     const overlaps = (first, second) =>
-      Math.min(first.right, second.right) - Math.max(first.left, second.left) > 0.1 &&
-      Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > 0.7;
+      Math.min(first.right, second.right) - Math.max(first.left, second.left) >
+        0.1 &&
+      Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) >
+        0.7;
     return runs
       .filter(
         run =>
-          Math.min(run.left, run.top, widthMm - run.right, heightMm - run.bottom) < 7.5 ||
-          runs.some(other => other !== run && overlaps(run, other)),
+          Math.min(
+            run.left,
+            run.top,
+            widthMm - run.right,
+            heightMm - run.bottom,
+          ) < 7.5 || runs.some(other => other !== run && overlaps(run, other)),
       )
       .map(run => run.text);
   });
 
 test('every page has its number, the date and the disclaimer', () => {
   const missing = pdf.pages.flatMap(({ text }, index) =>
-    listMissing(text, [`Page ${index + 1} of ${pdf.pages.length}`, 'Mar 14, 2027', en.common.disclaimer]),
+    listMissing(text, [
+      `Page ${index + 1} of ${pdf.pages.length}`,
+      'Mar 14, 2027',
+      en.common.disclaimer,
+    ]),
   );
   expect(missing).toEqual([]);
 });
@@ -54,7 +73,9 @@ test('the first page sums up the estimate', () => {
     `Floor area ${formatArea(floorArea)}`,
     `Cost per m² ${formatMoney(costPerArea)}`,
     `Share on confirmed prices ${confirmedPct}%`,
-    ...estimate.lots.map(lot => `${lot.name} ${lot.shareText} ${lot.subtotalText}`),
+    ...estimate.lots.map(
+      lot => `${lot.name} ${lot.shareText} ${lot.subtotalText}`,
+    ),
     ...estimate.totals.map(({ label, text }) => `${label} ${text}`),
   ]);
   expect(missing).toEqual([]);
@@ -63,15 +84,28 @@ test('the first page sums up the estimate', () => {
 test('the summary points to the page on which each section starts', () => {
   const entries = [...pdf.pages[0].text.matchAll(/· ([\w ]+), p\. (\d+)/g)];
   const foundTitles = entries
-    .filter(([, title, pageNumber]) => pdf.pages[pageNumber - 1].text.includes(title))
+    .filter(([, title, pageNumber]) =>
+      pdf.pages[pageNumber - 1].text.includes(title),
+    )
     .map(([, title]) => title);
-  expect(foundTitles).toEqual(['Detailed estimate', 'Basis of the estimate', 'Materials list']);
+  expect(foundTitles).toEqual([
+    'Detailed estimate',
+    'Basis of the estimate',
+    'Materials list',
+  ]);
 });
 
 test('every line prints, with a mark only on an estimated price', () => {
   const rows = estimate.lots.flatMap(lot => [
     ...lot.lines.map(line =>
-      [line.description, line.quantityText, line.unit, line.unitPriceText, line.estimated && 'est.', line.totalText]
+      [
+        line.description,
+        line.quantityText,
+        line.unit,
+        line.unitPriceText,
+        line.estimated && 'est.',
+        line.totalText,
+      ]
         .filter(Boolean)
         .join(' '),
     ),
@@ -84,17 +118,23 @@ test('a page that continues a lot repeats its table header', () => {
   const linePages = pdf.pages.filter(page => page.text.includes(' est. $'));
   expect(linePages.length).toBeGreaterThan(2);
   for (const { text } of linePages) {
-    expect(text.split(' est. $')[0]).toContain('No. Description Quantity Unit Unit price Amount');
+    expect(text.split(' est. $')[0]).toContain(
+      'No. Description Quantity Unit Unit price Amount',
+    );
   }
 });
 
 test('the assumptions and exclusions follow the last lot', () => {
-  expect(pdf.text).toMatch(/Finishes subtotal .* Assumptions .* Not included .*Land/);
+  expect(pdf.text).toMatch(
+    /Finishes subtotal .* Assumptions .* Not included .*Land/,
+  );
 });
 
 test('a total in reference prices says so', async () => {
   const { text } = await exportPdf(createQuickProject());
-  expect(text.match(/Grand total [^$]*/g)).toEqual(Array(3).fill('Grand total (reference prices) '));
+  expect(text.match(/Grand total [^$]*/g)).toEqual(
+    Array(3).fill('Grand total (reference prices) '),
+  );
 });
 
 test('a version without prices has the quantities and no money', async () => {
@@ -105,18 +145,24 @@ test('a version without prices has the quantities and no money', async () => {
 });
 
 test('a folded margin is never named, and leaves the total unchanged', async () => {
-  const { text } = await exportPdf(house, { settings: { isMarginFolded: true } });
+  const { text } = await exportPdf(house, {
+    settings: { isMarginFolded: true },
+  });
   expect(text).toContain(grandTotalRow);
   expect(text).not.toMatch(/margin/i);
 });
 
 test('imperial units leave the total unchanged', async () => {
   const { pages } = await exportPdf({ ...house, unitSystem: 'imperial' });
-  expect(listMissing(pages[0].text, [grandTotalRow, 'Cost per ft²'])).toEqual([]);
+  expect(listMissing(pages[0].text, [grandTotalRow, 'Cost per ft²'])).toEqual(
+    [],
+  );
 });
 
 test('"Prepared for" and "Prepared by" print only when they are filled in', async () => {
-  const { text } = await exportPdf(house, { settings: { preparedFor: 'The bank' } });
+  const { text } = await exportPdf(house, {
+    settings: { preparedFor: 'The bank' },
+  });
   expect(text).toContain('Prepared for The bank');
   expect(text).not.toContain('Prepared by');
 });
@@ -132,7 +178,10 @@ test('the materials of one lot can be exported alone', async () => {
 
 test('a snapshot is the summary’s picture', async () => {
   const { snapshot, bytes } = createSnapshotImage([255, 0, 255]);
-  const result = await exportPdf({ ...house, snapshots: [snapshot] }, { images: new Map([[snapshot.mediaId, bytes]]) });
+  const result = await exportPdf(
+    { ...house, snapshots: [snapshot] },
+    { images: new Map([[snapshot.mediaId, bytes]]) },
+  );
   const pixels = await findPixels(result.bytes, {
     pixelsPerMm: 1,
     isMatch: ([red, green, blue]) => red > 240 && green < 20 && blue > 240,
@@ -141,8 +190,14 @@ test('a snapshot is the summary’s picture', async () => {
 });
 
 test('a snapshot whose image is missing or unreadable is left out and counted', async () => {
-  const snapshots = [[0, 0, 0], [9, 9, 9]].map(color => createSnapshotImage(color).snapshot);
-  const result = await exportPdf({ ...house, snapshots }, { images: new Map([[snapshots[0].mediaId, new Uint8Array(20)]]) });
+  const snapshots = [
+    [0, 0, 0],
+    [9, 9, 9],
+  ].map(color => createSnapshotImage(color).snapshot);
+  const result = await exportPdf(
+    { ...house, snapshots },
+    { images: new Map([[snapshots[0].mediaId, new Uint8Array(20)]]) },
+  );
   expect(result.missingSnapshotCount).toBe(2);
   expect(result.text).not.toContain('3D view');
 });
@@ -156,16 +211,21 @@ test('a project with nothing to print is refused', async () => {
 test('the longest names and largest amounts print whole, without overlapping', async () => {
   const name = 'W'.repeat(80);
   const description = 'Großes Einfahrtstor '.repeat(10).trim();
-  const project = addCustomLine(renameRooms({ ...house, name, currency: 'NGN' }, name), {
-    description,
-    quantity: 9,
-    unitPrice: 1e11,
-  });
+  const project = addCustomLine(
+    renameRooms({ ...house, name, currency: 'NGN' }, name),
+    {
+      description,
+      quantity: 9,
+      unitPrice: 1e11,
+    },
+  );
   const result = await exportPdf(project, {
     settings: { preparedFor: 'M'.repeat(120), preparedBy: 'Œuvre '.repeat(20) },
   });
   expect(result.pages[0].text.replaceAll(' ', '')).toContain(name);
-  expect(listMissing(result.text, [description, 'NGN 900,000,000,000.00'])).toEqual([]);
+  expect(
+    listMissing(result.text, [description, 'NGN 900,000,000,000.00']),
+  ).toEqual([]);
   expect(listLayoutFaults(result)).toEqual([]);
 });
 
@@ -177,7 +237,10 @@ const SAMPLE_PROJECTS = {
 };
 
 for (const [name, project] of Object.entries(SAMPLE_PROJECTS)) {
-  for (const [unitSystem, language] of [['metric', 'en'], ['imperial', 'fr']]) {
+  for (const [unitSystem, language] of [
+    ['metric', 'en'],
+    ['imperial', 'fr'],
+  ]) {
     test(`no text overlaps or is untranslated: ${name}, ${unitSystem}, ${language}`, async () => {
       const result = await exportPdf({ ...project, unitSystem }, { language });
       expect(listLayoutFaults(result)).toEqual([]);

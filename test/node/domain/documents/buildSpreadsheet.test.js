@@ -2,23 +2,51 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import { buildSpreadsheet } from '../../../../src/domain/documents/spreadsheet/buildSpreadsheet.js';
-import { listMaterials, summarizeEstimate } from '../../../../src/domain/estimate/index.js';
+import {
+  listMaterials,
+  summarizeEstimate,
+} from '../../../../src/domain/estimate/index.js';
 import { sumBy } from '../../../../src/domain/geometry/collections.js';
-import { addCustomLine, applyBuilderPrices, createDocumentOptions, createQuickProject } from '../../../support/documents/documentOptions.js';
-import { findCell, readSpreadsheet, recalculateCell } from '../../../support/documents/readSpreadsheet.js';
-import { createFinalizedProject, createFinalizedTemplate } from '../../../support/storedProjects.js';
+import {
+  addCustomLine,
+  applyBuilderPrices,
+  createDocumentOptions,
+  createQuickProject,
+} from '../../../support/documents/documentOptions.js';
+import {
+  findCell,
+  readSpreadsheet,
+  recalculateCell,
+} from '../../../support/documents/readSpreadsheet.js';
+import {
+  createFinalizedProject,
+  createFinalizedTemplate,
+} from '../../../support/storedProjects.js';
 
 const house = applyBuilderPrices(createFinalizedTemplate('bedroom3'));
 
 const exportSheets = async (project, options) =>
-  (await readSpreadsheet(await buildSpreadsheet(createDocumentOptions(project, options)))).worksheets;
+  (
+    await readSpreadsheet(
+      await buildSpreadsheet(createDocumentOptions(project, options)),
+    )
+  ).worksheets;
 
 const TOTAL_CASES = {
   'with a margin and tax': [house],
   'in imperial units': [{ ...house, unitSystem: 'imperial' }],
   'with the margin folded in': [house, { isMarginFolded: true }],
-  'with finish factors and no minor unit': [applyBuilderPrices(createQuickProject({ currency: 'XOF' })), { isMarginFolded: true }],
-  'with a half cent': [addCustomLine(createFinalizedProject({ unitSystem: 'imperial' }), { quantity: 2.31, unit: 'm', unitPrice: 0.5 })],
+  'with finish factors and no minor unit': [
+    applyBuilderPrices(createQuickProject({ currency: 'XOF' })),
+    { isMarginFolded: true },
+  ],
+  'with a half cent': [
+    addCustomLine(createFinalizedProject({ unitSystem: 'imperial' }), {
+      quantity: 2.31,
+      unit: 'm',
+      unitPrice: 0.5,
+    }),
+  ],
 };
 
 for (const [name, [project, settings]] of Object.entries(TOTAL_CASES)) {
@@ -40,7 +68,9 @@ test('the total follows a changed quantity and contingency', async () => {
 
 test('the materials sheet adds up to the materials list', async () => {
   const [, sheet] = await exportSheets(house);
-  expect(recalculateCell(findCell(sheet, 'Materials total', 'Amount'))).toBeCloseTo(
+  expect(
+    recalculateCell(findCell(sheet, 'Materials total', 'Amount')),
+  ).toBeCloseTo(
     sumBy(listMaterials(house), row => row.cost),
     5,
   );
@@ -48,9 +78,14 @@ test('the materials sheet adds up to the materials list', async () => {
 
 for (const description of ['=1+1', '@SUM(A1)', '<b>&amp; "厨房" 🏠']) {
   test(`the description ${description} stays text`, async () => {
-    const [sheet] = await exportSheets(addCustomLine(createFinalizedProject(), { description }));
+    const [sheet] = await exportSheets(
+      addCustomLine(createFinalizedProject(), { description }),
+    );
     const { value, formula } = findCell(sheet, '1.1', 'Description');
-    expect({ value, formula }).toEqual({ value: description, formula: undefined });
+    expect({ value, formula }).toEqual({
+      value: description,
+      formula: undefined,
+    });
   });
 }
 
@@ -71,12 +106,17 @@ test('a version without prices holds no number but the quantities', async () => 
 
 test('a version without prices totals the prices that a contractor types', async () => {
   const project = addCustomLine(createFinalizedProject(), { quantity: 2 });
-  const [sheet] = await exportSheets(project, { settings: { hasPrices: false } });
+  const [sheet] = await exportSheets(project, {
+    settings: { hasPrices: false },
+  });
   findCell(sheet, 'Gate', 'Unit price').value = 450;
   expect(recalculateCell(findCell(sheet, 'Total quoted', 'Amount'))).toBe(900);
 });
 
 test('a materials export has only that sheet, named in the app’s language', async () => {
-  const sheets = await exportSheets(house, { scope: { lot: null }, language: 'fr' });
+  const sheets = await exportSheets(house, {
+    scope: { lot: null },
+    language: 'fr',
+  });
   expect(sheets.map(sheet => sheet.name)).toEqual(['Matériaux']);
 });

@@ -13,7 +13,7 @@ for (const [name, expected] of [
   ['house\u202Eexe', 'house exe.pdf'],
   ['???', 'Lintel.pdf'],
 ]) {
-  test(`${JSON.stringify(name)} is saved as ${expected}`, () => {
+  test(`a project’s name becomes ${expected}`, () => {
     expect(createFileName({ name, extension: 'pdf' })).toBe(expected);
   });
 }
