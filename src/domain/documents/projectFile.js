@@ -115,7 +115,8 @@ const readManifest = (archiveBytes, readEntry) => {
   if (!bytes && !startsWithManifest(archiveBytes)) {
     throw createRefusal('foreignFile');
   }
-  const manifest = bytes && parseJson(bytes);
+  const manifest =
+    bytes?.length <= MAX_DOCUMENT_BYTES ? parseJson(bytes) : null;
   if (manifest?.fileVersion > FILE_VERSION) {
     throw createRefusal('newerFile');
   }

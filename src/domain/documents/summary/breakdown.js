@@ -11,6 +11,7 @@ import {
   createTotalRows,
 } from '../pages/tableParts.js';
 
+const CELL_PADDING = 4.5;
 const BAR_HEIGHT = 6;
 const NAME_COLUMN = { width: 130, isWrapped: true };
 const SHARE_COLUMN = { ...createFigureColumn(), width: 40 };
@@ -35,6 +36,7 @@ export const createBreakdown = context => {
   const table = createTable({
     fonts,
     width: CONTENT_WIDTH,
+    padding: CELL_PADDING,
     columns: [
       NAME_COLUMN,
       {},
@@ -62,6 +64,7 @@ export const createQuoteForm = context => {
   const table = createTable({
     fonts,
     width: CONTENT_WIDTH,
+    padding: CELL_PADDING,
     columns: [{}, QUOTE_COLUMN],
   });
   const createFieldRow = (key, options) =>

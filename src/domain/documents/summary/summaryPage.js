@@ -29,8 +29,7 @@ import { createPicture } from './picture.js';
 
 const { margin } = pageMetrics;
 const TITLE_TOP = 60;
-const FIGURES_WIDTH = 176;
-const MAX_PICTURE_HEIGHT = 320;
+const FIGURES_WIDTH = 156;
 
 const invertStyle = style => ({ ...style, color: palette.textInverse });
 
@@ -113,13 +112,16 @@ export const createSummaryPage = (context, laterPages) => {
     createSpacer(spacing.md),
     createContentsLine(context, laterPages),
   ]);
+  const figuresX = CONTENT_WIDTH - FIGURES_WIDTH;
+  const width = figuresX - spacing.sm;
+  const [snapshot] = context.snapshots;
   const height = Math.min(
-    MAX_PICTURE_HEIGHT,
+    // A snapshot keeps its shape, so that the house is not cropped.
+    snapshot ? (width * snapshot.height) / snapshot.width : width,
     CONTENT_BOTTOM - top - parties.height - details.height,
   );
-  const figuresX = CONTENT_WIDTH - FIGURES_WIDTH;
   const overviewItems = [
-    ...createPicture(context, { width: figuresX - spacing.sm, height }),
+    ...createPicture(context, { width, height }),
     createGroup(
       figuresX,
       0,

@@ -147,11 +147,12 @@ test('a project opens without its damaged image, which is counted', async () => 
   expect([addedProjects.length, missingImageCount]).toEqual([2, 1]);
 });
 
-const declareHugeManifest = () => {
-  const bytes = Buffer.from(backup.bytes);
-  const unpackedSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
-  bytes.writeUInt32LE(2 ** 30, unpackedSizeOffset);
-  return bytes;
+const createExpandingArchive = () => {
+  const projects = Array(21).fill({ id: 'a', name: 'A', sha256: '0' });
+  return zipSync({
+    'lintel.json': strToU8(JSON.stringify({ fileVersion: 1, projects })),
+    'projects/a.json': [new Uint8Array(10 * 2 ** 20), { level: 0 }],
+  });
 };
 
 const REFUSED_FILES = {
@@ -181,7 +182,7 @@ const REFUSED_FILES = {
     await exportProject({ ...villa, notes: 'x'.repeat(6e6) }),
     /5 MB/,
   ],
-  'an archive that unpacks to a gigabyte': [declareHugeManifest(), /200 MB/],
+  'an archive that unpacks to 210 MB': [createExpandingArchive(), /200 MB/],
 };
 
 for (const [name, [bytes, expectedMessage]] of Object.entries(REFUSED_FILES)) {
