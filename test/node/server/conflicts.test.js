@@ -135,6 +135,13 @@ describeEachStore(getStore => {
     ]);
   });
 
+  test('a repeated losing push also gets the winner again', async t => {
+    const session = await pushInOrder(t, [late, early]);
+    const { cursor } = await session.sync();
+    const { changes } = await session.sync({ cursor, pushes: [early] });
+    expect(changes).toMatchObject([{ document: late.document }]);
+  });
+
   test('parallel edits of one project are all kept', async t => {
     const session = await pushInOrder(t, []);
     const hours = [1, 2, 3, 4, 5, 6, 7, 8];
