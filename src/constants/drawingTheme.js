@@ -92,11 +92,14 @@ export const canvasSizes = {
   overscan: 160,
 };
 
-const createScreenPen = (stroke, pixels, fields) => ({
+export const createScreenPen = (stroke, pixels, fields) => ({
   stroke,
   penWidth: pixels / PIXELS_PER_PEN_MILLIMETRE,
   ...fields,
 });
+
+/** The zoom limits of a plan, in pixels per metre. */
+export const PLAN_SCALE_RANGE = { min: 1.5, max: 800 };
 
 const createTag = color =>
   createScreenPen(color, canvasSizes.tagHeight, { lineCap: 'round' });

@@ -157,7 +157,9 @@ test('a decimal comma stays on screen while it is typed, and is read as a point'
   await selectOnPlan(page, [2.5, 2]);
   const field = findPanel(page).getByLabel('Width');
   await field.fill('2,');
+  expect(await readFloorArea(page)).toBe('8.00 m²');
   expect(await field.inputValue()).toBe('2,');
+  await field.press('End');
   await field.pressSequentially('5');
   await field.press('Enter');
   await closePanel(page);

@@ -9,7 +9,7 @@ import CheckList from './CheckList.js';
 import RoomList from './Levels/RoomList.js';
 import { useEditorContext } from './usePlanEditor.js';
 
-/** The side panel while nothing is selected: the level's rooms and the plan checks. */
+/** The side panel while nothing is selected: the plan checks and the level's rooms. */
 const LevelOverview = () => {
   const { t } = useTranslation();
   const { formatArea, formatLength } = useFormatter();
@@ -31,11 +31,11 @@ const LevelOverview = () => {
         <AppText color="textSecondary">{t('plan:levels.emptyHint')}</AppText>
       ) : (
         <>
-          <RoomList />
           <View style={styles.section}>
             <SectionTitle>{t('checks:title')}</SectionTitle>
             <CheckList />
           </View>
+          <RoomList />
         </>
       )}
     </ScrollView>

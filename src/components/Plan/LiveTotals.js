@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     gap: spacing.lg,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
   },
   cost: { flexShrink: 1 },
   amounts: {

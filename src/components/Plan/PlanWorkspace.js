@@ -51,9 +51,12 @@ const PlanWorkspace = ({
   const isPanelAtSide = isWide || (width > height && width > sizes.sheetWidth);
   const hasSheet = Boolean(selection) && !isPanelAtSide;
   const sideContent = selection ? <SelectionPanel /> : isWide && overview;
+  // On a phone held sideways, the plan also gets the space between the chips in the corners.
+  const cornerHeight =
+    isPanelAtSide && height < sizes.sheetWidth ? sizes.control : 0;
   const { viewport, fitPlan } = usePlanViewport({
-    top: topBarHeight,
-    bottom: hasSheet ? sheetHeight + spacing.xl : dockHeight,
+    top: Math.max(topBarHeight - cornerHeight, 0),
+    bottom: hasSheet ? sheetHeight + spacing.xl : dockHeight - cornerHeight,
   });
 
   return (
@@ -88,7 +91,7 @@ const PlanWorkspace = ({
           >
             <ToolDock
               toolNames={toolNames}
-              width={viewport.size?.width ?? width}
+              canvasSize={viewport.size ?? { width, height }}
             >
               <ViewControls
                 controls={viewport.controls}

@@ -1,5 +1,7 @@
 /** Room names, sizes and areas, shortened until they fit their rooms. */
+import { createDependencyCache } from '../building/memoize.js';
 import { createBoundsSearch, getBounds } from '../geometry/bounds.js';
+import { indexById } from '../geometry/collections.js';
 import { fromFrame } from '../geometry/frame.js';
 import { add, getNormal, rotatePoint } from '../geometry/point.js';
 import { getRoomName } from '../project/names.js';
@@ -65,6 +67,16 @@ const listBlocks = (room, { t, formatter }) => {
   };
 };
 
+const getCachedBlocks = createDependencyCache();
+
+/** A drag changes few rooms, so the others are not translated and formatted again. */
+const getBlocks = (room, documentRoom, options) =>
+  getCachedBlocks(
+    documentRoom ?? room,
+    [options.t, options.formatter, room.area, room.width, room.depth],
+    () => listBlocks(room, options),
+  );
+
 const drawBlock = (room, lines, center, size, isUpright) => {
   const xAxis = room.widthDirection;
   const rotation = getReadingRotation(isUpright ? getNormal(xAxis) : xAxis);
@@ -119,11 +131,16 @@ export const drawRoomLabels = (level, options) => {
     ...level.stairVoids,
     ...markOutlines,
   ]);
+  const documentRoomsById = indexById(level.source.rooms);
   const findSwings = createOutlineSearch(getSwingOutlines(level.openings));
   const findFurniture = createOutlineSearch(furnitureOutlines);
 
   return [...level.rooms, ...level.courtyards].flatMap(room => {
-    const { complete, names, truncated } = listBlocks(room, options);
+    const { complete, names, truncated } = getBlocks(
+      room,
+      documentRoomsById.get(room.id),
+      options,
+    );
     const fit = (blocks, obstacles) =>
       fitFirstBlock(room, blocks, createLabelSpace(room, obstacles), textSize);
     const fixed = findFixed(room);

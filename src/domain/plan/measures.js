@@ -6,12 +6,12 @@
  * length)` returns the document level in which it has that length.
  */
 import { findRoomAt } from '../building/index.js';
+import { getMainDirection } from '../drawing/getMainDirection.js';
 import { getBoundsCorners } from '../geometry/bounds.js';
-import { fromFrame } from '../geometry/frame.js';
+import { fromFrame, toFrame } from '../geometry/frame.js';
 import {
   add,
   addScaled,
-  dot,
   getDistance,
   scale,
   TOLERANCE,
@@ -130,25 +130,40 @@ const MEASURERS = {
 export const measureElement = (level, selection, element) =>
   MEASURERS[selection.type]?.(element, level, selection.point) ?? [];
 
-/** Makes a measure of one of the drawing's outside dimensions. Changing it stretches the plan to the right or downwards. */
+/**
+ * Makes a measure of one of the drawing's outside dimensions, which stretches
+ * the plan to the right or downwards. Returns null for a wall's thickness and
+ * for a slanted facade, which are changed on the wall itself.
+ */
 export const measureDimension = (level, dimension) => {
   const [start, end] = [dimension.start, dimension.end].sort(
     (a, b) => a[0] + a[1] - (b[0] + b[1]),
   );
   const axis = createAxis(start, end);
-  // An overall size ends on an outer face, beyond the centre line of the wall that has to move.
-  const endWallOffsets = level.walls
-    .filter(wall => Math.abs(dot(wall.direction, axis.direction)) < TOLERANCE)
-    .map(wall => ({ wall, offset: getAxisOffset(axis, wall.start) }))
-    .filter(
-      ({ wall, offset }) =>
-        Math.abs(offset + wall.thickness / 2 - axis.length) <= TOLERANCE &&
-        wall.outerSide * dot(wall.normal, axis.direction) > 0,
-    )
-    .map(({ offset }) => offset);
+  // A size that ends on a wall's far face includes that wall, which has to move too.
+  const endThickness = Math.max(
+    0,
+    ...level.walls
+      .filter(wall =>
+        [wall.start, wall.end].every(
+          point =>
+            Math.abs(
+              getAxisOffset(axis, point) + wall.thickness / 2 - axis.length,
+            ) <= TOLERANCE,
+        ),
+      )
+      .map(wall => wall.thickness),
+  );
+  const isSlanted = toFrame(
+    axis.direction,
+    getMainDirection(level.walls),
+  ).every(component => Math.abs(component) > TOLERANCE);
+  if (isSlanted || axis.length - endThickness <= TOLERANCE) {
+    return null;
+  }
   const cutPoint = getAxisPoint(
     axis,
-    Math.min(axis.length, ...endWallOffsets) - PROBE_DISTANCE,
+    axis.length - endThickness / 2 - PROBE_DISTANCE,
   );
   return createMeasure(start, end, 0, (source, length) =>
     stretchLevel(source, cutPoint, axis.direction, length - axis.length),

@@ -61,7 +61,7 @@ export default {
   live: {
     floorArea: 'Surface',
     total: 'Coût total',
-    referenceTotal: 'En prix de référence',
+    referenceTotal: 'Prix de référence',
   },
   dimension: { title: 'Modifier cette cote', label: 'Nouvelle longueur' },
   fields: {

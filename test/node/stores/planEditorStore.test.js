@@ -110,6 +110,7 @@ test('Undo opens the level that it changes', () => {
   const { levels } = editor.actions.runEdit(({ project, level }) =>
     addLevel(project, level.source, 'copy'),
   );
+  editor.actions.setLevel(levels[0].id);
   editor.drag([5.1, 2], [6.1, 2]);
   editor.actions.setLevel(levels[1].id);
   editor.actions.undo();

@@ -1,4 +1,6 @@
 /** Steps in the plan editor. Points are `[x, y]` in plan metres. They use touch on a touch device, and else the mouse. */
+import { getBaseScale } from '../../../src/components/Plan/Canvas/viewportMath.js';
+import { PLAN_SCALE_RANGE } from '../../../src/constants/drawingTheme.js';
 import { pressButton } from './actions.js';
 import { createTouchscreen } from './touch.js';
 
@@ -7,24 +9,34 @@ const STABLE_FRAME_COUNT = 6;
 const findVisible = (page, testId) =>
   page.getByTestId(testId).filter({ visible: true });
 
-/** Waits until the canvas has stopped moving, and returns its `{ x, y, scale }` in page pixels. */
-export const readViewport = page =>
-  findVisible(page, 'plan-canvas-world').evaluate(async (world, frameCount) => {
-    const read = () => {
-      const { x, y } = world.getBoundingClientRect();
-      const { a: scale } = new DOMMatrix(getComputedStyle(world).transform);
-      return JSON.stringify({ x, y, scale });
-    };
-    let viewport = read();
-    for (let stableCount = 0; stableCount < frameCount; stableCount++) {
-      await new Promise(requestAnimationFrame);
-      if (read() !== viewport) {
-        viewport = read();
-        stableCount = 0;
-      }
+/** Runs in the page. */
+const readStableTransform = async (world, frameCount) => {
+  const read = () => {
+    const { x, y } = world.getBoundingClientRect();
+    const { a: scale } = new DOMMatrix(getComputedStyle(world).transform);
+    return JSON.stringify({ x, y, scale });
+  };
+  let transform = read();
+  for (let stableCount = 0; stableCount < frameCount; stableCount++) {
+    await new Promise(requestAnimationFrame);
+    if (read() !== transform) {
+      transform = read();
+      stableCount = 0;
     }
-    return JSON.parse(viewport);
-  }, STABLE_FRAME_COUNT);
+  }
+  return JSON.parse(transform);
+};
+
+/** Waits until a canvas has stopped moving, and returns its `{ x, y, scale }` in page pixels. */
+export const readViewport = async (page, testId = 'plan-canvas') => {
+  const { x, y, scale } = await findVisible(page, `${testId}-world`).evaluate(
+    readStableTransform,
+    STABLE_FRAME_COUNT,
+  );
+  const baseScale =
+    testId === 'plan-canvas' ? getBaseScale(PLAN_SCALE_RANGE) : 1;
+  return { x, y, scale: scale * baseScale };
+};
 
 export const toPagePixels = async (page, ...points) => {
   const { x, y, scale } = await readViewport(page);

@@ -4,6 +4,8 @@ import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { getBaseScale } from '../../../src/components/Plan/Canvas/viewportMath.js';
+import { PLAN_SCALE_RANGE } from '../../../src/constants/drawingTheme.js';
 import { durations } from '../../../src/constants/theme.js';
 import { pressButton } from './renderApp.js';
 
@@ -35,7 +37,11 @@ export const readViewport = async () => {
       () => new Promise(resolve => setTimeout(resolve, durations.sheet)),
     );
   } while (read() !== transform);
-  return Object.assign({}, ...JSON.parse(transform));
+  const viewport = Object.assign({}, ...JSON.parse(transform));
+  return {
+    ...viewport,
+    scale: viewport.scale * getBaseScale(PLAN_SCALE_RANGE),
+  };
 };
 
 export const toCanvasPixels = async (...points) => {

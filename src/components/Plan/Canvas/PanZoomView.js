@@ -5,9 +5,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import MouseInput from './MouseInput';
 import { useCanvasGesture } from './useCanvasGesture.js';
+import { getBaseScale } from './viewportMath.js';
 
 const PanZoomSurface = ({ viewport, label, testID, handlers, children }) => {
-  const { live, scale } = viewport;
+  const { live, scale, controls } = viewport;
+  const baseScale = getBaseScale(controls.scaleRange);
   const handlersRef = useRef(handlers);
   useLayoutEffect(() => {
     handlersRef.current = handlers;
@@ -22,7 +24,7 @@ const PanZoomSurface = ({ viewport, label, testID, handlers, children }) => {
     transform: [
       { translateX: live.get().x },
       { translateY: live.get().y },
-      { scale: live.get().scale },
+      { scale: live.get().scale / baseScale },
     ],
   }));
 
@@ -42,7 +44,12 @@ const PanZoomSurface = ({ viewport, label, testID, handlers, children }) => {
             testID={`${testID}-world`}
             style={[styles.layer, liveStyle]}
           >
-            <View style={[styles.layer, { transform: [{ scale: 1 / scale }] }]}>
+            <View
+              style={[
+                styles.layer,
+                { transform: [{ scale: baseScale / scale }] },
+              ]}
+            >
               {children}
             </View>
           </Animated.View>

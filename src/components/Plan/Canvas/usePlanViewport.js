@@ -1,6 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { canvasSizes } from '../../../constants/drawingTheme.js';
+import {
+  canvasSizes,
+  PLAN_SCALE_RANGE,
+} from '../../../constants/drawingTheme.js';
 import { getBuilding } from '../../../domain/building/index.js';
 import { createDrawing } from '../../../domain/drawing/index.js';
 import {
@@ -14,7 +17,6 @@ import { useCanvasTextSize } from './usePlanScene.js';
 import { useViewport } from './useViewport.js';
 
 // In pixels per metre.
-const SCALE_RANGE = { min: 1.5, max: 800 };
 const MAX_FITTED_SCALE = 90;
 
 const BLANK_SHEET_BOUNDS = { minX: 0, minY: 0, maxX: 10, maxY: 8 };
@@ -48,7 +50,7 @@ export const usePlanViewport = ({ top, bottom }) => {
   const focus = useEditorState(state => state.focus);
   const isDrawingRooms = useEditorState(state => state.toolName === 'room');
   const textSize = useCanvasTextSize();
-  const viewport = useViewport(SCALE_RANGE);
+  const viewport = useViewport(PLAN_SCALE_RANGE);
   const { controls, size } = viewport;
   const isFitted = viewport.scale !== null;
 
@@ -74,6 +76,22 @@ export const usePlanViewport = ({ top, bottom }) => {
       fitFirstView();
     }
   }, [isMeasured, isFitted]);
+
+  // The keyboard changes only the height, a side panel only the width, and turning the phone both.
+  const previousSizeRef = useRef(null);
+  const followResize = useEffectEvent(() => {
+    const previousSize = previousSizeRef.current;
+    previousSizeRef.current = size;
+    if (!isFitted || size.width === previousSize.width) {
+      return;
+    }
+    if (size.height === previousSize.height) {
+      controls.moveBy(1, [(size.width - previousSize.width) / 2, 0]);
+    } else {
+      fitPlan();
+    }
+  });
+  useEffect(() => followResize(), [size]);
 
   const showFocus = useEffectEvent(({ bounds, isCentered }) => {
     if (isCentered) {

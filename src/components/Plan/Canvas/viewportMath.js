@@ -74,3 +74,10 @@ export const revealInViewport = ({ x, y, scale }, bounds, frame) => ({
     ),
   scale,
 });
+
+// Android discards a transform whose determinant is under 0.00001.
+const MAX_TRANSFORM_SCALE = 40;
+
+/** Returns the viewport scale at which a view's transform is 1, so that no transform in `scaleRange` is extreme. */
+export const getBaseScale = scaleRange =>
+  Math.max(1, scaleRange.max / MAX_TRANSFORM_SCALE);

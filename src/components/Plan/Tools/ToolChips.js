@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_OPENING_SIZES } from '../../../domain/project/entities.js';
@@ -47,12 +48,14 @@ const ToolChips = ({ toolName }) => {
 
   return (
     <>
-      <Chip
-        icon="options-outline"
-        label={size}
-        aria-label={`${t(`plan:settings.${settingName}`)}, ${size}`}
-        onPress={() => setIsEditing(true)}
-      />
+      <View style={styles.size}>
+        <Chip
+          icon="options-outline"
+          label={size}
+          aria-label={`${t(`plan:settings.${settingName}`)}, ${size}`}
+          onPress={() => setIsEditing(true)}
+        />
+      </View>
       {variant && (
         <Chip
           role="switch"
@@ -73,5 +76,9 @@ const ToolChips = ({ toolName }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  size: { flexShrink: 1 },
+});
 
 export default ToolChips;

@@ -16,16 +16,23 @@ import WallLengthInput from './WallLengthInput.js';
 
 const TYPED_INPUTS = { wall: WallLengthInput, room: RoomSizeInput };
 
-/** The floating bar: the tools with the active one's hint, fields and chips. `width` is the canvas's; `children` end the row of chips. */
-const ToolDock = ({ toolNames, width, children }) => {
+const MIN_ONE_ROW_WIDTH = 700;
+
+// Under an open keyboard, the plan needs the height more than the chips do.
+const MIN_HEIGHT_WITH_CHIPS = 400;
+
+/** The floating bar: the tools with the active one's hint, fields and chips. `children` end the row of chips. */
+const ToolDock = ({ toolNames, canvasSize: { width, height }, children }) => {
   const toolName = useEditorState(state => state.toolName);
   const TypedInput = TYPED_INPUTS[toolName];
   const isNarrow = width < sizes.narrowBreakpoint;
-  const isOneRow = width >= sizes.contentWidth - sizes.row;
+  const isOneRow = width >= MIN_ONE_ROW_WIDTH;
+  const hasChips =
+    width >= sizes.sheetWidth || !TypedInput || height >= MIN_HEIGHT_WITH_CHIPS;
 
   return (
     <View style={[styles.dock, isNarrow && styles.narrowDock]}>
-      <View style={styles.chips}>
+      <View style={[styles.chips, !hasChips && styles.hidden]}>
         {hasToolChips(toolName) && <ToolChips toolName={toolName} />}
         {children}
       </View>
@@ -54,10 +61,10 @@ const styles = StyleSheet.create({
   narrowDock: { paddingHorizontal: spacing.xxs },
   chips: {
     flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
     columnGap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  hidden: { display: 'none' },
   card: {
     ...shadows.bar,
     gap: spacing.xs,

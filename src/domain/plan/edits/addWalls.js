@@ -1,7 +1,7 @@
 /** Adds walls along a line without doubling the walls that are already there. */
 import { WALL_LENGTH_RANGE } from '../../../constants/limits.js';
 import { MAX_JOIN_GAP } from '../../building/index.js';
-import { isSamePoint } from '../../geometry/point.js';
+import { isSamePoint, TOLERANCE } from '../../geometry/point.js';
 import { createAxis, getAxisPoint } from '../../geometry/segment.js';
 import { createWall } from '../../project/entities.js';
 import {
@@ -14,9 +14,9 @@ import {
 } from '../wallGeometry.js';
 import { addItems, setWallEnds } from './document.js';
 
-const listGaps = (level, start, end, fields) => {
+const listGaps = (walls, start, end, fields) => {
   const axis = createAxis(start, end);
-  return findUncoveredSpans(level.walls, axis, getHalfThickness(fields)).map(
+  return findUncoveredSpans(walls, axis, getHalfThickness(fields)).map(
     ({ from, to }) =>
       createAxis(getAxisPoint(axis, from), getAxisPoint(axis, to)),
   );
@@ -25,15 +25,16 @@ const listGaps = (level, start, end, fields) => {
 export const isLongEnough = axis =>
   roundMetres(axis.length) >= WALL_LENGTH_RANGE.min;
 
-const addWallInGap = (level, gap, { thickness, height, material }) =>
-  addItems(level, 'walls', [
-    createWall({
-      ...toWallEnds(gap.start, gap.end),
-      thickness,
-      height,
-      material,
-    }),
-  ]);
+const createWallInGap = (gap, { thickness, height, material }) =>
+  createWall({
+    ...toWallEnds(gap.start, gap.end),
+    thickness,
+    height,
+    material,
+  });
+
+const addWallInGap = (level, gap, fields) =>
+  addItems(level, 'walls', [createWallInGap(gap, fields)]);
 
 /** Lengthens a wall that ends in line with `gap` to cover it. Returns null if there is none. */
 const extendWallOverGap = (level, gap) => {
@@ -54,22 +55,48 @@ const extendWallOverGap = (level, gap) => {
   return null;
 };
 
-/** Builds a wall of `fields` wherever the line has none. A gap too short for a wall is closed by its neighbour. */
-export const addWalls = (level, start, end, fields) =>
-  listGaps(level, start, end, fields).reduce((current, gap) => {
-    if (isLongEnough(gap)) {
-      return addWallInGap(current, gap, fields);
-    }
-    const isClosedByJoin =
-      gap.length <= getHalfThickness(fields) + MAX_JOIN_GAP;
-    return isClosedByJoin
-      ? current
-      : (extendWallOverGap(current, gap) ?? current);
-  }, level);
+/** Returns the parts of an open `wall` that `solidWall` leaves open. */
+const trimOpenWall = (wall, solidWall) => {
+  const { start, end, length } = getWallAxis(wall);
+  const gaps = listGaps([solidWall], start, end, wall);
+  return length - gaps[0]?.length < TOLERANCE
+    ? wall
+    : gaps.filter(isLongEnough).map(gap => createWallInGap(gap, wall));
+};
+
+const clearOpenWalls = (level, solidWall) => {
+  const walls = level.walls.flatMap(wall =>
+    wall.material === 'open' ? trimOpenWall(wall, solidWall) : wall,
+  );
+  return level.walls.every((wall, index) => wall === walls[index])
+    ? level
+    : { ...level, walls };
+};
+
+/** Builds a wall of `fields` wherever the line has none, or only an open side. A gap too short for a wall is closed by its neighbour. */
+export const addWalls = (level, start, end, fields) => {
+  const clearedLevel =
+    fields.material === 'open'
+      ? level
+      : clearOpenWalls(level, { ...fields, ...toWallEnds(start, end) });
+  return listGaps(clearedLevel.walls, start, end, fields).reduce(
+    (current, gap) => {
+      if (isLongEnough(gap)) {
+        return addWallInGap(current, gap, fields);
+      }
+      const isClosedByJoin =
+        gap.length <= getHalfThickness(fields) + MAX_JOIN_GAP;
+      return isClosedByJoin
+        ? current
+        : (extendWallOverGap(current, gap) ?? current);
+    },
+    clearedLevel,
+  );
+};
 
 /** Closes the line by lengthening the walls on it, or else with a new wall of `fields`. */
 export const bridgeGap = (level, start, end, fields) =>
-  listGaps(level, start, end, fields).reduce(
+  listGaps(level.walls, start, end, fields).reduce(
     (current, gap) =>
       extendWallOverGap(current, gap) ??
       (isLongEnough(gap) ? addWallInGap(current, gap, fields) : current),

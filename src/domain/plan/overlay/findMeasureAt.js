@@ -4,13 +4,13 @@ import { measureDimension } from '../measures.js';
 import { findNearest } from '../snapping/tolerances.js';
 import { getWallDistance } from '../wallGeometry.js';
 
-const listDimensionTargets = (level, dimensions) =>
+const listDimensionTargets = dimensions =>
   dimensions.flatMap(dimension =>
     dimension.shapes
       .filter(({ type }) => type === 'label')
       .map(({ point }) => ({
         center: point,
-        measure: measureDimension(level, dimension),
+        dimension,
       })),
   );
 
@@ -26,9 +26,11 @@ export const findMeasureAt = ({ level, tags, dimensions }, point, reach) => {
       doBoundsOverlap(bounds, getBounds([point])),
     ) ??
     findNearest(
-      [...editableTags, ...listDimensionTargets(level, dimensions)],
+      [...editableTags, ...listDimensionTargets(dimensions)],
       ({ center }) => getDistance(center, point),
       Math.min(reach, wallDistance),
     );
-  return target?.measure;
+  return target?.dimension
+    ? measureDimension(level, target.dimension)
+    : target?.measure;
 };

@@ -26,7 +26,7 @@ export const findLocalXAxis = (walls, point, reach) => {
 
 const createSpan = (a, b) => ({ from: Math.min(a, b), to: Math.max(a, b) });
 
-const listLines = (walls, xAxis, index) =>
+const listLines = (walls, { xAxis, halfThickness = 0 }, index) =>
   walls.flatMap(wall => {
     const start = toFrame(wall.startJoin.point, xAxis);
     const end = toFrame(wall.endJoin.point, xAxis);
@@ -34,7 +34,8 @@ const listLines = (walls, xAxis, index) =>
       ? {
           ...createSpan(start[1 - index], end[1 - index]),
           position: start[index],
-          half: wall.thickness / 2,
+          // The rectangle's own wall is built on an open side.
+          half: wall.isOpen ? halfThickness : wall.thickness / 2,
           outerSign: Math.sign(
             wall.outerSide * toFrame(wall.normal, xAxis)[index],
           ),
@@ -43,11 +44,12 @@ const listLines = (walls, xAxis, index) =>
   });
 
 /** A side can rest against one of `faces`, or continue one of `alignments`. */
-const getTargets = ({ walls, wallsBelow = [], xAxis }, index) => {
-  const faces = listLines(walls, xAxis, index);
+const getTargets = (options, index) => {
+  const { walls, wallsBelow = [] } = options;
+  const faces = listLines(walls, options, index);
   return {
     faces,
-    alignments: [...faces, ...listLines(wallsBelow, xAxis, index)],
+    alignments: [...faces, ...listLines(wallsBelow, options, index)],
   };
 };
 

@@ -87,7 +87,10 @@ const drawWall = (state, axis, context, isLengthTyped = false) => {
     axis.end,
     settings.wall,
   );
-  const newWalls = getLevelPlan(walledLevel).walls.slice(level.walls.length);
+  const newWalls = getLevelPlan(walledLevel).walls.filter(
+    ({ id, material }) =>
+      !level.wallsById.has(id) && material === settings.wall.material,
+  );
   if (newWalls.length === 0) {
     return { project: createRefusal('wallExists') };
   }

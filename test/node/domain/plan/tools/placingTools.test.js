@@ -83,6 +83,7 @@ const openTwoLevels = () => {
   editor.actions.runEdit(({ project, level }) =>
     addLevel(project, level.source, 'outerWalls'),
   );
+  editor.actions.setLevel(editor.getProject().levels[0].id);
   return editor;
 };
 

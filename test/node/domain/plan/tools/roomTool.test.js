@@ -1,7 +1,9 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
+import fc from 'fast-check';
 
 import { rotatePoint } from '../../../../../src/domain/geometry/point.js';
+import { updateRoom } from '../../../../../src/domain/plan/edits/rooms.js';
 import { getTypedRoomState } from '../../../../../src/domain/plan/tools/roomTool.js';
 import { createLevel } from '../../../../../src/domain/project/entities.js';
 import {
@@ -147,4 +149,49 @@ test('a three-bedroom sketch is copied to the centimetre with one rough tap a ro
   );
   expect(editor.getOutsideSize()).toEqual([12.65, 8.3]);
   expect(editor.getLevel().footprint.area).toBeCloseTo(12.65 * 8.3);
+});
+
+test('a room against the open side of a veranda gets a wall there', () => {
+  const editor = openRoomByFinger();
+  editor.actions.updateSettings('wall', { material: 'open' });
+  placeTypedRoom(editor, [3, 3], [1.5, 5.5]);
+  editor.actions.updateSettings('wall', { material: 'default' });
+  placeTypedRoom(editor, [2, 2], [3.9, 5.2]);
+  expect(editor.getContext().element).toMatchObject({
+    isOutdoor: false,
+    area: expect.closeTo(4),
+  });
+  expect(editor.findRoom([1.5, 5.5]).isOutdoor).toBe(true);
+});
+
+test('rooms dragged roughly in a row and then typed all get their exact sizes', () => {
+  const sizeArbitrary = fc
+    .integer({ min: 280, max: 340 })
+    .map(centimetres => centimetres / 100);
+  const roomArbitrary = fc.record({
+    width: sizeArbitrary,
+    depth: sizeArbitrary,
+    draggedSize: sizeArbitrary,
+  });
+  fc.assert(
+    fc.property(
+      fc.array(roomArbitrary, { minLength: 4, maxLength: 4 }),
+      rooms => {
+        const editor = openEditor(undefined, FINGER);
+        const roomIds = rooms.map(({ width, depth, draggedSize }) => {
+          const x = editor.getLevel().bounds?.maxX ?? 0;
+          editor.dragWith('room', [x, 0.1], [x + draggedSize, draggedSize]);
+          const { id } = editor.getContext().element;
+          editor.edit(updateRoom, id, { width, depth });
+          return id;
+        });
+        expect(
+          roomIds.map(id => editor.getLevel().roomsById.get(id).area),
+        ).toEqual(
+          rooms.map(({ width, depth }) => expect.closeTo(width * depth, 3)),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 30 },
+  );
 });

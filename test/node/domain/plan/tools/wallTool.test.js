@@ -151,6 +151,16 @@ test('an open wall divides a room and takes no floor area', () => {
   ]);
 });
 
+test('a wall drawn along part of an open side replaces that part', () => {
+  const editor = openEditorWithRooms();
+  editor.actions.updateSettings('wall', { material: 'open' });
+  drawChain(parsePolygon('2,-0.1 2,4.1'), editor);
+  editor.actions.updateSettings('wall', { material: 'default' });
+  expect(drawChain(parsePolygon('2,-0.1 2,2'), editor).getAreas()).toEqual([
+    7.8, 11.8,
+  ]);
+});
+
 test('a chain that crosses itself is refused', () => {
   const editor = drawChain(parsePolygon('0,0 4,4 4,0 0,4'));
   expect(editor.refusalKeys).toEqual(['plan:refusals.selfCrossing']);
