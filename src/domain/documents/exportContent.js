@@ -1,16 +1,23 @@
 /** What a project can export, and what its settings select. */
 import { getBuilding } from '../building/index.js';
 import { listMaterials, summarizeEstimate } from '../estimate/index.js';
+import { TOLERANCE } from '../geometry/point.js';
 import { getExportSettings } from './exportSettings.js';
 
-/** `levels` are the building's. A `scope` of `{ lot }` limits an export to the materials of that lot, or of all for null. */
+/** Returns the building's levels that have something to draw. */
+export const listDrawnLevels = project =>
+  getBuilding(project).levels.filter(level =>
+    level.walls.some(wall => wall.length > TOLERANCE),
+  );
+
+/** A `scope` of `{ lot }` limits an export to the materials of that lot, or of all for null. */
 export const getAvailableContent = (project, scope = null) => {
   const hasMaterials = listMaterials(project, { lot: scope?.lot }).length > 0;
   if (scope) {
     return { levels: [], snapshots: [], hasEstimate: false, hasMaterials };
   }
   return {
-    levels: getBuilding(project).levels.filter(level => level.walls.length > 0),
+    levels: listDrawnLevels(project),
     snapshots: project.snapshots,
     hasEstimate: summarizeEstimate(project).lines.length > 0,
     hasMaterials,

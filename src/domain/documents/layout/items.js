@@ -66,7 +66,7 @@ export const createCard = (box, paint) =>
   );
 
 /** The image covers the box, and is cropped about its centre. */
-export const createImage = (mediaId, { x = 0, width, height }) => {
+export const createImage = (mediaId, { width, height }) => {
   // A paper-coloured stroke round the image rounds its corners.
   const outset = pageMetrics.cornerRadius / 4;
   const cornerMask = createRectangle(
@@ -79,7 +79,7 @@ export const createImage = (mediaId, { x = 0, width, height }) => {
     },
     { stroke: palette.surface, strokeWidth: 2 * outset + lineWidths.thin },
   );
-  return createGroup(x, 0, [
+  return createGroup(0, 0, [
     { type: 'image', mediaId, width, height },
     cornerMask,
   ]);

@@ -10,14 +10,12 @@ import {
 const MAX_SNAPSHOTS_PER_PAGE = 2;
 
 const createSnapshotBlock = (snapshot, maxHeight) => {
-  const aspectRatio = snapshot.width / snapshot.height;
-  const height = Math.min(maxHeight, CONTENT_WIDTH / aspectRatio);
-  const width = height * aspectRatio;
-  const x = (CONTENT_WIDTH - width) / 2;
-  return {
-    height,
-    items: [createImage(snapshot.mediaId, { x, width, height })],
-  };
+  const width = CONTENT_WIDTH;
+  const height = Math.min(
+    maxHeight,
+    (width * snapshot.height) / snapshot.width,
+  );
+  return { height, items: [createImage(snapshot.mediaId, { width, height })] };
 };
 
 export const createSnapshotPages = context => {

@@ -14,6 +14,7 @@ import { createSchedules, SCHEDULE_GAP, SCHEDULE_WIDTHS } from './schedules.js';
 import { createTitleBlock } from './titleBlock.js';
 
 const PLAN_PADDING = 4;
+const MAX_SCHEDULE_PITCH = 280;
 
 /** Which schedules go on the sheet and which on a later page, in order of preference. */
 const SCHEDULE_SPLITS = [
@@ -48,7 +49,7 @@ const doesPlanFit = (bounds, scale, box) => {
 
 /** Sets the schedules side by side under the plan. */
 const arrangeBelow = (area, getSchedules) => {
-  const pitch = (area.width - SCHEDULE_GAP) / 2;
+  const pitch = Math.min((area.width - SCHEDULE_GAP) / 2, MAX_SCHEDULE_PITCH);
   const panels = getSchedules(pitch - SCHEDULE_GAP).map(schedules =>
     alignBlocks(schedules, pitch),
   );

@@ -3,6 +3,7 @@ import { textStyles } from '../../../constants/documentTheme.js';
 import { palette, spacing } from '../../../constants/theme.js';
 import { getDisplayUnit } from '../../../utils/units.js';
 import { sumBy } from '../../geometry/collections.js';
+import { listDrawnLevels } from '../exportContent.js';
 import { createCard, createGroup, stackBlocks } from '../layout/items.js';
 import { createFittedLine } from '../layout/text.js';
 
@@ -35,7 +36,7 @@ const listSizeFigures = (
   areaFigure,
 ) => {
   const counts = {
-    levels: building.levels.filter(level => level.walls.length > 0).length,
+    levels: listDrawnLevels(project).length,
     rooms:
       project.kind === 'quick'
         ? project.quickRooms.length

@@ -5,10 +5,12 @@ import { palette, spacing } from '../../../constants/theme.js';
 import { drawLevel } from '../../drawing/index.js';
 import { getLevelFurniture } from '../../furniture/index.js';
 import { groupBy, sumBy } from '../../geometry/collections.js';
+import { listDrawnLevels } from '../exportContent.js';
 import {
   createCard,
   createGroup,
   createImage,
+  createLogo,
   stackBlocks,
 } from '../layout/items.js';
 import { createFittedLine } from '../layout/text.js';
@@ -119,13 +121,25 @@ const createAreaDiagram = (context, { width, height }) => {
   return divideBox(tiles, box).map(tile => createAreaTile(context, tile));
 };
 
+/** For an estimate made only of typed lines. */
+const createLogoPicture = ({ width, height }) => {
+  const size = height / 3;
+  return [
+    createCard({ width, height }, { fill: palette.brandTrack }),
+    createLogo((width - size) / 2, size, size, palette.brand),
+  ];
+};
+
 export const createPicture = (context, box) => {
   const [snapshot] = context.snapshots;
   if (snapshot) {
     return [createImage(snapshot.mediaId, box)];
   }
-  const level = context.building.levels.find(({ walls }) => walls.length > 0);
-  return level
-    ? createPlanPicture(context, level, box)
-    : createAreaDiagram(context, box);
+  const [level] = listDrawnLevels(context.project);
+  if (level) {
+    return createPlanPicture(context, level, box);
+  }
+  return context.project.quickRooms.length > 0
+    ? createAreaDiagram(context, box)
+    : createLogoPicture(box);
 };
