@@ -5,7 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@react-three',
   '@expo',
-  '@exodus',
+  '@kayahr',
   'expo',
   '@gorhom',
   '@dr.pogodin',
