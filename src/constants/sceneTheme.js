@@ -31,7 +31,7 @@ export const finishPalettes = {
 
 export const defaultFinishColors = {
   facade: { render: 'cement', paint: 'cream', tile: 'sand' },
-  wall: { render: 'cement', paint: 'white', tile: 'white' },
+  wall: { render: 'cement', paint: 'cream', tile: 'white' },
   floor: { render: 'cement', paint: 'grey', tile: 'sand' },
   ceiling: { render: 'cement', paint: 'white', tile: 'white' },
 };
@@ -111,7 +111,7 @@ export const sceneLights = {
   },
   indoor: {
     sky: '#F6F8FF',
-    ground: '#FFFBF5',
+    ground: '#FDFEFF',
     ambientIntensity: 2.8,
     sun: '#FFF3DE',
     sunIntensity: 1.7,

@@ -13,9 +13,9 @@ import {
 } from '../../domain/project/finishes.js';
 import { getLevelName, getRoomName } from '../../domain/project/names.js';
 import { useProject } from '../../hooks/useProject.js';
+import { useRunEdit } from '../../hooks/useSubmitEdit.js';
 import { AppText, Button, Segments, SelectField } from '../Common/index.js';
 import ColorSwatches from './ColorSwatches.js';
-import { useAppearanceEdit } from './useAppearanceEdit.js';
 
 const SURFACES = ['facade', 'wall', 'floor', 'ceiling'];
 
@@ -50,7 +50,7 @@ const listTargetOptions = (targets, hasSeveralLevels, t) => {
 const FinishOptions = ({ viewer }) => {
   const { t } = useTranslation();
   const project = useProject();
-  const applyEdit = useAppearanceEdit();
+  const runEdit = useRunEdit();
   const { building } = viewer.scene;
   const [surface, setSurface] = useState(
     viewer.view === 'overview' ? 'facade' : 'wall',
@@ -77,9 +77,7 @@ const FinishOptions = ({ viewer }) => {
     );
   };
   const changeFinish = (kind, color) =>
-    applyEdit(current =>
-      setFinish(current, { targetId, surface, kind, color }),
-    );
+    runEdit(current => setFinish(current, { targetId, surface, kind, color }));
 
   return (
     <>
@@ -128,7 +126,7 @@ const FinishOptions = ({ viewer }) => {
           variant="secondary"
           label={t('viewer:finishes.useHouseFinish')}
           onPress={() =>
-            applyEdit(current => clearFinish(current, { targetId, surface }))
+            runEdit(current => clearFinish(current, { targetId, surface }))
           }
         />
       )}

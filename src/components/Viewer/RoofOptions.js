@@ -7,22 +7,28 @@ import {
 } from '../../constants/limits.js';
 import { getRoof } from '../../domain/building/index.js';
 import { setRoof } from '../../domain/building/roof/setRoof.js';
+import {
+  getEstimateSettings,
+  ROOF_COVERINGS,
+  updateEstimateSettings,
+} from '../../domain/estimate/index.js';
 import { RIDGE_DIRECTIONS, ROOF_TYPES } from '../../domain/project/enums.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useProject } from '../../hooks/useProject.js';
+import { useRunEdit } from '../../hooks/useSubmitEdit.js';
 import { METRES_PER_INCH } from '../../utils/units.js';
-import { AppText, Segments } from '../Common/index.js';
+import { AppText, ChipGroup, Segments } from '../Common/index.js';
 import Slider from './Slider.js';
-import { useAppearanceEdit } from './useAppearanceEdit.js';
 
 const OVERHANG_STEPS = { metric: 0.05, imperial: 2 * METRES_PER_INCH };
 
 const RoofOptions = ({ viewer }) => {
   const { t } = useTranslation();
   const project = useProject();
-  const applyEdit = useAppearanceEdit();
+  const runEdit = useRunEdit();
   const { formatLength, formatNumber, unitSystem } = useFormatter();
   const { roof } = project;
+  const { roofCovering } = getEstimateSettings(project);
   const lowestPitch = useMemo(
     () => Math.min(...getRoof(project).faces.map(face => face.pitchDeg)),
     [project],
@@ -32,7 +38,7 @@ const RoofOptions = ({ viewer }) => {
   const getFieldProps = key => ({
     label: t(`viewer:roof.${key}`),
     value: roof[key],
-    onChange: value => applyEdit(current => setRoof(current, { [key]: value })),
+    onChange: value => runEdit(current => setRoof(current, { [key]: value })),
   });
   const getSliderProps = key => ({
     ...getFieldProps(key),
@@ -74,6 +80,22 @@ const RoofOptions = ({ viewer }) => {
         formatValue={formatLength}
         {...getSliderProps('overhang')}
       />
+      {roof.type !== 'flat' && (
+        <ChipGroup
+          label={t('viewer:roof.covering')}
+          options={ROOF_COVERINGS.map(value => ({
+            value,
+            label: t(`estimate:method.roofCoverings.${value}`),
+          }))}
+          value={roofCovering}
+          onChange={value =>
+            value !== roofCovering &&
+            runEdit(current =>
+              updateEstimateSettings(current, { roofCovering: value }),
+            )
+          }
+        />
+      )}
       {roof.type !== 'flat' &&
         Math.round(lowestPitch) < Math.round(roof.pitchDeg) && (
           <AppText variant="caption" color="textSecondary">

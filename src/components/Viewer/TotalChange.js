@@ -1,22 +1,18 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 import { palette, sizes, spacing } from '../../constants/theme.js';
-import { summarizeEstimate } from '../../domain/estimate/summarizeEstimate.js';
-import { useFormatter } from '../../hooks/useFormatter.js';
-import { useProject } from '../../hooks/useProject.js';
+import { useEstimate } from '../../hooks/useEstimate.js';
 import { AppText, Badge } from '../Common/index.js';
 
 /** The grand total, and how far the changes made since it appeared have moved it. */
 const TotalChange = () => {
-  const { t } = useTranslation();
-  const project = useProject();
-  const { formatMoney } = useFormatter();
-  const { grandTotal, isReferencePriced } = useMemo(
-    () => summarizeEstimate(project),
-    [project],
-  );
+  const {
+    t,
+    formatter: { formatMoney },
+    summary,
+  } = useEstimate();
+  const { grandTotal, isReferencePriced } = summary;
   const [initialTotal] = useState(grandTotal);
   const change = grandTotal - initialTotal;
 

@@ -32,7 +32,7 @@ export const FURNITURE_MODELS = {
   fridge: defineModel(0.64, 0.64, 1.8, 0.7),
   toilet: defineModel(0.4, 0.68, 0.8, 0.5),
   basin: defineModel(0.56, 0.44, 0.86, 0.55),
-  shower: defineModel(0.85, 0.85, 2, 0.5),
+  shower: defineModel(0.8, 0.8, 2, 0.5),
   bathtub: defineModel(1.7, 0.75, 0.58, 0),
   plant: defineModel(0.46, 0.46, 1.15, 0),
 };

@@ -21,6 +21,7 @@ import { getRecipe } from './recipes.js';
 const ROUTE_WIDTH = 0.6;
 const MAX_ROUTED_DOOR_COUNT = 5;
 const STABILITY_WEIGHT = 2;
+const MAX_RETRY_COUNT = 3;
 
 /** Returns everything that the furniture of a building `room` depends on. */
 export const getRoomSite = (building, level, room) => ({
@@ -143,43 +144,78 @@ const placeStep = (step, layout, history) => {
       return pieces;
     }
   }
-  return [];
+  return null;
 };
 
 /** A piece brought from another room has no slot, and belongs to any recipe. */
 const belongsToRecipe = ({ slot }, recipe) =>
   !slot || recipe.some(({ key }) => String(slot).startsWith(`${key}.`));
 
+/** If an essential step finds no space, tries again with that step first, and keeps the better result. */
+const placeSteps = (site, steps, history, retryCount = MAX_RETRY_COUNT) => {
+  const layout = createLayout(site);
+  history.keptPieces.forEach(piece => addPiece(layout, piece));
+  const failedSteps = [];
+  steps.forEach(step => {
+    const pieces = placeStep(step, layout, history);
+    pieces?.forEach(piece => addPiece(layout, piece));
+    if (!pieces && step.isEssential) {
+      failedSteps.push(step);
+    }
+  });
+  const result = {
+    pieces: layout.pieces.slice(history.keptPieces.length),
+    failureCount: failedSteps.length,
+  };
+  if (failedSteps.length === 0 || retryCount === 0) {
+    return result;
+  }
+  const retry = placeSteps(
+    site,
+    [...new Set([failedSteps[0], ...steps])],
+    history,
+    retryCount - 1,
+  );
+  return retry.failureCount < result.failureCount ? retry : result;
+};
+
 /**
  * Returns the furniture of `site`. Of `previousPieces`, the removed stay
  * removed, the user's stay while they keep the rules, and the rest are placed again.
  */
 export const furnishRoom = (site, previousPieces = []) => {
-  const layout = createLayout(site);
   const editedPieces = previousPieces.filter(
     piece => isUserEdited(piece) && belongsToRecipe(piece, site.recipe),
   );
   const removedPieces = editedPieces.filter(piece => !isVisiblePiece(piece));
-  editedPieces.filter(isVisiblePiece).forEach(piece => {
-    if (!findPieceProblem(piece, site, layout.pieceBoxes)) {
-      addPiece(layout, piece);
-    }
-  });
-  const history = {
-    editedSlots: new Set(
-      [...layout.pieces, ...removedPieces].map(piece => piece.slot),
-    ),
-    previousBySlot: new Map(previousPieces.map(piece => [piece.slot, piece])),
-  };
-  site.recipe.forEach(step =>
-    placeStep(step, layout, history).forEach(piece =>
-      addPiece(layout, {
-        id: history.previousBySlot.get(piece.slot)?.id ?? createId(),
-        roomId: site.room.id,
-        ...piece,
-        placement: 'auto',
-      }),
-    ),
+  const keptPieces = editedPieces
+    .filter(isVisiblePiece)
+    .reduce(
+      (kept, piece) =>
+        findPieceProblem(piece, site, kept.map(getPieceBox))
+          ? kept
+          : [...kept, piece],
+      [],
+    );
+  const previousBySlot = new Map(
+    previousPieces.map(piece => [piece.slot, piece]),
   );
-  return [...layout.pieces, ...removedPieces];
+  const editedSlots = new Set(
+    [...keptPieces, ...removedPieces].map(piece => piece.slot),
+  );
+  const { pieces } = placeSteps(site, site.recipe, {
+    keptPieces,
+    editedSlots,
+    previousBySlot,
+  });
+  return [
+    ...keptPieces,
+    ...pieces.map(piece => ({
+      id: previousBySlot.get(piece.slot)?.id ?? createId(),
+      roomId: site.room.id,
+      ...piece,
+      placement: 'auto',
+    })),
+    ...removedPieces,
+  ];
 };

@@ -51,11 +51,23 @@ const createFlankedGroups = (model, sideModel, gap, options) => {
   );
 };
 
+const ESSENTIAL_STEP_KEYS = [
+  'bed',
+  'wardrobe',
+  'sinkUnit',
+  'cooker',
+  'fridge',
+  'shower',
+  'toilet',
+  'basin',
+];
+
 const createStep = (key, weights, groups, minScore = -Infinity) => ({
   key,
   weights: Object.entries(weights),
   groups,
   minScore,
+  isEssential: ESSENTIAL_STEP_KEYS.includes(key),
 });
 
 const BED = createStep('bed', { centered: 2, window: -1.2, nearDoor: -1 }, [

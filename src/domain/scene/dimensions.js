@@ -1,7 +1,8 @@
 /** Heights in metres that several parts of the scene share. */
+import { PLINTH_HEIGHT } from '../estimate/takeoff/allowances.js';
 
 /** The ground floor stands on a plinth. */
-export const GROUND_ELEVATION = -0.32;
+export const GROUND_ELEVATION = -PLINTH_HEIGHT;
 
 /** The floor finish lies this far above a level's elevation, clear of the wall tops below. */
 export const FLOOR_THICKNESS = 0.02;

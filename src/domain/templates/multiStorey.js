@@ -180,7 +180,7 @@ const createApartmentLevel = (outdoorKind, ...stairwellFeatures) => [
       'ensuite',
       [0, 3.6, 2.4, 5.3],
       narrowDoor('S', 'end'),
-      highWindow('W'),
+      highWindow('W', 0.83),
     ),
     room('bedroom', [0, 0, 3.6, 3.6], door('S', 'end'), standardWindow('N')),
     room('bath', [3.6, 0, 5.5, 3.6], narrowDoor('S', 'start'), highWindow('N')),

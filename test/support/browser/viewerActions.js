@@ -54,3 +54,44 @@ export const holdKeyUntil = async (page, key, text) => {
   await waitForText(page, text);
   await page.keyboard.up(key);
 };
+
+/** Starts counting the page's WebGL calls and contexts. */
+export const watchWebGl = page =>
+  page.evaluate(() => {
+    const counts = {
+      drawCallCount: 0,
+      lastFrameDrawCallCount: 0,
+      contexts: [],
+    };
+    const observeCalls = (methodName, listener) => {
+      const method = WebGL2RenderingContext.prototype[methodName];
+      WebGL2RenderingContext.prototype[methodName] = function (
+        ...callArguments
+      ) {
+        listener(this);
+        return method.apply(this, callArguments);
+      };
+    };
+    observeCalls('drawElements', () => {
+      counts.drawCallCount += 1;
+      counts.lastFrameDrawCallCount += 1;
+    });
+    observeCalls('clear', context => {
+      counts.lastFrameDrawCallCount = 0;
+      if (!counts.contexts.some(reference => reference.deref() === context)) {
+        counts.contexts.push(new WeakRef(context));
+      }
+    });
+    window.webGlCounts = counts;
+  });
+
+export const readWebGlCounts = page =>
+  page.evaluate(() => {
+    const { contexts, ...counts } = window.webGlCounts;
+    return {
+      ...counts,
+      liveContextCount: contexts.filter(
+        reference => reference.deref()?.isContextLost() === false,
+      ).length,
+    };
+  });

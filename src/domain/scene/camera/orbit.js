@@ -9,13 +9,14 @@ import { getHalfTangents, getHeading, getViewAxes } from './viewAxes.js';
 
 const FIELD_OF_VIEW_DEG = 38;
 const FRAME_MARGINS = { horizontal: 1.1, vertical: 1.25 };
+const SKY_BIAS = 0.3;
 const PITCH_RANGE = [-89, -2];
 const ZOOM_RANGE = [0.45, 6];
 const MIN_CAMERA_ELEVATION = 0.6;
 
 const HOME_ANGLES = {
-  overview: { turn: -32, pitch: -11 },
-  openModel: { turn: -14, pitch: -56 },
+  overview: { turn: -32, pitch: -9 },
+  openModel: { turn: -9, pitch: -56 },
 };
 
 const dot3 = (a, b) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
@@ -60,7 +61,11 @@ export const fitPoints = (points, angles, aspect) => {
   );
   const upwards = fitAlong(up, tangents.vertical / FRAME_MARGINS.vertical);
   const distance = Math.max(across.distance, upwards.distance);
-  const upwardShift = (upwards.shift * upwards.distance) / distance;
+  // A tall frame has height to spare, and sky is a better use of it than lawn.
+  const spareHeight = (distance - upwards.distance) * tangents.vertical;
+  const upwardShift =
+    (upwards.shift * upwards.distance) / distance +
+    SKY_BIAS * spareHeight * up[2] ** 2;
   return {
     center: middle.map(
       (value, axis) =>

@@ -60,7 +60,7 @@ export const findEntrance = memoizeByObject(level =>
   maxBy(listExternalDoorways(level), scoreEntrance),
 );
 
-const createApproach = (center, outward, width, isMain) => {
+const createApproach = (center, outward, width) => {
   const direction = [outward[1], -outward[0]];
   return {
     ...createAxis(
@@ -68,7 +68,6 @@ const createApproach = (center, outward, width, isMain) => {
       addScaled(center, direction, width / 2),
     ),
     center,
-    isMain,
   };
 };
 
@@ -76,7 +75,7 @@ export const isOnEdge = (point, { start, end }) =>
   getSegmentDistance(point, start, end) < EDGE_TOLERANCE;
 
 /** The steps of a veranda face its door, and stand clear of its posts. */
-const findVerandaApproach = (level, room, doorway, isMain) => {
+const findVerandaApproach = (level, room, doorway) => {
   const edge = maxBy(
     room.edges.filter(
       candidate =>
@@ -109,12 +108,7 @@ const findVerandaApproach = (level, room, doorway, isMain) => {
             ((doorOffset < postOffset ? -1 : 1) * (width + POST_SIZE)) / 2,
         );
   return [
-    createApproach(
-      getAxisPoint(edge, offset),
-      scale(edge.normal, -1),
-      width,
-      isMain,
-    ),
+    createApproach(getAxisPoint(edge, offset), scale(edge.normal, -1), width),
   ];
 };
 
@@ -133,17 +127,16 @@ export const getApproaches = memoizeByObject(level => {
           addScaled(opening.center, outward, opening.thickness / 2),
           outward,
           opening.width + 2 * DOORSTEP_MARGIN,
-          opening === entrance.opening && !entrance.outerRoom,
         ),
       ),
     ...level.rooms
       .filter(room => room.isOutdoor)
       .flatMap(room => {
-        const isMain = entrance?.outerRoom === room;
-        const doorway = isMain
-          ? entrance
-          : doorways.find(({ outerRoom }) => outerRoom === room);
-        return findVerandaApproach(level, room, doorway, isMain);
+        const doorway =
+          entrance?.outerRoom === room
+            ? entrance
+            : doorways.find(({ outerRoom }) => outerRoom === room);
+        return findVerandaApproach(level, room, doorway);
       }),
   ];
 });

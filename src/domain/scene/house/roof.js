@@ -2,6 +2,7 @@
 import { houseColors } from '../../../constants/sceneTheme.js';
 import { getBuilding, getRoof } from '../../building/index.js';
 import { PARAPET_HEIGHT } from '../../building/roof/roofWalls.js';
+import { getEstimateSettings } from '../../estimate/settings.js';
 import { intersectRegions, offsetRegions } from '../../geometry/clipping.js';
 import { addScaled } from '../../geometry/point.js';
 import { createRegion } from '../../geometry/region.js';
@@ -29,10 +30,12 @@ const COVERING_SURFACES = {
   concreteTile: createSurface(houseColors.concreteTile, 'roofTile'),
 };
 
-export const getCoveringSurface = ({ roof, estimateSettings }) =>
+export const getCoveringSurface = project =>
   COVERING_SURFACES[
-    roof.type === 'flat' ? 'flatSlab' : estimateSettings.roofCovering
-  ] ?? COVERING_SURFACES.metalSheet;
+    project.roof.type === 'flat'
+      ? 'flatSlab'
+      : getEstimateSettings(project).roofCovering
+  ];
 
 const addFace = (mesh, covering, { points, holes, plane }) => {
   const rings = [points, ...holes];

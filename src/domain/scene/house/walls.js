@@ -1,7 +1,9 @@
 /** Wall faces with their finishes, holes, tops and skirting. */
 import { findRoomAt } from '../../building/index.js';
+import { subtractRegions } from '../../geometry/clipping.js';
 import { maxBy } from '../../geometry/collections.js';
 import { dot, scale } from '../../geometry/point.js';
+import { getPolygonEdges } from '../../geometry/polygon.js';
 import { createRegion } from '../../geometry/region.js';
 import {
   getAxisPoint,
@@ -10,8 +12,6 @@ import {
   getLateralOffset,
   projectSegment,
 } from '../../geometry/segment.js';
-import { subtractRegions } from '../../geometry/clipping.js';
-import { getPolygonEdges } from '../../geometry/polygon.js';
 import { FLOOR_THICKNESS } from '../dimensions.js';
 import { getSubAxis, listStops, subtractIntervals } from '../intervals.js';
 import {
@@ -27,7 +27,12 @@ import {
 } from '../mesh/faces.js';
 import { addVertex, getBatch, scaleColor } from '../mesh/mesh.js';
 import { createFrame, getSideSpan } from '../mesh/solids.js';
-import { getFinishSurface, HOUSE_SURFACES } from './surfaces.js';
+import {
+  getFinishSurface,
+  getSplashHeight,
+  HOUSE_SURFACES,
+  SPLASH_TILES,
+} from './surfaces.js';
 
 const MIN_SIDE_COSINE = 0.9999;
 const SKIRTING = { height: 0.1, thickness: 0.014 };
@@ -156,7 +161,21 @@ const addSide = ({ mesh, project, level }, wall, edge, top) => {
       elevation: level.elevation,
       isIndoor: Boolean(face) && !face.isOutdoor,
     };
-    addPanel(mesh, getFaceSurface(project, face), wall, stretch, [0, top]);
+    const tileTop = stretch.isIndoor
+      ? Math.min(
+          top,
+          getSplashHeight(project, level.roomsById.get(face.roomId)),
+        )
+      : 0;
+    if (tileTop > 0) {
+      addPanel(mesh, SPLASH_TILES, wall, stretch, [0, tileTop]);
+    }
+    if (tileTop < top) {
+      addPanel(mesh, getFaceSurface(project, face), wall, stretch, [
+        tileTop,
+        top,
+      ]);
+    }
     if (
       stretch.isIndoor &&
       getIntervalOverlap(face, interval) > SKIRTING.thickness

@@ -8,11 +8,17 @@ import {
   addScaled,
   getDistance,
   getMidpoint,
+  isSamePoint,
   rotatePoint,
 } from '../../geometry/point.js';
-import { createRegion } from '../../geometry/region.js';
+import {
+  clipSegment,
+  createRegion,
+  isPointInRegions,
+} from '../../geometry/region.js';
 import {
   createAxis,
+  getAxisOffset,
   getAxisPoint,
   getAxisRectangle,
   getSegmentDistance,
@@ -39,7 +45,7 @@ const PLINTH_SHADE = createShadeSurface([0.22, 0.22, 0, 0]);
 
 const LAWN_ELEVATION = GROUND_ELEVATION - 0.04;
 const APRON_WIDTH = 0.8;
-const PATH_LENGTH = 6;
+const PATH_LENGTH = 5;
 const FOOTWAY_WIDTH = 1.8;
 const MAX_SHRUB_CORNER_COUNT = 8;
 
@@ -87,32 +93,50 @@ const addLawn = (mesh, { center, radius }) => {
   );
 };
 
-/** Returns the path from the front steps, and the footway that it joins. */
-const createPathRegions = (approach, { center, radius }) => {
+const facesStreet = (approach, level, { front, radius }) => {
   const path = createAxis(
-    approach.center,
-    add(approach.center, approach.normal),
+    addScaled(approach.center, front, 0.1),
+    addScaled(approach.center, front, 2 * radius),
   );
-  const length = Math.max(
-    PATH_LENGTH,
-    radius + 2 - getDistance(center, approach.center),
+  return (
+    isSamePoint(approach.normal, front) &&
+    level.footprint.regions.every(
+      region => clipSegment(region, path).length === 0,
+    )
   );
+};
+
+/** Returns the footway in front of the house, and a path to it from each of `approaches`. */
+const createPathRegions = (approaches, level, { center, radius, front }) => {
+  const axis = createAxis(center, add(center, front));
+  const frontOffsets = level.outsideEdges.map(edge =>
+    getAxisOffset(axis, edge.start),
+  );
+  const footwayOffset = Math.max(...frontOffsets) + PATH_LENGTH;
   const footway = createAxis(
-    getAxisPoint(path, length),
-    getAxisPoint(path, length, 1),
+    getAxisPoint(axis, footwayOffset),
+    getAxisPoint(axis, footwayOffset, 1),
   );
   return [
-    getAxisRectangle(path, 0, length, approach.length),
     getAxisRectangle(footway, -20 * radius, 20 * radius, FOOTWAY_WIDTH),
+    ...approaches.map(approach =>
+      getAxisRectangle(
+        { ...axis, start: approach.center },
+        0,
+        footwayOffset - getAxisOffset(axis, approach.center),
+        approach.length,
+      ),
+    ),
   ].map(outline => createRegion(outline));
 };
 
 const addShrub = (mesh, point, radius, hex) =>
   addFoliage(mesh, hex, liftTo(point, LAWN_ELEVATION + 0.55 * radius), radius);
 
-const addShrubs = (mesh, level, mainApproach) => {
+const addShrubs = (mesh, level, frontApproaches) => {
   const { leaves, blossom } = siteColors;
   const isClear = point =>
+    !isPointInRegions(point, level.footprint.regions) &&
     getApproaches(level).every(
       ({ center, normal, length }) =>
         getSegmentDistance(
@@ -135,25 +159,25 @@ const addShrubs = (mesh, level, mainApproach) => {
         leaves[index % leaves.length],
       ),
     );
-  if (mainApproach) {
-    [-0.5, mainApproach.length + 0.5].forEach(offset =>
-      [leaves[0], blossom, leaves[1]].forEach((hex, index) =>
-        addShrub(
-          mesh,
-          getAxisPoint(mainApproach, offset, 1.3 + 0.7 * index),
-          0.38 - 0.04 * index,
-          hex,
-        ),
-      ),
-    );
-  }
+  frontApproaches.forEach(approach =>
+    [leaves[0], blossom, leaves[1]].forEach((hex, index) =>
+      [-0.55, approach.length + 0.55]
+        .map(offset => getAxisPoint(approach, offset, 1.3 + 0.7 * index))
+        .filter(isClear)
+        .forEach(point => addShrub(mesh, point, 0.38 - 0.04 * index, hex)),
+    ),
+  );
 };
 
 export const addGarden = (mesh, level, site) => {
-  const mainApproach = getApproaches(level).find(({ isMain }) => isMain);
+  const frontApproaches = getApproaches(level).filter(approach =>
+    facesStreet(approach, level, site),
+  );
   const paving = unionRegions([
     ...getGrownFootprint(level, APRON_WIDTH).regions,
-    ...(mainApproach ? createPathRegions(mainApproach, site) : []),
+    ...(frontApproaches.length > 0
+      ? createPathRegions(frontApproaches, level, site)
+      : []),
   ]);
   addLawn(mesh, site);
   addLevelFaces(mesh, PAVING, paving, GROUND_ELEVATION);
@@ -161,7 +185,7 @@ export const addGarden = (mesh, level, site) => {
   getOutwardEdges(level.footprint.regions).forEach(edge =>
     addStrip(mesh, PLINTH_SHADE, edge, 0.5, GROUND_ELEVATION),
   );
-  addShrubs(mesh, level, mainApproach);
+  addShrubs(mesh, level, frontApproaches);
 };
 
 /** Each tree has its own batches, so that the viewer can fade one that hides the house. */
