@@ -125,5 +125,6 @@ export const viewerSizes = {
   swatch: 32,
   sliderThumb: 24,
   sliderTrack: 6,
+  minControlsWidth: 300,
   controlsWidth: 400,
 };

@@ -176,7 +176,7 @@ test('a requested snapshot returns to the previous screen once it is saved', asy
   const { readProject } = await openViewer('studio', {
     returnAfterSnapshot: true,
   });
-  expect(screen.getByText(/press the camera/)).toBeVisible();
+  expect(screen.getByText('Take a snapshot for your PDF')).toBeVisible();
 
   await pressButton('Take a snapshot');
 

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   group: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: sizes.narrowBreakpoint,
+    flexBasis: viewerSizes.minControlsWidth,
     maxWidth: viewerSizes.controlsWidth,
   },
   views: { ...shadows.bar, borderRadius: radii.md },

@@ -48,8 +48,13 @@ const HouseViewer = ({ onSnapshotSaved, onRendererError }) => {
       viewer.setView('overview');
     }
   };
-  const handleLayout = ({ nativeEvent: { layout } }) =>
-    layout.width > 0 && layout.height > 0 && setFrame(layout);
+  const handleLayout = ({ nativeEvent: { layout } }) => {
+    // In landscape the house fits between the buttons of the top bar.
+    const top = isLandscape ? 0 : sizes.touchTarget;
+    if (layout.width > 0 && layout.height > top) {
+      setFrame({ ...layout, y: layout.y + top, height: layout.height - top });
+    }
+  };
 
   const stageInsets = {
     paddingTop: insets.top,

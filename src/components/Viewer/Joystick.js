@@ -78,10 +78,7 @@ const createDiscStyle = (size, backgroundColor) => ({
 });
 
 const styles = StyleSheet.create({
-  base: {
-    ...createDiscStyle(viewerSizes.joystick, palette.scrim),
-    alignSelf: 'flex-start',
-  },
+  base: createDiscStyle(viewerSizes.joystick, palette.scrim),
   knob: {
     ...createDiscStyle(viewerSizes.joystickKnob, palette.surface),
     ...shadows.floating,

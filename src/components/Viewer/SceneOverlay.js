@@ -2,10 +2,9 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { viewerSizes } from '../../constants/sceneTheme.js';
 import { spacing } from '../../constants/theme.js';
 import { getLevelName, getRoomName } from '../../domain/project/names.js';
-import { Banner, ChipGroup } from '../Common/index.js';
+import { ChipGroup } from '../Common/index.js';
 import Joystick from './Joystick.js';
 import OverlayLabel from './OverlayLabel.js';
 import TopBar from './TopBar.js';
@@ -66,14 +65,6 @@ const SceneOverlay = ({
   return (
     <View onLayout={onLayout} style={styles.overlay}>
       <TopBar onResetView={controller.reset} />
-      {isSnapshotRequested && !isCompact && (
-        <Banner
-          tone="info"
-          icon="camera-outline"
-          message={t('viewer:snapshots.prompt')}
-          style={styles.prompt}
-        />
-      )}
       {view === 'eyeLevel' && <WalkerLocation viewer={viewer} />}
       {view === 'openModel' && levels[viewer.levelIndex].walls.length === 0 && (
         <OverlayLabel>{t('viewer:emptyLevel')}</OverlayLabel>
@@ -82,13 +73,21 @@ const SceneOverlay = ({
         levels.every(level => level.rooms.length === 0) && (
           <OverlayLabel>{t('viewer:noRooms')}</OverlayLabel>
         )}
-      {!isCompact && <GestureHint viewer={viewer} />}
-      <View style={styles.spacer} />
+      {!isCompact &&
+        (isSnapshotRequested ? (
+          <OverlayLabel icon="camera" variant="strong">
+            {t('viewer:snapshots.prompt')}
+          </OverlayLabel>
+        ) : (
+          <GestureHint viewer={viewer} />
+        ))}
       {view === 'eyeLevel' && !isCompact && (
-        <Joystick controller={controller} lookGestureRef={lookGestureRef} />
+        <View style={styles.corner}>
+          <Joystick controller={controller} lookGestureRef={lookGestureRef} />
+        </View>
       )}
       {view === 'openModel' && levels.length > 1 && (
-        <View style={styles.levels}>
+        <View style={styles.corner}>
           <ChipGroup
             isLabelHidden
             isScrollable
@@ -112,7 +111,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
-    paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
   status: {
@@ -121,13 +119,12 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'none',
   },
-  prompt: {
-    width: '100%',
-    maxWidth: viewerSizes.controlsWidth,
-    pointerEvents: 'none',
+  corner: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.sm,
+    maxWidth: '94%',
   },
-  spacer: { flex: 1, pointerEvents: 'none' },
-  levels: { maxWidth: '100%' },
 });
 
 export default SceneOverlay;

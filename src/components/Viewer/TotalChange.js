@@ -5,16 +5,19 @@ import { palette, sizes, spacing } from '../../constants/theme.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { AppText, Badge } from '../Common/index.js';
 
+const MESSAGES_BY_SIGN = { '-1': 'less', 0: 'same', 1: 'more' };
+
 /** The grand total, and how far the changes made since it appeared have moved it. */
 const TotalChange = () => {
   const {
     t,
     formatter: { formatMoney },
+    project,
     summary,
   } = useEstimate();
   const { grandTotal, isReferencePriced } = summary;
-  const [initialTotal] = useState(grandTotal);
-  const change = grandTotal - initialTotal;
+  const [initial] = useState({ project, grandTotal });
+  const change = grandTotal - initial.grandTotal;
 
   return (
     <View role="status" aria-live="polite" style={styles.footer}>
@@ -30,9 +33,9 @@ const TotalChange = () => {
         <AppText variant="heading" color="brand">
           {formatMoney(grandTotal)}
         </AppText>
-        {change !== 0 && (
-          <AppText variant="strong" color={change > 0 ? 'text' : 'success'}>
-            {t(change > 0 ? 'viewer:total.more' : 'viewer:total.less', {
+        {project !== initial.project && (
+          <AppText variant="strong" color={change < 0 ? 'success' : 'text'}>
+            {t(`viewer:total.${MESSAGES_BY_SIGN[Math.sign(change)]}`, {
               amount: formatMoney(Math.abs(change)),
             })}
           </AppText>

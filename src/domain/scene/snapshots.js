@@ -4,7 +4,7 @@ import { Refusal } from '../../utils/refusal.js';
 
 export const SNAPSHOT_SIZE = { width: 1200, height: 800 };
 export const SNAPSHOT_ASPECT = SNAPSHOT_SIZE.width / SNAPSHOT_SIZE.height;
-export const SNAPSHOT_JPEG_QUALITY = 0.8;
+export const SNAPSHOT_JPEG_QUALITY = 0.75;
 
 // A PDF with this many snapshots stays under 1 MB.
 export const MAX_SNAPSHOT_COUNT = 6;

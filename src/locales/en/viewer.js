@@ -46,6 +46,7 @@ export default {
     label: 'Grand total',
     more: '{{amount}} more',
     less: '{{amount}} less',
+    same: 'Same price',
   },
   roof: {
     title: 'Roof',
@@ -103,8 +104,7 @@ export default {
     takeFirst: 'Take one of this view',
     name: 'Snapshot {{number}}',
     delete: 'Delete snapshot {{number}}',
-    prompt:
-      'Choose a view of the house, then press the camera to add it to your PDF.',
+    prompt: 'Take a snapshot for your PDF',
     saved: 'Snapshot saved for the PDF',
     failed: 'The snapshot could not be taken. Please try again.',
     tooMany:

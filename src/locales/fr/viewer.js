@@ -46,6 +46,7 @@ export default {
     label: 'Total général',
     more: '{{amount}} de plus',
     less: '{{amount}} de moins',
+    same: 'Même prix',
   },
   roof: {
     title: 'Toiture',
@@ -106,8 +107,7 @@ export default {
     takeFirst: 'Capturer cette vue',
     name: 'Capture {{number}}',
     delete: 'Supprimer la capture {{number}}',
-    prompt:
-      'Choisissez une vue de la maison, puis appuyez sur l’appareil photo pour l’ajouter au PDF.',
+    prompt: 'Prenez une capture pour le PDF',
     saved: 'Capture enregistrée pour le PDF',
     failed: 'La capture a échoué. Veuillez réessayer.',
     tooMany:

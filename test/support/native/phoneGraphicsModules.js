@@ -18,6 +18,15 @@ jest.mock('react-native-view-shot', () => ({
 
 const LAYOUT = { x: 0, y: 0, width: 150, height: 300 };
 
+// fiber uses three's deprecated Clock, and expo-gl has no WEBGL_lose_context.
+const EXPECTED_WARNING = /THREE\.Clock|WEBGL_lose_context/;
+const { warn } = console;
+jest
+  .spyOn(console, 'warn')
+  .mockImplementation(
+    (...messages) => EXPECTED_WARNING.test(messages[0]) || warn(...messages),
+  );
+
 beforeEach(() => {
   callCounts.clear();
   captureRef.mockImplementation(async () => {

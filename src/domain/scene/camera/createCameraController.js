@@ -24,6 +24,9 @@ const TURN_DEG_PER_SECOND = 90;
 const WALK_METRES_PER_SECOND = 1.7;
 const PINCH_WALK_METRES = 2;
 
+// A picture of the outside needs some garden around the house.
+const SNAPSHOT_ZOOMS = { overview: 0.88, openModel: 1.1 };
+
 // The first frame after a rest reports the whole rest as its duration.
 const MAX_FRAME_SECONDS = 0.1;
 
@@ -113,7 +116,7 @@ export const createCameraController = () => {
       isWalking()
         ? getWalkerPose(walker, scene.site, aspect)
         : getOrbitPose(
-            getOrbit(),
+            zoomOrbit(getOrbit(), SNAPSHOT_ZOOMS[scene.view]),
             fitPoints(scene.framedPoints, getOrbit(), aspect),
             aspect,
           ),

@@ -36,7 +36,7 @@ export const isBesideFloor = (level, edge) =>
 const listEdgeRailings = level =>
   getOpenEdges(level).flatMap(edge =>
     subtractIntervals(
-      { from: 0.02, to: edge.length - 0.02 },
+      { from: POST_SIZE / 4, to: edge.length - POST_SIZE / 4 },
       getApproaches(level)
         .filter(({ center }) => isOnEdge(center, edge))
         .map(({ start, end }) => projectSegment(edge, start, end)),

@@ -62,12 +62,12 @@ const addEdges = (mesh, covering, edges) => {
     [trim, 0.04, [-0.05, top - 0.02]],
     [capping, 0.09, [top - 0.02, top + 0.02]],
   ];
-  const ridge = [[capping, 0.2, [top - 0.08, top + 0.04]]];
+
   const beamsByKind = {
     eave: fascia,
     verge: fascia,
-    ridge,
-    hip: ridge,
+    ridge: [[capping, 0.2, [top - 0.05, top + 0.04]]],
+    hip: [[capping, 0.15, [top - 0.02, top + 0.04]]],
     valley: [[flashing, 0.16, [top, top + 0.035]]],
     abutment: [[flashing, 0.08, [0, top + 0.06]]],
   };

@@ -82,7 +82,7 @@ export const TEXTURES = {
     size: [7, 7],
     resolution: 128,
     getBrightness: (u, v, grain) =>
-      1 - 0.17 * grain - 0.11 * getCoarseNoise(u, v),
+      1 - 0.14 * grain - 0.11 * getCoarseNoise(u, v),
   },
 };
 
