@@ -32,7 +32,7 @@ const renderPage = ({ delayMs, fault }, mailSummary) => `<!doctype html>
     <form method="post">
       <p><label>Delay in ms <input name="delayMs" type="number" min="0" value="${delayMs}" required></label></p>
       <p><label>Fault <select name="fault">${FAULTS.map(name => `<option${name === fault ? ' selected' : ''}>${name}</option>`).join('')}</select></label></p>
-      <button>Apply</button>
+      <p><button>Apply</button></p>
     </form>
   </section>
   <section><h2>Last mail</h2><p>${mailSummary.replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</p></section>

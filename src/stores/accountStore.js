@@ -8,7 +8,10 @@ import {
 } from '../services/sync/syncSession.js';
 import { Refusal } from '../utils/refusal.js';
 
-export const RESEND_DELAY_MS = 30_000;
+const RESEND_DELAY_MS = 30_000;
+
+export const listInvalidProjects = sync =>
+  sync.problems.filter(({ reason }) => reason === 'invalid');
 
 const parseEmail = input => {
   const email = normalizeEmail(input);
@@ -166,8 +169,12 @@ export const createAccountStore = services =>
        */
       deleteAccount: async signal => {
         const { token, userId, downloadAll } = syncSession;
+        const knownInvalidCount = listInvalidProjects(get().sync).length;
         try {
           await downloadAll();
+          if (listInvalidProjects(get().sync).length > knownInvalidCount) {
+            throw new Refusal('account:delete.unreadable');
+          }
           if (signal?.aborted) {
             return false;
           }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountStore } from '../../hooks/useAppContext.js';
 import { useToast } from '../../hooks/useToast.js';
+import { listInvalidProjects } from '../../stores/accountStore.js';
 import { Banner, Dialog } from '../Common/index.js';
 import ProblemBanners from './ProblemBanners.js';
 import { useAsyncAction } from './useAsyncAction.js';
@@ -36,9 +37,7 @@ const DeleteAccountDialog = ({ onClose }) => {
       onConfirm={() => runAction(confirmDeletion)}
       onCancel={cancelDeletion}
     >
-      <ProblemBanners
-        problems={sync.problems.filter(({ reason }) => reason === 'invalid')}
-      />
+      <ProblemBanners problems={listInvalidProjects(sync)} />
       {Boolean(errorMessage) && (
         <Banner
           tone="danger"

@@ -108,6 +108,8 @@ export default {
       'This permanently removes {{email}} with all its projects and images from the server, and signs out every device. Your projects are downloaded first and stay on this device.',
     confirm: 'Delete account',
     failed: 'The deletion did not finish. {{cause}}',
+    unreadable:
+      'Not every project could be downloaded. Confirm again to delete the account anyway.',
     done: 'Account deleted. Your projects are still on this device.',
   },
   pages: {

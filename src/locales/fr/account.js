@@ -111,6 +111,8 @@ export default {
       'Le compte {{email}}, ses projets et ses images seront définitivement effacés du serveur, et tous les appareils seront déconnectés. Vos projets sont d’abord téléchargés et restent sur cet appareil.',
     confirm: 'Supprimer le compte',
     failed: 'La suppression n’a pas abouti. {{cause}}',
+    unreadable:
+      'Certains projets n’ont pas pu être téléchargés. Confirmez à nouveau pour supprimer le compte malgré tout.',
     done: 'Compte supprimé. Vos projets sont toujours sur cet appareil.',
   },
   pages: {

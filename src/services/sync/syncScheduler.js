@@ -1,8 +1,8 @@
-export const EDIT_DEBOUNCE_MS = 3000;
-export const MAX_EDIT_DELAY_MS = 30_000;
-export const POLL_INTERVAL_MS = 60_000;
-export const MIN_BACKOFF_MS = 2000;
-export const MAX_BACKOFF_MS = 120_000;
+const EDIT_DEBOUNCE_MS = 3000;
+const MAX_EDIT_DELAY_MS = 30_000;
+const POLL_INTERVAL_MS = 60_000;
+const MIN_BACKOFF_MS = 2000;
+const MAX_BACKOFF_MS = 120_000;
 
 // Jitter keeps devices from returning together after an outage.
 const getBackoffMs = attemptCount =>

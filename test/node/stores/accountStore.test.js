@@ -236,6 +236,15 @@ test('the account is not deleted when the download fails', async t => {
   expect(await listServerNames(server, email)).toEqual(['House']);
 });
 
+test('a project that cannot be downloaded makes the deletion ask again', async t => {
+  const { server, email, phone } = await startSyncedDevices(t);
+  await (await server.signIn(email)).push(createPush({ name: 'Invalid' }));
+  await expect(phone.getAccount().deleteAccount()).rejects.toThrow(
+    'account:delete.unreadable',
+  );
+  expect(await phone.getAccount().deleteAccount()).toBe(true);
+});
+
 test('the account is not deleted when the user cancels during the download', async t => {
   const { server, email, phone } = await startSyncedDevices(t);
   const controller = new AbortController();
