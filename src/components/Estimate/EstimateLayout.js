@@ -11,33 +11,28 @@ import TotalBar from './TotalBar.js';
  */
 const EstimateLayout = ({ input, overview, action, children }) => {
   const isWide = useIsWide();
-  if (!isWide) {
-    return (
-      <>
-        <ScreenScroll>
-          {input}
-          {overview}
-          {children}
-        </ScreenScroll>
-        <TotalBar action={action} />
-      </>
-    );
-  }
+  // `children` keep their position in the tree, so that rotating a phone does not close their sheets.
   return (
-    <View style={styles.columns}>
-      <View style={styles.side}>
-        <ScreenScroll>
-          {overview}
-          <Button {...action} />
-        </ScreenScroll>
+    <>
+      <View style={styles.columns}>
+        {isWide && (
+          <View style={styles.side}>
+            <ScreenScroll>
+              {overview}
+              <Button {...action} />
+            </ScreenScroll>
+          </View>
+        )}
+        <View style={styles.main}>
+          <ScreenScroll>
+            {input}
+            {!isWide && overview}
+            {children}
+          </ScreenScroll>
+        </View>
       </View>
-      <View style={styles.main}>
-        <ScreenScroll>
-          {input}
-          {children}
-        </ScreenScroll>
-      </View>
-    </View>
+      {!isWide && <TotalBar action={action} />}
+    </>
   );
 };
 

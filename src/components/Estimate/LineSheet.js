@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import {
   deleteLine,
-  FINISH_FACTORS,
+  getFinishFactor,
   getLineCalibration,
   getLineDescription,
   isCalibrated,
@@ -24,6 +24,7 @@ import {
 } from './LineFields.js';
 import LinePriceOptions from './LinePriceOptions.js';
 import LineWorking from './LineWorking.js';
+import Note from './Note.js';
 import Wrap from './Wrap.js';
 
 /** Every field of one stored line, with its working. */
@@ -33,7 +34,7 @@ const LineSheet = ({ line, onClose }) => {
   const { showToast } = useToast();
   const [calibration, setCalibration] = useState(null);
   const resettableFields = listResettableFields(project, line);
-  const finishFactor = FINISH_FACTORS[line.finishLevel] ?? 1;
+  const finishFactor = getFinishFactor(line);
 
   const form = useLineForm(line, (savedProject, changes) => {
     const offer =
@@ -79,12 +80,15 @@ const LineSheet = ({ line, onClose }) => {
       <LinePriceOptions line={line} form={form} />
       <LineTotal total={form.total}>
         {finishFactor !== 1 && (
-          <AmountRow
-            label={t('estimate:line.finishFactor', {
-              level: t(`common:finishLevels.${line.finishLevel}`),
-            })}
-            text={`× ${formatter.formatNumber(finishFactor)}`}
-          />
+          <>
+            <AmountRow
+              label={t('estimate:line.finishFactor', {
+                level: t(`common:finishLevels.${line.finishLevel}`),
+              })}
+              text={`× ${formatter.formatNumber(finishFactor)}`}
+            />
+            <Note>{t('estimate:line.finishHint')}</Note>
+          </>
         )}
       </LineTotal>
       {resettableFields.length > 0 && (

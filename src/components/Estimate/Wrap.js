@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme.js';
 
-/** Chips, badges or tiles in a row that wraps. */
+/** Chips or badges in a row that wraps. */
 const Wrap = ({ style, children }) => (
   <View style={[styles.row, style]}>{children}</View>
 );

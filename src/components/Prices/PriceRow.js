@@ -10,7 +10,7 @@ import Note from '../Estimate/Note.js';
 import Wrap from '../Estimate/Wrap.js';
 
 const SOURCE_BADGES = {
-  default: { tone: 'neutral' },
+  default: { tone: 'warning' },
   scaled: { tone: 'warning' },
   user: { tone: 'success', icon: 'checkmark' },
 };

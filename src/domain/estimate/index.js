@@ -21,7 +21,7 @@ export {
   findLine,
   FINISH_FACTORS,
   getCatalogUnit,
-  getLineTotal,
+  getFinishFactor,
   hasOwnPrice,
   LINE_KINDS,
 } from './lines.js';

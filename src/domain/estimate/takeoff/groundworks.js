@@ -15,7 +15,7 @@ const FILL_THICKNESS = 0.3;
 const HARDCORE_THICKNESS = 0.15;
 
 /** A pad's area grows with the storeys that it carries: 0.8 m square for one, 1.2 m for two. */
-export const getPadSize = (storeyCount, { footingThickness }) => {
+const getPadSize = (storeyCount, { footingThickness }) => {
   if (storeyCount <= 1) {
     return { side: 0.8, thickness: footingThickness };
   }

@@ -78,7 +78,15 @@ const measureRoom = (room, level) => {
   };
 };
 
+/** A low wall around a veranda: its columns rise past it to a beam under the roof. */
+const isBalustrade = (wall, level) =>
+  !wall.isOpen &&
+  isOpenSided(wall, level.floorHeight) &&
+  wall.faces.some(face => face.roomId === null) &&
+  wall.faces.some(face => level.rooms.some(room => room.id === face.roomId));
+
 const measureOwnParts = (level, columnSpacing) => {
+  const balustrades = level.walls.filter(wall => isBalustrade(wall, level));
   const columns = getColumns(level, columnSpacing);
   const { area, perimeter } = getSlab(level);
   return {
@@ -88,9 +96,14 @@ const measureOwnParts = (level, columnSpacing) => {
     columns: columns
       .filter(column => !column.isPost)
       .map(column => level.wallsById.get(column.wallId))
-      .map(({ thickness, height }) => ({ count: 1, thickness, height })),
+      .map(wall => ({
+        count: 1,
+        thickness: wall.thickness,
+        height: balustrades.includes(wall) ? level.floorHeight : wall.height,
+      })),
     postCount: columns.filter(column => column.isPost).length,
     openEdgeLength: sumLengths(getOpenEdges(level)),
+    balustradeLength: sumLengths(balustrades),
     openings: level.openings
       .filter(isInSolidWall)
       .map(opening => measureOpening(opening, level)),

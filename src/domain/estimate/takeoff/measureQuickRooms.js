@@ -205,6 +205,7 @@ export const measureQuickRooms = (
     ],
     postCount: 0,
     openEdgeLength: 0,
+    balustradeLength: 0,
     openings: [
       ...createDoors(dwellingCount, true),
       ...quickRooms.flatMap(listRoomOpenings),

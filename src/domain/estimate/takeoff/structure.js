@@ -37,7 +37,10 @@ const listLintelTerms = level =>
 const listBeamTerms = level =>
   [
     ...level.walls.filter(wall => wall.hasBeam),
-    { length: level.openEdgeLength, thickness: MEMBER_SIZE },
+    {
+      length: level.openEdgeLength + level.balustradeLength,
+      thickness: MEMBER_SIZE,
+    },
   ].map(({ length, thickness }) => ({
     beam: length,
     width: thickness,

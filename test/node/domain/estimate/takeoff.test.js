@@ -46,9 +46,9 @@ const createBox = (wallFields, roofFields) =>
 const changeSettings = changes =>
   applyEdit(house, updateEstimateSettings, changes);
 
-const createVerandaWalls = () => [
+const createVerandaWalls = (fields = { material: 'open' }) => [
   ...createBoxWalls(),
-  ...createWallLoop(createRectangle(0, 6, 4, 8), { material: 'open' }).slice(1),
+  ...createWallLoop(createRectangle(0, 6, 4, 8), fields).slice(1),
 ];
 
 const createTwoRooms = openingTypes => {
@@ -216,6 +216,16 @@ test('a veranda adds floor, roof and posts, but no trench, wall or plaster', () 
     'metalSheets',
     'columns',
   ]);
+});
+
+test('a veranda with a low wall still has a beam under its roof', () => {
+  const project = createEstimatedPlan([
+    { walls: createVerandaWalls({ height: 1 }) },
+  ]);
+  expect(getWorkQuantity(project, 'ringBeams')).toBeCloseTo(
+    (32 + 8) * 0.2 * 0.2,
+    2,
+  );
 });
 
 test('a balcony has a rail along its open edges, and the veranda under it has none', () => {
