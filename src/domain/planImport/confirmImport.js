@@ -1,8 +1,10 @@
 /** The edits that end an import. */
 import { Refusal } from '../../utils/refusal.js';
 import { TOLERANCE } from '../geometry/point.js';
+import { replaceLevel } from '../plan/edits/document.js';
+import { updateLevel } from '../plan/edits/levels.js';
 import { numberRooms } from './nameRooms.js';
-import { placeLevel } from './placeLevel.js';
+import { getTargetLevelIndex, placeLevel } from './placeLevel.js';
 
 /** Adds the draft `level` to `project`, with the answers of the last step. */
 export const confirmImport = (
@@ -16,26 +18,20 @@ export const confirmImport = (
   if (wallHeight < minHeight - TOLERANCE) {
     return new Refusal('planImport:refusals.wallsTooLow', { limit: minHeight });
   }
-  return placeLevel(
+  const { rooms } = numberRooms(project, {
+    ...level,
+    rooms: level.rooms
+      .filter(room => room.isEnclosed)
+      .map(room => ({ ...room, name: room.name.trim() })),
+  });
+  const editedProject = placeLevel(
     { ...project, roof: { ...project.roof, type: roofType } },
-    {
-      ...level,
+    { ...level, rooms, underlay: keepsImage ? level.underlay : null },
+  );
+  return replaceLevel(
+    editedProject,
+    updateLevel(editedProject.levels[getTargetLevelIndex(project)], {
       floorHeight: wallHeight,
-      // A wall that was given its own height in the review keeps it.
-      walls: level.walls.map(wall =>
-        wall.height === level.floorHeight
-          ? { ...wall, height: wallHeight }
-          : wall,
-      ),
-      rooms: numberRooms(project, level).rooms.filter(room => room.isEnclosed),
-      underlay: keepsImage ? level.underlay : null,
-    },
+    }),
   );
 };
-
-export const removeWalls = level => ({
-  ...level,
-  walls: [],
-  openings: [],
-  rooms: [],
-});

@@ -1,5 +1,6 @@
 /** A crop is `{ x, y, width, height }` in whole pixels of the turned image. */
 import { MIN_SCALE_DISTANCE_PX } from '../../constants/limits.js';
+import { getBounds } from '../geometry/bounds.js';
 import { clamp } from '../geometry/segment.js';
 
 export const MIN_CROP_SIDE = MIN_SCALE_DISTANCE_PX;
@@ -10,6 +11,28 @@ export const createFullCrop = ({ width, height }) => ({
   width,
   height,
 });
+
+export const clampToImage = ([x, y], size) => [
+  clamp(x, 0, size.width),
+  clamp(y, 0, size.height),
+];
+
+/** Returns the crop with two opposite corners, inside an image of `size`. */
+export const createCropBetween = (corner, otherCorner, size) => {
+  const { minX, minY, maxX, maxY } = getBounds(
+    [corner, otherCorner].map(point =>
+      clampToImage(point, size).map(Math.round),
+    ),
+  );
+  const width = Math.max(MIN_CROP_SIDE, maxX - minX);
+  const height = Math.max(MIN_CROP_SIDE, maxY - minY);
+  return {
+    x: Math.min(minX, size.width - width),
+    y: Math.min(minY, size.height - height),
+    width,
+    height,
+  };
+};
 
 export const getCropBounds = ({ x, y, width, height }) => ({
   minX: x,

@@ -49,6 +49,13 @@ export const setDraftLevel = (job, level) => ({
   draft: { ...job.draft, level: reconcileLevelRooms(level), isEdited: true },
 });
 
+export const clearLevel = level => ({
+  ...level,
+  walls: [],
+  openings: [],
+  rooms: [],
+});
+
 /** Returns to the review with the existing draft, resized if the scale has changed. */
 export const resumeReview = (job, project) => {
   const factor = getMetresPerPixel(job) / job.draft.metresPerPixel;

@@ -1,6 +1,7 @@
 /** Decides which level an import becomes, and where it lies on the plan. */
 import { getBuilding } from '../building/index.js';
 import { getMidpoint, subtract } from '../geometry/point.js';
+import { linkStairs } from '../plan/edits/levels.js';
 import { findAlignment } from './findAlignment.js';
 import { translateLevel } from './transformLevel.js';
 
@@ -16,7 +17,7 @@ export const placeLevel = (project, level) => {
   const levels = [...project.levels];
   const { id, name, stairs } = levels[index] ?? level;
   levels[index] = { ...level, id, name, stairs };
-  return { ...project, levels };
+  return { ...project, levels: linkStairs(levels) };
 };
 
 const getCenter = ({ minX, minY, maxX, maxY }) =>

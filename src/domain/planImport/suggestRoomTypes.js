@@ -1,5 +1,6 @@
 /** Guesses each room's type from its size, shape and openings. Labels on the image are not read. */
 import { maxBy } from '../geometry/collections.js';
+import { getBoundaryDistance } from '../geometry/polygon.js';
 
 // Areas are in m² and widths in metres.
 const MAX_CUPBOARD_AREA = 1;
@@ -23,13 +24,17 @@ const getEquivalentWidth = ({ area, perimeter }) =>
 
 const suggestFromShape = room => {
   const doorCount = listDoors(room).length;
-  const width = getEquivalentWidth(room);
+  // Wall stubs lengthen an open-plan room's perimeter, but leave it a wide middle.
+  const width = Math.max(
+    getEquivalentWidth(room),
+    2 * getBoundaryDistance(room.labelPoint, room.polygon),
+  );
   if (room.isOutdoor || room.area < MAX_CUPBOARD_AREA) {
     return 'other';
   }
   if (
     (doorCount >= 2 && width <= MAX_CORRIDOR_WIDTH) ||
-    (doorCount >= 3 && width <= MAX_HALL_WIDTH)
+    (doorCount >= 3 && width <= MAX_HALL_WIDTH && room.area < MIN_LIVING_AREA)
   ) {
     return 'corridor';
   }

@@ -20,7 +20,6 @@ export default {
     discard: 'Discard this import',
     discardHint: 'The image and your corrections are removed',
   },
-  canvas: { zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
   source: {
     choose: 'Choose an image or a PDF',
     drop: 'or drop or paste it here',
@@ -48,7 +47,8 @@ export default {
   crop: {
     image: 'Image to crop',
     hint: 'Drag the corners around one floor. Leave out the title block and other drawings.',
-    upperHint: 'Turn it to face the same way as the level below.',
+    upperHint:
+      'Drag the corners around one floor, and turn it to face the same way as the level below.',
     turn: 'Turn',
     reset: 'Whole image',
   },
@@ -85,14 +85,14 @@ export default {
   review: {
     banner:
       'Draft — check every dimension. Curved walls and angled photos are not supported.',
-    size: '{{width}} wide × {{depth}} deep',
+    sizeLabel: 'Overall width × depth',
     noWalls: 'No walls',
     rooms_one: '{{count}} room',
     rooms_other: '{{count}} rooms',
-    setScale: 'Set the scale again',
-    setScaleHint: 'If the width or depth is wrong',
-    adjust: 'Adjust',
-    adjustTitle: 'Adjust the draft',
+    setScale: 'Set scale again',
+    adjust: 'Adjust the draft',
+    crop: 'Crop or turn again',
+    cropHint: 'If other drawings were read as walls',
     move: 'Line up with the level below',
     moveHint: 'Move the whole level with its image',
     drawHint: 'Drop the detected walls and trace your own',
@@ -102,7 +102,7 @@ export default {
       down: 'Move down',
       right: 'Move right',
     },
-    moveStep: 'Distance of each move',
+    moveStep: 'Move by {{distance}}; press to change',
   },
   rooms: {
     image: 'Rooms on the plan',
@@ -167,6 +167,5 @@ export default {
       'A door or window shown in red does not fit its wall. Resize or delete it.',
     wallsTooLow:
       'The doors and windows need walls of at least {{limit, length}}.',
-    tooManyLevels: 'A project cannot have more than {{limit}} levels.',
   },
 };

@@ -20,7 +20,6 @@ export default {
     discard: 'Abandonner cet import',
     discardHint: 'L’image et vos corrections sont supprimées',
   },
-  canvas: { zoomIn: 'Zoom avant', zoomOut: 'Zoom arrière' },
   source: {
     choose: 'Choisir une image ou un PDF',
     drop: 'ou déposez ou collez le fichier ici',
@@ -48,7 +47,8 @@ export default {
   crop: {
     image: 'Image à recadrer',
     hint: 'Faites glisser les coins autour d’un seul niveau, sans le cartouche ni les autres dessins.',
-    upperHint: 'Orientez-le comme le niveau du dessous.',
+    upperHint:
+      'Faites glisser les coins autour d’un seul niveau, et orientez-le comme celui du dessous.',
     turn: 'Pivoter',
     reset: 'Image entière',
   },
@@ -85,14 +85,14 @@ export default {
   review: {
     banner:
       'Ébauche — vérifiez chaque cote. Les murs courbes et les photos de biais ne sont pas pris en charge.',
-    size: '{{width}} de large × {{depth}}',
+    sizeLabel: 'Largeur × profondeur',
     noWalls: 'Aucun mur',
     rooms_one: '{{count}} pièce',
     rooms_other: '{{count}} pièces',
-    setScale: 'Régler à nouveau l’échelle',
-    setScaleHint: 'Si la largeur ou la profondeur est fausse',
-    adjust: 'Ajuster',
-    adjustTitle: 'Ajuster l’ébauche',
+    setScale: 'Revoir l’échelle',
+    adjust: 'Ajuster l’ébauche',
+    crop: 'Recadrer ou pivoter à nouveau',
+    cropHint: 'Si d’autres dessins ont été pris pour des murs',
     move: 'Aligner sur le niveau du dessous',
     moveHint: 'Déplacer tout le niveau avec son image',
     drawHint: 'Retirer les murs détectés et tracer les vôtres',
@@ -102,7 +102,7 @@ export default {
       down: 'Déplacer vers le bas',
       right: 'Déplacer à droite',
     },
-    moveStep: 'Distance de chaque déplacement',
+    moveStep: 'Déplacer de {{distance}} ; appuyer pour changer',
   },
   rooms: {
     image: 'Pièces du plan',
@@ -167,6 +167,5 @@ export default {
       'Une porte ou une fenêtre en rouge ne tient pas dans son mur. Redimensionnez-la ou supprimez-la.',
     wallsTooLow:
       'Les portes et les fenêtres demandent des murs d’au moins {{limit, length}}.',
-    tooManyLevels: 'Un projet ne peut pas avoir plus de {{limit}} niveaux.',
   },
 };

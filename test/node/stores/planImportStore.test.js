@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
-import { removeWalls } from '../../../src/domain/planImport/confirmImport.js';
+import { clearLevel } from '../../../src/domain/planImport/draft.js';
 import { finishJob } from '../../../src/domain/planImport/job.js';
 import {
   collectGarbage,
@@ -63,7 +63,7 @@ test('garbage collection frees the image of a discarded job', async () => {
 
 test('undo restores the draft', async () => {
   const { getState } = await startJob();
-  getState().editLevel(removeWalls(job.draft.level));
+  getState().editLevel(clearLevel(job.draft.level));
   getState().undo();
   expect(getState().job.draft.level).toEqual(job.draft.level);
 });

@@ -10,6 +10,7 @@ export { default as PdfPageImage } from '@dariyd/react-native-pdf-page-image';
 export { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 export { openSettings } from 'react-native-permissions';
 export { imageSource } from '../../../src/services/phone/imageSource.js';
+export { mediaFiles } from '../../../src/services/phone/mediaFiles.js';
 export { files, liveImages, request };
 
 jest.mock('@dr.pogodin/react-native-fs', () =>

@@ -1,0 +1,150 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { overlayStyles } from '../../constants/importTheme.js';
+import { palette, sizes } from '../../constants/theme.js';
+import { subtract } from '../../domain/geometry/point.js';
+import {
+  createCropBetween,
+  createFullCrop,
+  dragCropHandle,
+  findCropHandle,
+  getCropBounds,
+  isSameCrop,
+} from '../../domain/planImport/crop.js';
+import {
+  drawCropFrame,
+  drawCropShade,
+} from '../../domain/planImport/drawOverlays.js';
+import { getJobImageSize, turnJobImage } from '../../domain/planImport/job.js';
+import { getTargetLevelIndex } from '../../domain/planImport/placeLevel.js';
+import { useProject } from '../../hooks/useProject.js';
+import { AppText, Button, ButtonRow } from '../Common/index.js';
+import ShapeLayer from '../Plan/Canvas/ShapeLayer.js';
+import { useViewport } from '../Plan/Canvas/useViewport.js';
+import ImportCanvas, { IMAGE_SCALE_RANGE } from './ImportCanvas.js';
+import JobImage from './JobImage.js';
+import StepLayout from './StepLayout.js';
+import { usePlanImport } from './usePlanImport.js';
+
+const CropCanvas = ({ job, onChange }) => {
+  const { t } = useTranslation();
+  const viewport = useViewport(IMAGE_SCALE_RANGE);
+  const [draggedCrop, setDraggedCrop] = useState(null);
+  const strokeRef = useRef(null);
+  const size = getJobImageSize(job);
+  const fullCrop = createFullCrop(size);
+  const crop = draggedCrop ?? job.crop;
+
+  const getCropAt = point => {
+    const { origin, handle } = strokeRef.current;
+    // The whole image cannot move, so a drag inside it draws a new crop.
+    return isSameCrop(job.crop, fullCrop) && handle.every(side => side === 0)
+      ? createCropBetween(origin, point, size)
+      : dragCropHandle(job.crop, handle, subtract(point, origin), size);
+  };
+
+  const handlePress = ({ point, metresPerPixel: pixel }) => {
+    const handle = findCropHandle(
+      job.crop,
+      point,
+      (sizes.touchTarget / 2) * pixel,
+    );
+    strokeRef.current = handle && { origin: point, handle, isDrag: false };
+    return handle === null;
+  };
+
+  const handleDrag = ({ point }) => {
+    if (strokeRef.current) {
+      strokeRef.current.isDrag = true;
+      setDraggedCrop(getCropAt(point));
+    }
+  };
+
+  const endStroke = () => {
+    strokeRef.current = null;
+    setDraggedCrop(null);
+  };
+
+  const handleRelease = ({ point }) => {
+    if (strokeRef.current?.isDrag) {
+      onChange(getCropAt(point));
+    }
+    endStroke();
+  };
+
+  return (
+    <ImportCanvas
+      viewport={viewport}
+      bounds={getCropBounds(fullCrop)}
+      fitKey={job.quarterTurns}
+      label={t('planImport:crop.image')}
+      style={styles.canvas}
+      onPress={handlePress}
+      onDrag={handleDrag}
+      onRelease={handleRelease}
+      onCancel={endStroke}
+    >
+      <JobImage
+        image={job.image}
+        quarterTurns={job.quarterTurns}
+        scale={viewport.scale}
+      />
+      {viewport.scale && (
+        <ShapeLayer
+          shapes={[
+            drawCropShade('cropShade', crop, size),
+            ...drawCropFrame(crop, 1 / viewport.scale),
+          ]}
+          paints={overlayStyles}
+          viewport={viewport}
+        />
+      )}
+    </ImportCanvas>
+  );
+};
+
+const CropStep = () => {
+  const { t } = useTranslation();
+  const isUpperLevel = getTargetLevelIndex(useProject()) > 0;
+  const { job, changeJob, goToStep, updateJob } = usePlanImport();
+  const fullCrop = createFullCrop(getJobImageSize(job));
+
+  return (
+    <StepLayout
+      canvas={<CropCanvas job={job} onChange={crop => changeJob({ crop })} />}
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          onPress={() => goToStep('scale')}
+        />
+      }
+    >
+      <AppText color="textSecondary">
+        {t(isUpperLevel ? 'planImport:crop.upperHint' : 'planImport:crop.hint')}
+      </AppText>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('planImport:crop.turn')}
+          onPress={() => updateJob(turnJobImage)}
+        />
+        <Button
+          variant="secondary"
+          icon="expand-outline"
+          label={t('planImport:crop.reset')}
+          disabled={isSameCrop(job.crop, fullCrop)}
+          onPress={() => changeJob({ crop: fullCrop })}
+        />
+      </ButtonRow>
+    </StepLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  canvas: { backgroundColor: palette.text },
+});
+
+export default CropStep;

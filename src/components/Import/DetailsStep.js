@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { FLOOR_HEIGHT_RANGE } from '../../domain/plan/ranges.js';
+import { confirmImport } from '../../domain/planImport/confirmImport.js';
+import { getTargetLevelIndex } from '../../domain/planImport/placeLevel.js';
+import { useForm } from '../../hooks/useForm.js';
+import { useProject } from '../../hooks/useProject.js';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  PinnedBar,
+  RowGroup,
+  ScreenScroll,
+  SwitchRow,
+  TextField,
+} from '../Common/index.js';
+import RoofTypePicker from './RoofTypePicker.js';
+import { useFinishImport } from './useFinishImport.js';
+import { usePlanImport } from './usePlanImport.js';
+
+const DetailsStep = () => {
+  const { t } = useTranslation();
+  const project = useProject();
+  const { job } = usePlanImport();
+  const finishImport = useFinishImport();
+  const { floorHeight } =
+    project.levels[getTargetLevelIndex(project)] ?? project.levels.at(-1);
+
+  const form = useForm({
+    fields: {
+      wallHeight: {
+        type: 'length',
+        value: floorHeight,
+        range: FLOOR_HEIGHT_RANGE,
+      },
+      roofType: { type: 'choice', value: project.roof.type },
+      keepsImage: { type: 'choice', value: true },
+    },
+    onSubmit: details =>
+      finishImport(current => confirmImport(current, job.draft.level, details)),
+  });
+
+  return (
+    <>
+      <ScreenScroll>
+        <AppText color="textSecondary">{t('planImport:details.intro')}</AppText>
+        <Card>
+          <TextField
+            label={t('planImport:details.wallHeight')}
+            hint={t('planImport:details.wallHeightHint')}
+            {...form.getFieldProps('wallHeight')}
+          />
+          <RoofTypePicker {...form.getChoiceProps('roofType')} />
+        </Card>
+        <RowGroup>
+          <SwitchRow
+            title={t('planImport:details.keepImage')}
+            subtitle={t('planImport:details.keepImageHint')}
+            {...form.getChoiceProps('keepsImage')}
+          />
+        </RowGroup>
+      </ScreenScroll>
+      <PinnedBar>
+        {Boolean(form.submitError) && (
+          <Banner tone="danger" message={form.submitError} />
+        )}
+        <Button label={t('planImport:details.confirm')} onPress={form.submit} />
+      </PinnedBar>
+    </>
+  );
+};
+
+export default DetailsStep;

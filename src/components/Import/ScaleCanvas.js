@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { overlayStyles } from '../../constants/importTheme.js';
+import { getCropBounds } from '../../domain/planImport/crop.js';
+import {
+  drawCropShade,
+  drawScalePoints,
+} from '../../domain/planImport/drawOverlays.js';
+import { getJobImageSize } from '../../domain/planImport/job.js';
+import ShapeLayer from '../Plan/Canvas/ShapeLayer.js';
+import { useViewport } from '../Plan/Canvas/useViewport.js';
+import ImportCanvas, { IMAGE_SCALE_RANGE } from './ImportCanvas.js';
+import JobImage from './JobImage.js';
+import Magnifier from './Magnifier.js';
+import { useScalePointer } from './useScalePointer.js';
+
+/** Shows the whole image, since a dimension line or a scale bar often lies outside the crop. */
+const ScaleCanvas = ({ job, onChange }) => {
+  const { t } = useTranslation();
+  const viewport = useViewport(IMAGE_SCALE_RANGE);
+  const size = getJobImageSize(job);
+  const { points, focusPoint, handlers } = useScalePointer(
+    job.scalePoints,
+    size,
+    onChange,
+  );
+
+  return (
+    <>
+      <ImportCanvas
+        viewport={viewport}
+        bounds={getCropBounds(job.crop)}
+        label={t('planImport:scale.image')}
+        {...handlers}
+      >
+        <JobImage
+          image={job.image}
+          quarterTurns={job.quarterTurns}
+          scale={viewport.scale}
+        />
+        {viewport.scale && (
+          <ShapeLayer
+            shapes={[
+              drawCropShade('cropFade', job.crop, size),
+              ...drawScalePoints(points, 1 / viewport.scale),
+            ]}
+            paints={overlayStyles}
+            viewport={viewport}
+          />
+        )}
+      </ImportCanvas>
+      {viewport.scale && (
+        <Magnifier job={job} point={focusPoint} viewport={viewport} />
+      )}
+    </>
+  );
+};
+
+export default ScaleCanvas;
