@@ -1,5 +1,3 @@
-// Expo installs its own globals as it loads, so it has to load before one is replaced.
-import 'expo';
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
