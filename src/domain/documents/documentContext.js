@@ -28,7 +28,7 @@ const numberLots = lots =>
 const joinTexts = (texts, separator) => texts.filter(Boolean).join(separator);
 
 const presentMaterialList = (project, { t, formatter, settings, scope }) => {
-  const { hasEstimate, isMarginFolded } = settings;
+  const { hasEstimate, hasPrices, isMarginFolded } = settings;
   const lot = scope?.lot;
   const rows = presentMaterials(project, {
     t,
@@ -47,7 +47,8 @@ const presentMaterialList = (project, { t, formatter, settings, scope }) => {
     note: joinTexts(
       [
         t('documents:materialsNote'),
-        hasEstimate && !scope && t('documents:materialCostsNote'),
+        hasPrices && t('documents:materialCostsNote'),
+        hasEstimate && !scope && t('documents:materialsCountedNote'),
       ],
       ' ',
     ),

@@ -166,6 +166,7 @@ export default {
     openingSize: 'W × H',
     roomSize: 'Inside size',
     sill: 'Sill',
+    levelSizes: 'Wall thickness {{thicknesses}} · Floor to floor {{height}}',
     count: 'Qty',
     door: {
       title: 'Doors',
@@ -213,7 +214,8 @@ export default {
   materialsTotal: 'Materials total',
   materialsNote:
     'Quantities include waste and are rounded up to what shops sell.',
-  materialCostsNote:
+  materialCostsNote: 'Amounts are for the quantity before rounding.',
+  materialsCountedNote:
     'These materials are already counted in the lots: do not add the two totals.',
   madeWith: 'Made with Lintel.',
   yes: 'Yes',

@@ -166,6 +166,8 @@ export default {
     openingSize: 'L × H',
     roomSize: 'Dimensions',
     sill: 'Allège',
+    levelSizes:
+      'Épaisseur des murs {{thicknesses}} · Hauteur d’étage {{height}}',
     count: 'Qté',
     door: {
       title: 'Portes',
@@ -215,7 +217,8 @@ export default {
   materialsTotal: 'Total des matériaux',
   materialsNote:
     'Les quantités comprennent les pertes et sont arrondies aux conditionnements du commerce.',
-  materialCostsNote:
+  materialCostsNote: 'Les montants portent sur la quantité avant arrondi.',
+  materialsCountedNote:
     'Ces matériaux sont déjà comptés dans les lots : n’additionnez pas les deux totaux.',
   madeWith: 'Réalisé avec Lintel.',
   yes: 'Oui',

@@ -24,7 +24,7 @@ const createNumberColumn = (title, width) => ({
 
 const createScheduleTable = (
   fonts,
-  { title, columns, rows, totalRow, width },
+  { title, columns, rows, footRows = [], width },
 ) => {
   if (rows.length === 0) {
     return [];
@@ -46,7 +46,9 @@ const createScheduleTable = (
       ...bodyRows.slice(0, -1),
       stackBlocks([
         bodyRows.at(-1),
-        totalRow && createUnruledRow(totalRow, textStyles.sheetStrong),
+        ...footRows.map(cells =>
+          createUnruledRow(cells, textStyles.sheetStrong),
+        ),
       ]),
     ]),
     createSpacer(SCHEDULE_GAP),
@@ -100,6 +102,19 @@ const sortRooms = rooms =>
       second.area - first.area,
   );
 
+/** The chains have no space to print wall thicknesses. */
+const describeLevelSizes = (level, t, { formatDimension }) => {
+  const thicknesses = level.walls
+    .filter(wall => !wall.isOpen)
+    .map(wall => wall.thickness)
+    .sort((first, second) => first - second);
+  const extremes = [thicknesses[0] ?? 0, thicknesses.at(-1) ?? 0];
+  return t('documents:schedule.levelSizes', {
+    thicknesses: [...new Set(extremes.map(formatDimension))].join(' – '),
+    height: formatDimension(level.floorHeight),
+  });
+};
+
 const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
   const widths = SCHEDULE_WIDTHS[formatter.unitSystem];
   return createScheduleTable(fonts, {
@@ -116,9 +131,18 @@ const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
         [room.width, room.depth].map(formatter.formatDimension).join(' × '),
       formatter.formatArea(room.area),
     ]),
-    totalRow: [
-      { text: t('documents:sheet.floorArea'), span: 2 },
-      formatter.formatArea(level.floorArea),
+    footRows: [
+      [
+        { text: t('documents:sheet.floorArea'), span: 2 },
+        formatter.formatArea(level.floorArea),
+      ],
+      [
+        {
+          text: describeLevelSizes(level, t, formatter),
+          span: 3,
+          style: textStyles.small,
+        },
+      ],
     ],
   });
 };

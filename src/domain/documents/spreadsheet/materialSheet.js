@@ -1,4 +1,3 @@
-import { removeFloatError } from '../../estimate/rounding.js';
 import {
   arrangeCells,
   BAND,
@@ -15,50 +14,52 @@ import {
   STRONG,
 } from './cells.js';
 
-const COLUMNS = [
-  { key: 'material', width: 36 },
-  { key: 'detail', width: 24 },
-  { key: 'quantity', width: 11, isFigure: true },
-  { key: 'unit', width: 10 },
-  { key: 'unitPrice', width: 18, isMoney: true },
-  { key: 'amount', width: 18, isMoney: true },
-  { key: 'purchased', width: 11 },
-];
+/** A cost is that of the quantity before it is rounded up, so only a supplier's copy has unit prices. */
+const listColumns = ({ hasPrices }) =>
+  [
+    { key: 'material', width: 36 },
+    { key: 'detail', width: 30 },
+    { key: 'quantity', width: 11, isFigure: true },
+    { key: 'unit', width: 10 },
+    !hasPrices && { key: 'unitPrice', width: 14, isMoney: true },
+    { key: 'amount', width: 18, isMoney: true },
+    { key: 'purchased', width: 11 },
+  ].filter(Boolean);
 
-const createMaterialRow = (context, row, rowNumber) =>
-  arrangeCells(COLUMNS, {
+const createMaterialRow = (context, columns, row, rowNumber) => {
+  const formula = context.settings.hasPrices
+    ? undefined
+    : createProductFormula(
+        context,
+        ['quantity', 'unitPrice'].map(key =>
+          getAddress(columns, key, rowNumber),
+        ),
+      );
+  return arrangeCells(columns, {
     material: createTextCell(row.name),
     detail: createTextCell(row.note, MUTED),
     quantity: createQuantityCell(row.quantity),
     unit: createTextCell(row.unit),
-    unitPrice: createUnitPriceCell(
-      context,
-      removeFloatError(row.cost / row.quantity || 0),
-    ),
-    amount: createMoneyCell(context, row.cost, {
-      formula: createProductFormula(
-        context,
-        ['quantity', 'unitPrice'].map(key =>
-          getAddress(COLUMNS, key, rowNumber),
-        ),
-      ),
-    }),
+    unitPrice: createUnitPriceCell(context),
+    amount: createMoneyCell(context, row.cost, { formula }),
     purchased: createTextCell(row.purchased ? context.t('documents:yes') : ''),
   });
+};
 
 export const createMaterialSheet = context => {
   const { t, materials, markTotal } = context;
-  const rows = createHeadRows(context, COLUMNS, materials.title);
-  const firstAddress = getAddress(COLUMNS, 'amount', rows.length + 1);
+  const columns = listColumns(context.settings);
+  const rows = createHeadRows(context, columns, materials.title);
+  const firstAddress = getAddress(columns, 'amount', rows.length + 1);
   for (const [name, groupRows] of materials.groups) {
-    rows.push(createFullWidthRow(COLUMNS, name, BAND));
+    rows.push(createFullWidthRow(columns, name, BAND));
     for (const row of groupRows) {
-      rows.push(createMaterialRow(context, row, rows.length + 1));
+      rows.push(createMaterialRow(context, columns, row, rows.length + 1));
     }
   }
-  const formula = `SUM(${firstAddress}:${getAddress(COLUMNS, 'amount', rows.length)})`;
+  const formula = `SUM(${firstAddress}:${getAddress(columns, 'amount', rows.length)})`;
   rows.push(
-    arrangeCells(COLUMNS, {
+    arrangeCells(columns, {
       material: createTextCell(
         markTotal(t('documents:materialsTotal')),
         STRONG,
@@ -68,7 +69,7 @@ export const createMaterialSheet = context => {
   );
   return createSheet(context, {
     name: t('documents:sheetNames.materials'),
-    columns: COLUMNS,
+    columns: columns,
     rows,
     notes: [materials.note],
   });
