@@ -107,7 +107,7 @@ export const sceneLights = {
     ambientIntensity: 2.1,
     sun: '#FFF3DE',
     sunIntensity: 2.1,
-    fillIntensity: 0.45,
+    fillIntensity: 0.75,
   },
   indoor: {
     sky: '#F6F8FF',

@@ -128,7 +128,7 @@ test('a snapshot is cropped to landscape and leaves no temporary image', async (
 
   const [snapshot] = (await readProject()).snapshots;
   const { width, height } = jpeg.decode(
-    await services.mediaRepository.readJpeg(snapshot.mediaId),
+    await services.mediaFiles.read(snapshot.mediaId),
   );
   expect(snapshot).toMatchObject({ width, height });
   expect(width / height).toBe(1.5);

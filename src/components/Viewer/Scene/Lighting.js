@@ -15,7 +15,7 @@ const GARDEN_WIDTH = 11;
 
 // The sun is placed from the front of the house, so that the entrance is always lit.
 const SUN_BEARING_DEG = 42;
-const FILL_BEARING_DEG = -112;
+const FILL_BEARING_DEG = -146;
 const SUN_ALTITUDES_DEG = { overview: 34, openModel: 58, eyeLevel: 34 };
 
 const getLightPosition = (site, bearing, altitude, distance) => {

@@ -7,7 +7,11 @@ import {
   interpolate,
   TOLERANCE,
 } from '../../geometry/point.js';
-import { getOrientedBox, getPolygonEdges } from '../../geometry/polygon.js';
+import {
+  getBoundaryDistance,
+  getOrientedBox,
+  getPolygonEdges,
+} from '../../geometry/polygon.js';
 import {
   createRegion,
   getRegionArea,
@@ -26,6 +30,9 @@ const MAX_SKELETON_VERTEX_COUNT = 120;
 
 // An outline that fills this much of its bounding rectangle is gabled with a single ridge.
 const SINGLE_RIDGE_FILL_RATIO = 0.88;
+
+// A deeper notch, as in a U, would cut into that ridge.
+const MAX_SETBACK_RATIO = 0.3;
 
 // One ridge over a wider span, eave to eave, would tower over a house with wings.
 const MAX_RIDGE_SPAN = 13;
@@ -160,9 +167,13 @@ const computeHipSlopes = outline =>
     : null;
 
 /** Returns slopes with a ridge along each wing, or null where a single ridge suits the outline better. */
-const computeCrossGableSlopes = (outline, box) => {
+const computeCrossGableSlopes = (outline, box, rectangle) => {
+  const maxSetback = MAX_SETBACK_RATIO * Math.min(box.width, box.depth);
   const isNearlyRectangular =
     outline.holes.length === 0 &&
+    outline.outer.every(
+      corner => getBoundaryDistance(corner, rectangle) <= maxSetback,
+    ) &&
     getRegionArea(outline) >= SINGLE_RIDGE_FILL_RATIO * box.width * box.depth;
   const hipSlopes =
     isNearlyRectangular && outline.outer.length === 4
@@ -185,7 +196,7 @@ export const createSlopes = (outline, { type, ridgeDirection, overhang }) => {
   const wingSlopes =
     ridgeDirection === 'crosswise'
       ? null
-      : computeCrossGableSlopes(outline, box);
+      : computeCrossGableSlopes(outline, box, rectangle);
   return (
     wingSlopes ??
     createParallelRidgeSlopes(rectangle, getRings(outline).flat(), overhang)

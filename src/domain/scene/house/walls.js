@@ -72,6 +72,7 @@ const listFaces = (level, wall) => [
 /** Adds one stretch of a side as a grid, less the cells that an opening cuts out. */
 const addPanel = (mesh, surface, wall, stretch, [bottom, top]) => {
   const { from, to, side, lateralOffset, elevation, isIndoor } = stretch;
+  const ceilingHeight = isIndoor ? wall.height : Infinity;
   const cuts = wall.cuts.filter(cut => getIntervalOverlap(cut, stretch) > 0);
   const offsets = listStops(from, to, [
     ...(isIndoor ? [from + SHADE_WIDTH, to - SHADE_WIDTH] : []),
@@ -79,7 +80,7 @@ const addPanel = (mesh, surface, wall, stretch, [bottom, top]) => {
   ]);
   const heights = listStops(bottom, top, [
     SHADE_WIDTH,
-    wall.height - SHADE_WIDTH,
+    ceilingHeight - SHADE_WIDTH,
     ...cuts.flatMap(cut => [cut.bottom, cut.top]),
   ]);
   const isCutOut = (column, row) => {
@@ -102,7 +103,7 @@ const addPanel = (mesh, surface, wall, stretch, [bottom, top]) => {
       const index = batch.vertexCount;
       const color = scaleColor(
         surface.color,
-        brightness * getBorderBrightness(height, 0, wall.height),
+        brightness * getBorderBrightness(height, 0, ceilingHeight),
       );
       addVertex(batch, point[0], point[1], elevation + height, normal, color);
       if (column > 0 && row > 0 && !isCutOut(column, row)) {

@@ -111,6 +111,13 @@ test('a gable roof on a T has three gables and two valleys', () => {
   expect(roof.edges.filter(edge => edge.kind === 'valley')).toHaveLength(2);
 });
 
+test('a gable roof on a narrow U has a gable at the end of each wing only', () => {
+  const outline = parsePolygon(
+    '0,0 15,0 15,11 9.5,11 9.5,5.5 5.5,5.5 5.5,11 0,11',
+  );
+  expect(buildRoof([outline], { type: 'gable' }).gables).toHaveLength(2);
+});
+
 test('a flat roof has a parapet along the outer walls', () => {
   expect(buildRoof([RECTANGLE], { type: 'flat' })).toMatchObject({
     slopeArea: expect.closeTo(77),
