@@ -11,6 +11,9 @@ export const MARKER_COLOR = editorStyles.guide.stroke;
 
 export const importSizes = { magnifier: 116, magnification: 3, stepDot: 6 };
 
+/** In points per image pixel. */
+export const IMAGE_SCALE_RANGE = { min: 0.01, max: 12 };
+
 export const REVIEW_UNDERLAY_OPACITY = 0.7;
 
 /** The draft is in colour, so that whatever is still black in the image was missed. */

@@ -33,6 +33,7 @@ import { createTouchscreen } from '../support/browser/touch.js';
 import {
   createHouseLevel,
   drawHouseImage,
+  toCanvasPoint,
   turnImage,
 } from '../support/importFixtures.js';
 import { degradeAsPhoto, encodeJpeg, encodePng } from '../support/planImage.js';
@@ -115,7 +116,7 @@ test('the scale is the same after a crop and a zoom', async () => {
     [90, 85],
     [840, 590],
   ]);
-  const [pivot] = await toPagePixels(page, [150, 260]);
+  const [pivot] = await toPagePixels(page, toCanvasPoint([150, 260]));
   await (
     await createTouchscreen(page)
   ).dragFingers(
@@ -154,7 +155,7 @@ test('a finger on the image shows the magnifier', async () => {
   await chooseAndCrop(page, HOUSE.bytes);
   await (
     await createTouchscreen(page)
-  ).press(...(await toPagePixels(page, [120, 120])));
+  ).press(...(await toPagePixels(page, toCanvasPoint([120, 120]))));
   await readViewport(page);
   expect(
     await page

@@ -13,6 +13,7 @@ import {
   createScaledJob,
   drawHouseImage,
   MEDIA_ID,
+  toCanvasPoint,
 } from '../support/importFixtures.js';
 import { createMemoryDatabase } from '../support/memoryDatabase.js';
 import {
@@ -88,8 +89,8 @@ test('a camera photo becomes a plan at the marked scale', async () => {
   await pressButton('Take a photo');
   await pressButton('Continue');
   await layOutImage();
-  await tapPlan(scaledJob.scalePoints[0]);
-  await tapPlan(scaledJob.scalePoints[1]);
+  await tapPlan(toCanvasPoint(scaledJob.scalePoints[0]));
+  await tapPlan(toCanvasPoint(scaledJob.scalePoints[1]));
   fireEvent.changeText(screen.getByLabelText('Real length'), '4');
   await pressButton('Detect walls');
   await screen.findByText(
@@ -128,7 +129,7 @@ test('dragging a corner crops the image', async () => {
     job: { ...scaledJob, step: 'crop' },
   });
   await layOutImage();
-  await dragOnPlan([0, 0], [50, 40]);
+  await dragOnPlan([0, 0], toCanvasPoint([50, 40]));
   expect((await readJob()).crop).toMatchObject({ x: 50, y: 40 });
 });
 

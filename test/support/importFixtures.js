@@ -1,6 +1,10 @@
 /** A two-room house, and import jobs and files that show it. */
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 
+import { getBaseScale } from '../../src/components/Plan/Canvas/viewportMath.js';
+import { PLAN_SCALE_RANGE } from '../../src/constants/drawingTheme.js';
+import { IMAGE_SCALE_RANGE } from '../../src/constants/importTheme.js';
+import { scale } from '../../src/domain/geometry/point.js';
 import { completeDetection } from '../../src/domain/planImport/draft.js';
 import { createJob, startDetection } from '../../src/domain/planImport/job.js';
 import {
@@ -29,6 +33,13 @@ export const createHouseLevel = () => {
 
 export const drawHouseImage = options =>
   drawPlanImage(createHouseLevel(), { metresPerPixel: 0.01, ...options });
+
+/** Converts an image pixel for the steps of planActions.js, which assume the plan canvas's base scale. */
+export const toCanvasPoint = pixel =>
+  scale(
+    pixel,
+    getBaseScale(IMAGE_SCALE_RANGE) / getBaseScale(PLAN_SCALE_RANGE),
+  );
 
 /** A job on a 1000 x 800 px image, at 100 px to the metre. */
 export const createScaledJob = (project, fields) => ({

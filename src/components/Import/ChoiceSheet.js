@@ -1,7 +1,7 @@
 import { ListRow, RowGroup, Sheet } from '../Common/index.js';
 
 /** A sheet of `choices`, which are props of a `ListRow`. Choosing one closes it. */
-const ChoiceSheet = ({ title, choices, onClose }) => (
+const ChoiceSheet = ({ title, choices, onClose, children }) => (
   <Sheet title={title} onClose={onClose}>
     <RowGroup>
       {choices.map(({ onPress, ...rowProps }) => (
@@ -16,6 +16,7 @@ const ChoiceSheet = ({ title, choices, onClose }) => (
         />
       ))}
     </RowGroup>
+    {children}
   </Sheet>
 );
 

@@ -1,9 +1,12 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { overlayStyles } from '../../constants/importTheme.js';
-import { palette, sizes } from '../../constants/theme.js';
+import {
+  IMAGE_SCALE_RANGE,
+  overlayStyles,
+} from '../../constants/importTheme.js';
+import { palette, sizes, spacing } from '../../constants/theme.js';
 import { subtract } from '../../domain/geometry/point.js';
 import {
   createCropBetween,
@@ -20,10 +23,10 @@ import {
 import { getJobImageSize, turnJobImage } from '../../domain/planImport/job.js';
 import { getTargetLevelIndex } from '../../domain/planImport/placeLevel.js';
 import { useProject } from '../../hooks/useProject.js';
-import { AppText, Button, ButtonRow } from '../Common/index.js';
+import { AppText, Button, ButtonRow, IconButton } from '../Common/index.js';
 import ShapeLayer from '../Plan/Canvas/ShapeLayer.js';
 import { useViewport } from '../Plan/Canvas/useViewport.js';
-import ImportCanvas, { IMAGE_SCALE_RANGE } from './ImportCanvas.js';
+import ImportCanvas from './ImportCanvas.js';
 import JobImage from './JobImage.js';
 import StepLayout from './StepLayout.js';
 import { usePlanImport } from './usePlanImport.js';
@@ -115,36 +118,42 @@ const CropStep = () => {
     <StepLayout
       canvas={<CropCanvas job={job} onChange={crop => changeJob({ crop })} />}
       footer={
-        <Button
-          label={t('common:actions.continue')}
-          onPress={() => goToStep('scale')}
-        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={t('planImport:crop.turn')}
+            onPress={() => updateJob(turnJobImage)}
+          />
+          <Button
+            label={t('common:actions.continue')}
+            onPress={() => goToStep('scale')}
+          />
+        </ButtonRow>
       }
     >
-      <AppText color="textSecondary">
-        {t(isUpperLevel ? 'planImport:crop.upperHint' : 'planImport:crop.hint')}
-      </AppText>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="refresh"
-          label={t('planImport:crop.turn')}
-          onPress={() => updateJob(turnJobImage)}
-        />
-        <Button
-          variant="secondary"
-          icon="expand-outline"
+      <View style={styles.hintRow}>
+        <AppText variant="label" style={styles.hint}>
+          {t(
+            isUpperLevel ? 'planImport:crop.upperHint' : 'planImport:crop.hint',
+          )}
+        </AppText>
+        <IconButton
+          variant="tint"
+          icon="arrow-undo-outline"
           label={t('planImport:crop.reset')}
           disabled={isSameCrop(job.crop, fullCrop)}
           onPress={() => changeJob({ crop: fullCrop })}
         />
-      </ButtonRow>
+      </View>
     </StepLayout>
   );
 };
 
 const styles = StyleSheet.create({
   canvas: { backgroundColor: palette.text },
+  hintRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  hint: { flex: 1 },
 });
 
 export default CropStep;

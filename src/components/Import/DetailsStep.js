@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FLOOR_HEIGHT_RANGE } from '../../domain/plan/ranges.js';
@@ -23,24 +24,39 @@ import { usePlanImport } from './usePlanImport.js';
 const DetailsStep = () => {
   const { t } = useTranslation();
   const project = useProject();
-  const { job } = usePlanImport();
+  const { job, updateJob } = usePlanImport();
   const finishImport = useFinishImport();
   const { floorHeight } =
     project.levels[getTargetLevelIndex(project)] ?? project.levels.at(-1);
+
+  const details = {
+    wallHeight: floorHeight,
+    roofType: project.roof.type,
+    keepsImage: true,
+    ...job.details,
+  };
 
   const form = useForm({
     fields: {
       wallHeight: {
         type: 'length',
-        value: floorHeight,
+        value: details.wallHeight,
         range: FLOOR_HEIGHT_RANGE,
       },
-      roofType: { type: 'choice', value: project.roof.type },
-      keepsImage: { type: 'choice', value: true },
+      roofType: { type: 'choice', value: details.roofType },
+      keepsImage: { type: 'choice', value: details.keepsImage },
     },
-    onSubmit: details =>
-      finishImport(current => confirmImport(current, job.draft.level, details)),
+    onSubmit: values =>
+      finishImport(current => confirmImport(current, job.draft.level, values)),
   });
+
+  const { wallHeight = details.wallHeight, roofType, keepsImage } = form.values;
+  useEffect(() => {
+    updateJob(current => ({
+      ...current,
+      details: { wallHeight, roofType, keepsImage },
+    }));
+  }, [wallHeight, roofType, keepsImage, updateJob]);
 
   return (
     <>
@@ -51,6 +67,8 @@ const DetailsStep = () => {
             label={t('planImport:details.wallHeight')}
             hint={t('planImport:details.wallHeightHint')}
             {...form.getFieldProps('wallHeight')}
+            // The keyboard's Done key must not confirm before the roof is chosen.
+            onSubmitEditing={undefined}
           />
           <RoofTypePicker {...form.getChoiceProps('roofType')} />
         </Card>

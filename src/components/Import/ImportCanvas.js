@@ -23,9 +23,6 @@ export const CANVAS_INSETS = {
   bottom: sizes.touchTarget + spacing.xl,
 };
 
-/** In points per image pixel. */
-export const IMAGE_SCALE_RANGE = { min: 0.01, max: 12 };
-
 /** A `PanZoomView` with zoom buttons. It fits `bounds` at first, and again when its width or `fitKey` changes. */
 const ImportCanvas = ({ viewport, bounds, fitKey, ...panZoomProps }) => {
   const { t } = useTranslation();

@@ -74,7 +74,7 @@ const ImportHeader = () => {
   const leaveAction = {
     icon: 'close',
     label: t('planImport:leave.action'),
-    onPress: () => setIsLeaving(true),
+    onPress: () => (job ? setIsLeaving(true) : navigation.goBack()),
   };
 
   return (
@@ -89,11 +89,11 @@ const ImportHeader = () => {
         subtitle={
           // While the import finishes, the project already holds the level.
           status !== 'finishing' &&
-          `${getLevelName(project.levels[levelIndex] ?? {}, levelIndex, t)} · ${project.name}`
+          getLevelName(project.levels[levelIndex] ?? {}, levelIndex, t)
         }
         onBack={goBack}
         trailing={<StepDots stepIndex={stepIndex} />}
-        actions={job ? [leaveAction] : []}
+        actions={[leaveAction]}
       />
       {isLeaving && <LeaveSheet onClose={() => setIsLeaving(false)} />}
     </>
@@ -101,7 +101,7 @@ const ImportHeader = () => {
 };
 
 const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', gap: spacing.xs, paddingRight: spacing.sm },
+  dots: { flexDirection: 'row', gap: spacing.xs },
   dot: {
     width: importSizes.stepDot,
     height: importSizes.stepDot,

@@ -17,6 +17,7 @@ import { createLevelEdit } from '../../stores/planEditorStore.js';
 import { Button, IconButton } from '../Common/index.js';
 import { useEditorActions, useEditorContext } from '../Plan/usePlanEditor.js';
 import ChoiceSheet from './ChoiceSheet.js';
+import ReviewGuide from './ReviewGuide.js';
 import { usePlanImport } from './usePlanImport.js';
 
 const MOVES = {
@@ -146,7 +147,9 @@ const ReviewTopBar = () => {
           title={t('planImport:review.adjust')}
           choices={choices}
           onClose={() => setIsMenuOpen(false)}
-        />
+        >
+          <ReviewGuide />
+        </ChoiceSheet>
       )}
     </View>
   );

@@ -16,6 +16,7 @@ import { useToast } from '../../hooks/useToast.js';
 import { AppText, Banner, Button } from '../Common/index.js';
 import PlanWorkspace from '../Plan/PlanWorkspace.js';
 import { useEditorActions, useEditorContext } from '../Plan/usePlanEditor.js';
+import { ReviewGuidePanel } from './ReviewGuide.js';
 import ReviewTopBar from './ReviewTopBar.js';
 import { usePlanImport } from './usePlanImport.js';
 
@@ -84,6 +85,7 @@ const ReviewWorkspace = () => {
         tracingPaints={reviewStyles}
         isAboveBar={hasBottomBar}
         topBar={<ReviewTopBar />}
+        overview={<ReviewGuidePanel />}
       />
       {hasBottomBar && (
         <ReviewSummary

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PLAN_SCALE_RANGE } from '../../constants/drawingTheme.js';
 import { overlayStyles } from '../../constants/importTheme.js';
 import { findRoomAt } from '../../domain/building/index.js';
 import { drawNamedRooms } from '../../domain/planImport/drawOverlays.js';
@@ -11,13 +12,12 @@ import { useViewport } from '../Plan/Canvas/useViewport.js';
 import ImportCanvas, { CANVAS_INSETS } from './ImportCanvas.js';
 
 // In points per metre.
-const SCALE_RANGE = { min: 0.5, max: 400 };
 const READABLE_SCALE = 28;
 
 /** The rooms of a building `level` over the image, whose own labels stay readable. */
 const RoomsCanvas = ({ level, selectedRoom, onSelect }) => {
   const { t } = useTranslation();
-  const viewport = useViewport(SCALE_RANGE);
+  const viewport = useViewport(PLAN_SCALE_RANGE);
   const { controls, scale, size } = viewport;
 
   const revealSelection = useEffectEvent(canZoomIn => {

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { overlayStyles } from '../../constants/importTheme.js';
+import {
+  IMAGE_SCALE_RANGE,
+  overlayStyles,
+} from '../../constants/importTheme.js';
 import { getCropBounds } from '../../domain/planImport/crop.js';
 import {
   drawCropShade,
@@ -9,7 +12,7 @@ import {
 import { getJobImageSize } from '../../domain/planImport/job.js';
 import ShapeLayer from '../Plan/Canvas/ShapeLayer.js';
 import { useViewport } from '../Plan/Canvas/useViewport.js';
-import ImportCanvas, { IMAGE_SCALE_RANGE } from './ImportCanvas.js';
+import ImportCanvas from './ImportCanvas.js';
 import JobImage from './JobImage.js';
 import Magnifier from './Magnifier.js';
 import { useScalePointer } from './useScalePointer.js';

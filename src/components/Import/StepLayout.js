@@ -51,9 +51,10 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });
 
 export default StepLayout;

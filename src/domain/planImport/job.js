@@ -28,6 +28,7 @@ export const createJob = (projectId, image) => ({
   scalePoints: [],
   knownLength: null,
   draft: null,
+  details: null,
 });
 
 export const getJobImageSize = job =>

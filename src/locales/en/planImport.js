@@ -46,11 +46,10 @@ export default {
   },
   crop: {
     image: 'Image to crop',
-    hint: 'Drag the corners around one floor. Leave out the title block and other drawings.',
-    upperHint:
-      'Drag the corners around one floor, and turn it to face the same way as the level below.',
+    hint: 'Drag the corners around one floor, without the title block.',
+    upperHint: 'Crop to one floor, turned the same way as the level below.',
     turn: 'Turn',
-    reset: 'Whole image',
+    reset: 'Reset the crop',
   },
   scale: {
     image: 'Image on which to mark two points',
@@ -96,6 +95,25 @@ export default {
     move: 'Line up with the level below',
     moveHint: 'Move the whole level with its image',
     drawHint: 'Drop the detected walls and trace your own',
+    guideTitle: 'What to check',
+    guide: {
+      walls: {
+        title: 'Walls',
+        hint: 'Draw any that are not blue, and delete false ones.',
+      },
+      doors: {
+        title: 'Doors',
+        hint: 'Select one to turn it into a window or a passage.',
+      },
+      windows: {
+        title: 'Windows',
+        hint: 'They start at a usual height, which you can change.',
+      },
+      rooms: {
+        title: 'Rooms',
+        hint: 'A room with no tint has a gap in its walls.',
+      },
+    },
     moves: {
       left: 'Move left',
       up: 'Move up',

@@ -1,10 +1,10 @@
 export default {
   steps: {
     source: 'Importer un plan',
-    crop: 'Recadrer et pivoter',
+    crop: 'Recadrer',
     scale: 'Régler l’échelle',
     review: 'Vérifier l’ébauche',
-    rooms: 'Nommer les pièces',
+    rooms: 'Noms des pièces',
     details: 'Hauteur et toit',
   },
   stepCount: 'Étape {{number}} sur {{total}}',
@@ -24,7 +24,7 @@ export default {
     choose: 'Choisir une image ou un PDF',
     drop: 'ou déposez ou collez le fichier ici',
     formats: 'JPEG, PNG, WebP ou PDF, jusqu’à 50 Mo',
-    camera: 'Prendre une photo',
+    camera: 'Photo',
     gallery: 'Ouvrir la galerie',
     openSettings: 'Ouvrir les réglages',
     opening: 'Ouverture du fichier…',
@@ -46,11 +46,10 @@ export default {
   },
   crop: {
     image: 'Image à recadrer',
-    hint: 'Faites glisser les coins autour d’un seul niveau, sans le cartouche ni les autres dessins.',
-    upperHint:
-      'Faites glisser les coins autour d’un seul niveau, et orientez-le comme celui du dessous.',
+    hint: 'Cadrez un seul niveau, sans le cartouche ni les autres dessins.',
+    upperHint: 'Cadrez un seul niveau, orienté comme celui du dessous.',
     turn: 'Pivoter',
-    reset: 'Image entière',
+    reset: 'Annuler le recadrage',
   },
   scale: {
     image: 'Image sur laquelle placer deux points',
@@ -96,6 +95,25 @@ export default {
     move: 'Aligner sur le niveau du dessous',
     moveHint: 'Déplacer tout le niveau avec son image',
     drawHint: 'Retirer les murs détectés et tracer les vôtres',
+    guideTitle: 'À vérifier',
+    guide: {
+      walls: {
+        title: 'Murs',
+        hint: 'Tracez ceux qui ne sont pas bleus, supprimez les faux.',
+      },
+      doors: {
+        title: 'Portes',
+        hint: 'Choisissez-en une pour en faire une fenêtre ou un passage.',
+      },
+      windows: {
+        title: 'Fenêtres',
+        hint: 'Elles ont une hauteur courante, que vous pouvez changer.',
+      },
+      rooms: {
+        title: 'Pièces',
+        hint: 'Une pièce sans teinte a un vide dans ses murs.',
+      },
+    },
     moves: {
       left: 'Déplacer à gauche',
       up: 'Déplacer vers le haut',
@@ -120,8 +138,7 @@ export default {
     },
   },
   details: {
-    intro:
-      'Un plan ne montre pas ces deux éléments, et l’estimation en a besoin.',
+    intro: 'Un plan ne montre pas ces deux éléments, et le devis en a besoin.',
     wallHeight: 'Hauteur des murs',
     wallHeightHint: 'Du sol au sommet du mur.',
     roofType: 'Type de toit',

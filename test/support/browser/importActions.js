@@ -1,5 +1,6 @@
 /** Steps of the plan import. Points are `[x, y]` in pixels of the image as the app shows it. */
 import { TABLES } from '../../../src/services/storage/tables.js';
+import { toCanvasPoint } from '../importFixtures.js';
 import { createFinalizedProject } from '../storedProjects.js';
 import { pressButton } from './actions.js';
 import { dragOnPlan, tapPlan } from './planActions.js';
@@ -39,7 +40,7 @@ export const chooseAndCrop = async (page, bytes, cropCorners) => {
   await chooseImportFile(page, bytes);
   await waitForStep(page, 'Crop and turn');
   if (cropCorners) {
-    await dragOnPlan(page, ...cropCorners);
+    await dragOnPlan(page, ...cropCorners.map(toCanvasPoint));
   }
   await pressButton(page, 'Continue');
   await waitForStep(page, 'Set the scale');
@@ -47,7 +48,7 @@ export const chooseAndCrop = async (page, bytes, cropCorners) => {
 
 export const submitScale = async (page, points, length) => {
   for (const point of points) {
-    await tapPlan(page, point);
+    await tapPlan(page, toCanvasPoint(point));
   }
   await page.getByLabel('Real length').fill(length);
   await pressButton(page, /^(Detect walls|Continue)$/);
