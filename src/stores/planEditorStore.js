@@ -1,12 +1,11 @@
 import throttle from 'lodash.throttle';
 import { createStore } from 'zustand/vanilla';
 
-import { checkEdit } from '../domain/plan/edits/checkEdit.js';
-import { replaceLevel } from '../domain/plan/edits/document.js';
 import {
   DEFAULT_SETTINGS,
   getEditorContext,
 } from '../domain/plan/editorContext.js';
+import { checkEdit } from '../domain/plan/edits/checkEdit.js';
 import { deleteElement, moveElement } from '../domain/plan/elements.js';
 import { getTolerances } from '../domain/plan/snapping/tolerances.js';
 import { TOOLS } from '../domain/plan/tools/index.js';
@@ -84,7 +83,10 @@ export const createPlanEditorStore = ({
       }
       set({ preview: { ...preview, pointer } });
     };
-    const previewThrottled = throttle(previewStroke, PREVIEW_INTERVAL_MS);
+    // With a leading call, moves that queue up behind a slow render would each be recomputed.
+    const previewThrottled = throttle(previewStroke, PREVIEW_INTERVAL_MS, {
+      leading: false,
+    });
 
     const clearPreview = () => {
       previewThrottled.cancel();
@@ -142,7 +144,16 @@ export const createPlanEditorStore = ({
       /** Increases when the panel's form has to forget what was typed. */
       formVersion: 0,
 
-      setTool: name => resetTool({ toolName: name }),
+      setTool: name => {
+        // Left on after a veranda, open sides would silently leave the next walls out of the estimate.
+        if (
+          name !== get().toolName &&
+          get().settings.wall.material === 'open'
+        ) {
+          get().updateSettings('wall', { material: 'default' });
+        }
+        resetTool({ toolName: name });
+      },
       setToolState: toolState => set({ toolState }),
       setLevel: id => resetTool({ levelId: id }),
       /** Opens the level that differs from `previousProject`, so that an Undo is never out of sight. */
@@ -182,15 +193,17 @@ export const createPlanEditorStore = ({
           return false;
         }
         const draggedStroke = { ...stroke, point: pointer.point, isDrag: true };
-        if (!stroke.isDrag) {
-          if (trackStroke(draggedStroke, pointer).isPan) {
-            clearPreview();
-            return true;
-          }
-          savePendingEdit();
+        if (stroke.isDrag) {
+          previewThrottled(draggedStroke, pointer);
+          return false;
         }
+        if (trackStroke(draggedStroke, pointer).isPan) {
+          clearPreview();
+          return true;
+        }
+        savePendingEdit();
         stroke = draggedStroke;
-        previewThrottled(stroke, pointer);
+        previewStroke(stroke, pointer);
         return false;
       },
 
@@ -280,7 +293,3 @@ export const createPlanEditorStore = ({
       },
     };
   });
-
-/** Makes an editor edit of `editLevel(documentLevel, context)`. */
-export const createLevelEdit = editLevel => context =>
-  replaceLevel(context.project, editLevel(context.level.source, context));

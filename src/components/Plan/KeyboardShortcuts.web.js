@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import { scale } from '../../domain/geometry/point.js';
-import { ZOOM_FACTOR } from './Tools/ViewControls.js';
 import { TYPED_INPUT_ID } from './Tools/InlineField.js';
+import { ZOOM_FACTOR } from './Tools/ViewControls.js';
 import { useEditorContext, useEditorStore } from './usePlanEditor.js';
 
 const TOOL_NAMES_BY_KEY = {

@@ -1,6 +1,6 @@
 import { WALL_LENGTH_RANGE } from '../../constants/limits.js';
+import { createLevelEdit } from '../../domain/plan/edits/document.js';
 import { useForm } from '../../hooks/useForm.js';
-import { createLevelEdit } from '../../stores/planEditorStore.js';
 import { isRefusal } from '../../utils/refusal.js';
 import { FormSheet, TextField } from '../Common/index.js';
 import { useEditorActions } from './usePlanEditor.js';

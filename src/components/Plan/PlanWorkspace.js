@@ -14,8 +14,6 @@ import ToolDock from './Tools/ToolDock.js';
 import ViewControls from './Tools/ViewControls.js';
 import { useEditorContext } from './usePlanEditor.js';
 
-const UNDERLAY_OPACITY = 0.4;
-
 const useMeasuredHeight = () => {
   const [height, setHeight] = useState(0);
   // A screen under the top one has no size in browsers.
@@ -32,7 +30,7 @@ const useMeasuredHeight = () => {
  */
 const PlanWorkspace = ({
   toolNames = TOOL_NAMES,
-  underlayOpacity = UNDERLAY_OPACITY,
+  underlayOpacity,
   tracingPaints,
   hasFurniture = false,
   isAboveBar = false,

@@ -81,7 +81,13 @@ const measureWall = (wall, level, point) => {
   ];
 };
 
-const measureOpening = ({ id, wallId, offset, width, swingSide }, level) => {
+const measureOpening = (
+  { id, wallId, offset, width, swingSide, problem },
+  level,
+) => {
+  if (problem) {
+    return [];
+  }
   const wall = level.wallsById.get(wallId);
   const bay = findBay(wall, offset + width / 2);
   const side = wall.outerSide || -swingSide;

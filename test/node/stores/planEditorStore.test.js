@@ -3,9 +3,9 @@ import { expect } from 'expect';
 
 import { getBuilding } from '../../../src/domain/building/index.js';
 import { summarizeEstimate } from '../../../src/domain/estimate/summarizeEstimate.js';
+import { createLevelEdit } from '../../../src/domain/plan/edits/document.js';
 import { addLevel } from '../../../src/domain/plan/edits/levels.js';
 import { updateRoom } from '../../../src/domain/plan/edits/rooms.js';
-import { createLevelEdit } from '../../../src/stores/planEditorStore.js';
 import { openEditor, openEditorWithRooms } from '../../support/planEditor.js';
 
 const typeRoomWidth = width => {
@@ -122,4 +122,12 @@ test('a nudge moves the selected wall by exactly that much', () => {
   editor.tap([5.1, 2]);
   editor.actions.nudgeSelection([0.01, 0]);
   expect(editor.getAreas()).toEqual([20.04]);
+});
+
+test('open sides end when the tool changes', () => {
+  const editor = openEditor();
+  editor.actions.setTool('room');
+  editor.actions.updateSettings('wall', { material: 'open' });
+  editor.dragWith('wall', [0, 0], [3, 0]);
+  expect(editor.findWall([0, 0]).isOpen).toBe(false);
 });

@@ -22,6 +22,9 @@ import ShapeLayer from './ShapeLayer.js';
 import UnderlayImage from './UnderlayImage.js';
 import { usePlanScene } from './usePlanScene.js';
 
+// The image is strong enough to trace while drawing, and otherwise leaves the labels legible.
+const UNDERLAY_OPACITIES = { selecting: 0.2, drawing: 0.6 };
+
 const GridLayer = ({ viewport, unitSystem }) => {
   const { paintedBounds, scale } = viewport;
   const shapes = useMemo(
@@ -98,7 +101,10 @@ const PlanCanvas = ({
           <UnderlayImage
             underlay={underlay}
             scale={viewport.scale}
-            opacity={underlayOpacity}
+            opacity={
+              underlayOpacity ??
+              UNDERLAY_OPACITIES[isSelecting ? 'selecting' : 'drawing']
+            }
           />
         )}
         <ShapeLayer

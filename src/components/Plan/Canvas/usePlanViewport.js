@@ -19,6 +19,7 @@ import { useViewport } from './useViewport.js';
 // In pixels per metre.
 const MAX_FITTED_SCALE = 90;
 
+const MAX_FOLLOWED_SCREEN_WIDTHS = 1.4;
 const BLANK_SHEET_BOUNDS = { minX: 0, minY: 0, maxX: 10, maxY: 8 };
 
 // Room for two dimension chains at the top and left, and one on the other sides, in text sizes.
@@ -108,13 +109,19 @@ export const usePlanViewport = ({ top, bottom }) => {
 
   const revealSelection = useEffectEvent(() => {
     const { bounds } = createDrawing(drawHighlight(context, context.selection));
-    if (bounds && isFitted) {
-      controls.reveal(
-        bounds,
-        getInsets(TAG_MARGIN, NARROW_MARGIN * textSize),
-        isDrawingRooms,
-      );
+    if (!bounds || !isFitted) {
+      return;
     }
+    // One finger cannot pan in the Room tool, so a growing house is kept in view unless the user has zoomed in.
+    const { minX, maxX } = context.level.bounds;
+    const isHouseKeptInView =
+      isDrawingRooms &&
+      (maxX - minX) * viewport.scale < MAX_FOLLOWED_SCREEN_WIDTHS * size.width;
+    controls.reveal(
+      isHouseKeptInView ? { ...bounds, minX, maxX } : bounds,
+      getInsets(TAG_MARGIN, NARROW_MARGIN * textSize),
+      isDrawingRooms,
+    );
   });
   const selectedId = context.selection?.id;
   const drawnRoomArea = isDrawingRooms && context.element?.area;

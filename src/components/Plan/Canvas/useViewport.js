@@ -70,12 +70,16 @@ export const useViewport = ({ min, max }) => {
       fit: (bounds, insets = {}, maxScale = max) =>
         moveTo(fitViewport(bounds, getFrame(insets), { min, max: maxScale })),
       reveal: (bounds, insets = {}, canZoomOut = false) => {
-        const fitted = fitViewport(bounds, getFrame(insets), scaleRange);
-        moveTo(
-          canZoomOut && fitted.scale < settledRef.current.scale
-            ? fitted
-            : revealInViewport(settledRef.current, bounds, getFrame(insets)),
+        // A sheet or a keyboard covers the view only for a moment, so neither forces a zoom.
+        const fitted = fitViewport(
+          bounds,
+          getFrame({ ...insets, bottom: 0 }),
+          scaleRange,
         );
+        const { current } = settledRef;
+        const zoomed =
+          canZoomOut && fitted.scale < current.scale ? fitted : current;
+        moveTo(revealInViewport(zoomed, bounds, getFrame(insets)));
       },
       /** Zooms about the middle of the view, then pans by pixels. */
       moveBy: (factor, [dx, dy] = [0, 0]) => {

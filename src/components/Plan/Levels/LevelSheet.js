@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NAME_LENGTH } from '../../../constants/limits.js';
+import { createLevelEdit } from '../../../domain/plan/edits/document.js';
 import { deleteLevel, updateLevel } from '../../../domain/plan/edits/levels.js';
 import { FLOOR_HEIGHT_RANGE } from '../../../domain/plan/ranges.js';
 import { getLevelName } from '../../../domain/project/names.js';
 import { useForm } from '../../../hooks/useForm.js';
-import { createLevelEdit } from '../../../stores/planEditorStore.js';
 import { isRefusal } from '../../../utils/refusal.js';
 import {
   Button,

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { updateItem } from '../../../domain/plan/edits/document.js';
+import { createLevelEdit } from '../../../domain/plan/edits/document.js';
 import {
-  findBay,
+  getClearOffset,
   getOpeningTypeFields,
+  updateOpening,
 } from '../../../domain/plan/edits/openings.js';
-import {
-  getStartSideName,
-  roundMetres,
-} from '../../../domain/plan/wallGeometry.js';
+import { getStartSideName } from '../../../domain/plan/wallGeometry.js';
 import { OPENING_TYPES } from '../../../domain/project/enums.js';
 import { getRoomName } from '../../../domain/project/names.js';
-import { createLevelEdit } from '../../../stores/planEditorStore.js';
 import { Banner, Chip, Segments } from '../../Common/index.js';
 import FieldRow from '../FieldRow.js';
 import {
@@ -27,23 +24,15 @@ import { usePanelForm } from './usePanelForm.js';
 const OpeningPanel = ({ element: opening }) => {
   const { t } = useTranslation();
   const { level } = useEditorContext();
-  const { id, type, offset, width, hinge, swingSide } = opening;
-  const bay = findBay(level.wallsById.get(opening.wallId), offset + width / 2);
+  const { id, type, hinge, swingSide } = opening;
+  const wall = level.wallsById.get(opening.wallId);
 
   const form = usePanelForm(
     {
       ...createOpeningFields(opening),
-      clearOffset: createLengthField(roundMetres(offset - bay.from)),
+      clearOffset: createLengthField(getClearOffset(wall, opening)),
     },
-    ({ clearOffset, ...changes }) =>
-      createLevelEdit(source =>
-        updateItem(source, 'openings', id, {
-          ...changes,
-          ...(clearOffset !== undefined && {
-            offset: roundMetres(bay.from + clearOffset),
-          }),
-        }),
-      ),
+    changes => createLevelEdit(source => updateOpening(source, id, changes)),
   );
 
   const getSideName = roomId =>

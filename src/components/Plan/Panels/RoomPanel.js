@@ -5,6 +5,7 @@ import {
   autoPlaceFurniture,
   hasEditedFurniture,
 } from '../../../domain/furniture/index.js';
+import { createLevelEdit } from '../../../domain/plan/edits/document.js';
 import {
   getRoomTypeFields,
   updateRoom,
@@ -13,7 +14,6 @@ import { ROOM_SIZE_RANGE } from '../../../domain/plan/ranges.js';
 import { FINISH_LEVELS, ROOM_TYPES } from '../../../domain/project/enums.js';
 import { getRoomName } from '../../../domain/project/names.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { createLevelEdit } from '../../../stores/planEditorStore.js';
 import {
   Button,
   ChipGroup,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { createLevelEdit } from '../../../domain/plan/edits/document.js';
 import { updateItem } from '../../../domain/plan/edits/document.js';
 import { isStairSteep } from '../../../domain/plan/edits/stairs.js';
 import {
@@ -9,7 +10,6 @@ import {
   STEP_COUNT_RANGE,
 } from '../../../domain/plan/ranges.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { createLevelEdit } from '../../../stores/planEditorStore.js';
 import { Banner, Chip } from '../../Common/index.js';
 import FieldRow from '../FieldRow.js';
 import { createCoordinateFields, createLengthField } from '../sizeFields.js';

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { WALL_LENGTH_RANGE } from '../../../constants/limits.js';
 import { getMasonry } from '../../../domain/building/index.js';
-import { addItems } from '../../../domain/plan/edits/document.js';
+import {
+  addItems,
+  createLevelEdit,
+} from '../../../domain/plan/edits/document.js';
 import { createCenteredOpening } from '../../../domain/plan/edits/openings.js';
 import {
   splitWall,
@@ -12,7 +15,6 @@ import {
 } from '../../../domain/plan/edits/walls.js';
 import { getStartSideName } from '../../../domain/plan/wallGeometry.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
-import { createLevelEdit } from '../../../stores/planEditorStore.js';
 import { isRefusal } from '../../../utils/refusal.js';
 import { Chip, SectionTitle, SelectField } from '../../Common/index.js';
 import FieldRow from '../FieldRow.js';

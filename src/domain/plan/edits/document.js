@@ -53,6 +53,12 @@ export const replaceLevel = (project, level) => {
       };
 };
 
+/** Turns `editLevel(documentLevel)` into an edit of the editor's open level. */
+export const createLevelEdit =
+  editLevel =>
+  ({ project, level }) =>
+    replaceLevel(project, editLevel(level.source));
+
 export const removeWalls = (level, wallIds) => ({
   ...level,
   walls: level.walls.filter(wall => !wallIds.includes(wall.id)),

@@ -1,12 +1,14 @@
 /** Where a door, window or passage can go in a building wall, and how it is hung. */
+import { getLevelPlan } from '../../building/index.js';
 import { maxBy } from '../../geometry/collections.js';
 import { TOLERANCE } from '../../geometry/point.js';
-import { getIntervalOverlap } from '../../geometry/segment.js';
+import { clamp, getIntervalOverlap } from '../../geometry/segment.js';
 import {
   createOpening,
   DEFAULT_OPENING_SIZES,
 } from '../../project/entities.js';
 import { roundMetres, subtractSpans } from '../wallGeometry.js';
+import { updateItem } from './document.js';
 
 const getClearSpan = wall => ({ from: wall.clearStart, to: wall.clearEnd });
 
@@ -85,4 +87,37 @@ export const getOpeningTypeFields = (opening, type) => {
   return (opening.type === 'window') === (type === 'window')
     ? { type }
     : { type, height, sillHeight };
+};
+
+/** A centred opening stays centred as its width changes. Any other moves only as far as it must to fit. */
+const getResizedOffset = (wall, opening, width) => {
+  const centerOffset = opening.offset + opening.width / 2;
+  const bay = findBay(wall, centerOffset);
+  const span = findFreeSpan(wall, opening, centerOffset);
+  const isCentered =
+    Math.abs(centerOffset - (bay.from + bay.to) / 2) <= TOLERANCE;
+  const offset = isCentered ? centerOffset - width / 2 : opening.offset;
+  return width <= span.to - span.from + TOLERANCE
+    ? clamp(offset, span.from, span.to - width)
+    : offset;
+};
+
+/** Returns the distance to `opening` from the face of the last wall that meets its building `wall` before it. */
+export const getClearOffset = (wall, { offset, width }) =>
+  roundMetres(offset - findBay(wall, offset + width / 2).from);
+
+/** `changes` holds any of an opening's fields, and its `clearOffset`. */
+export const updateOpening = (level, openingId, { clearOffset, ...fields }) => {
+  const opening = level.openings.find(({ id }) => id === openingId);
+  const wall = getLevelPlan(level).wallsById.get(opening.wallId);
+  let { offset } = opening;
+  if (clearOffset !== undefined) {
+    offset += clearOffset - getClearOffset(wall, opening);
+  } else if (fields.width !== undefined) {
+    offset = getResizedOffset(wall, opening, fields.width);
+  }
+  return updateItem(level, 'openings', openingId, {
+    ...fields,
+    offset: roundMetres(offset),
+  });
 };

@@ -1,6 +1,6 @@
+import { indexById } from '../../geometry/collections.js';
 import { addScaled, projectOnAxis } from '../../geometry/point.js';
 import { getAxisOffset, getAxisPoint } from '../../geometry/segment.js';
-import { indexById } from '../../geometry/collections.js';
 import { getWallAxis, roundMetres, toWallEnds } from '../wallGeometry.js';
 import { checkRoomsKept } from './checkEdit.js';
 

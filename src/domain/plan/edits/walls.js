@@ -1,9 +1,9 @@
 /** Edits of one wall. Each takes a document level, and returns a level or a Refusal. */
+import { createId } from '../../../utils/createId.js';
 import { getLevelPlan } from '../../building/index.js';
 import { maxBy } from '../../geometry/collections.js';
 import { add, dot, scale, TOLERANCE } from '../../geometry/point.js';
 import { getAxisOffset, getAxisPoint } from '../../geometry/segment.js';
-import { createId } from '../../../utils/createId.js';
 import {
   getHalfThickness,
   isParallel,

@@ -2,8 +2,8 @@
  * The Room tool. It is 'idle'; 'sizing' once a first corner is tapped at
  * `origin`; or 'placing' a room whose `sizes` were typed.
  */
-import { findRoomAt, getLevelPlan } from '../../building/index.js';
 import { isRefusal } from '../../../utils/refusal.js';
+import { findRoomAt, getLevelPlan } from '../../building/index.js';
 import { maxBy } from '../../geometry/collections.js';
 import { getMidpoint, isSamePoint } from '../../geometry/point.js';
 import { replaceLevel, updateItem } from '../edits/document.js';

@@ -107,6 +107,7 @@ test('a room against a slanted house follows its walls', () => {
 
 test('a room with open sides against the house is a veranda', () => {
   const editor = openRoomByFinger();
+  editor.actions.setTool('room');
   editor.actions.updateSettings('wall', { material: 'open' });
   placeTypedRoom(editor, [3, 2], [1.5, 5]);
   expect(editor.getContext().element).toMatchObject({
@@ -153,6 +154,7 @@ test('a three-bedroom sketch is copied to the centimetre with one rough tap a ro
 
 test('a room against the open side of a veranda gets a wall there', () => {
   const editor = openRoomByFinger();
+  editor.actions.setTool('room');
   editor.actions.updateSettings('wall', { material: 'open' });
   placeTypedRoom(editor, [3, 3], [1.5, 5.5]);
   editor.actions.updateSettings('wall', { material: 'default' });

@@ -145,6 +145,7 @@ test('new walls take the chosen thickness and height', () => {
 
 test('an open wall divides a room and takes no floor area', () => {
   const editor = openEditorWithRooms();
+  editor.actions.setTool('wall');
   editor.actions.updateSettings('wall', { material: 'open' });
   expect(drawChain(parsePolygon('2,-0.1 2,4.1'), editor).getAreas()).toEqual([
     8, 12,
@@ -153,6 +154,7 @@ test('an open wall divides a room and takes no floor area', () => {
 
 test('a wall drawn along part of an open side replaces that part', () => {
   const editor = openEditorWithRooms();
+  editor.actions.setTool('wall');
   editor.actions.updateSettings('wall', { material: 'open' });
   drawChain(parsePolygon('2,-0.1 2,4.1'), editor);
   editor.actions.updateSettings('wall', { material: 'default' });
