@@ -20,16 +20,14 @@ const TYPED_INPUT_POINTER = { metresPerPixel: 0.01, isTouch: false };
  * The state of one plan editor: its level, tool, selection and preview.
  *
  * The project lives elsewhere. `getProject()` reads it, `applyEdit(edit)` makes
- * one undo step and returns the project or a Refusal, `undo` and `redo` step its
- * history, and `onRefusal(refusal)` tells the user why a stroke changed nothing.
- * A pointer is `{ point, metresPerPixel, isTouch }`.
+ * one undo step and returns the project or a Refusal, and `undo` and `redo` step
+ * its history. A pointer is `{ point, metresPerPixel, isTouch }`.
  */
 export const createPlanEditorStore = ({
   getProject,
   applyEdit,
   undo,
   redo,
-  onRefusal,
   levelId,
   toolName = 'select',
 }) =>
@@ -54,9 +52,7 @@ export const createPlanEditorStore = ({
       applyEdit(project => checkEdit(project, editedProject));
 
     const reportRefusal = result => {
-      if (isRefusal(result)) {
-        onRefusal(result);
-      }
+      set({ refusal: isRefusal(result) ? result : null });
       return result;
     };
 
@@ -136,6 +132,8 @@ export const createPlanEditorStore = ({
       toolState: TOOLS[toolName].initialState,
       selection: null,
       preview: null,
+      /** Why the last stroke or command changed nothing. */
+      refusal: null,
       settings: DEFAULT_SETTINGS,
       draftWallIds: [],
       isFurnitureShown: false,
@@ -154,6 +152,7 @@ export const createPlanEditorStore = ({
         }
         resetTool({ toolName: name });
       },
+      dismissRefusal: () => set({ refusal: null }),
       setToolState: toolState => set({ toolState }),
       setLevel: id => resetTool({ levelId: id }),
       /** Opens the level that differs from `previousProject`, so that an Undo is never out of sight. */
@@ -293,3 +292,5 @@ export const createPlanEditorStore = ({
       },
     };
   });
+
+export { createLevelEdit } from '../domain/plan/edits/document.js';

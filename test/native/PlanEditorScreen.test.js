@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getBuilding } from '../../src/domain/building/index.js';
 import { drawLevel } from '../../src/domain/drawing/drawLevel.js';
@@ -165,6 +166,21 @@ test('a name that was typed is kept when the panel closes', async () => {
   expect((await readLevel()).rooms).toMatchObject([
     { name: 'Studio', finishLevel: 'premium' },
   ]);
+});
+
+test('a refused stroke says why', async () => {
+  await openPlan();
+  await moveWall([5.1, 2], [-0.6, 2]);
+  expect(screen.getByText(/would leave no space for a room/)).toBeOnTheScreen();
+});
+
+test('Android’s back key closes the panel and stays on the plan', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openPlan();
+  await tapPlan([2.5, 2]);
+  const [, handleBack] = addListener.mock.lastCall;
+  expect(await act(async () => handleBack())).toBe(true);
+  expect(screen.getByLabelText('Tools')).toBeOnTheScreen();
 });
 
 test('a courtyard has no floor area', async () => {

@@ -34,7 +34,11 @@ export const openEditor = (
   const store = createPlanEditorStore({
     ...projectStore.getState(),
     getProject,
-    onRefusal: ({ messageKey }) => refusalKeys.push(messageKey),
+  });
+  store.subscribe(({ refusal }, previous) => {
+    if (refusal && refusal !== previous.refusal) {
+      refusalKeys.push(refusal.messageKey);
+    }
   });
   const actions = store.getState();
   projectStore.subscribe((_, previous) =>

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getEditorContext } from '../../domain/plan/editorContext.js';
-import { useToast } from '../../hooks/useToast.js';
 import { createPlanEditorStore } from '../../stores/planEditorStore.js';
 import { isRefusal } from '../../utils/refusal.js';
 import { EditorContext, EditorStoreContext } from './usePlanEditor.js';
@@ -28,10 +27,9 @@ const PlanEditorProvider = ({
   ...host
 }) => {
   const { project } = host;
-  const { showError } = useToast();
-  const hostRef = useRef({ ...host, showError });
+  const hostRef = useRef({ ...host });
   useLayoutEffect(() => {
-    hostRef.current = { ...host, showError };
+    hostRef.current = { ...host };
   });
 
   const [store] = useState(() =>
@@ -49,7 +47,6 @@ const PlanEditorProvider = ({
       },
       undo: () => hostRef.current.undo(),
       redo: () => hostRef.current.redo(),
-      onRefusal: refusal => hostRef.current.showError(refusal),
     }),
   );
   useEffect(() => store.getState().cancelPointer, [store]);

@@ -10,6 +10,7 @@ import { usePlanViewport } from './Canvas/usePlanViewport.js';
 import KeyboardShortcuts from './KeyboardShortcuts';
 import SelectionPanel from './Panels/SelectionPanel.js';
 import SelectionSheet from './Panels/SelectionSheet.js';
+import RefusalNotice from './RefusalNotice.js';
 import ToolDock from './Tools/ToolDock.js';
 import ViewControls from './Tools/ViewControls.js';
 import { useEditorContext } from './usePlanEditor.js';
@@ -70,6 +71,7 @@ const PlanWorkspace = ({
           style={[styles.floating, styles.top]}
         >
           {topBar}
+          <RefusalNotice />
         </View>
         {hasSheet ? (
           <SelectionSheet

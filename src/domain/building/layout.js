@@ -1,6 +1,6 @@
 /** Everything that depends only on a level's walls. It is the costly part of a level, cached by the walls array. */
 import { getBounds } from '../geometry/bounds.js';
-import { removeNarrowParts } from '../geometry/clipping.js';
+import { removeNarrowParts, unionRegions } from '../geometry/clipping.js';
 import { indexById, sumBy } from '../geometry/collections.js';
 import { TOLERANCE } from '../geometry/point.js';
 import { getOrientedBox, orientPolygon } from '../geometry/polygon.js';
@@ -85,12 +85,17 @@ const findEnvelope = (components, walls) => {
     .filter(({ spaces }) => spaces.length > 0)
     .map(({ outline }) => createRegion(outline));
   const spurThicknesses = walls.filter(isSpur).map(wall => wall.thickness);
-  return spurThicknesses.length > 0
-    ? removeNarrowParts(
-        regions,
-        Math.max(...spurThicknesses) + SPUR_WIDTH_MARGIN,
-      )
-    : regions;
+  if (spurThicknesses.length === 0) {
+    return regions;
+  }
+  // Removing a thick spur must not take the sharp corner of a room with it.
+  return unionRegions([
+    ...removeNarrowParts(
+      regions,
+      Math.max(...spurThicknesses) + SPUR_WIDTH_MARGIN,
+    ),
+    ...components.flatMap(({ spaces }) => spaces),
+  ]);
 };
 
 export const getLayout = memoizeByObject(documentWalls => {

@@ -9,6 +9,9 @@ import {
   projectSegment,
 } from '../geometry/segment.js';
 
+/** A wider door has two leaves. */
+export const MAX_LEAF_WIDTH = 1.15;
+
 /** Returns the wall and the walls that continue or double it. */
 const getInlineWalls = (wall, wallsById) => [
   wall,

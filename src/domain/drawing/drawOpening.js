@@ -1,14 +1,14 @@
 /** The plan symbols of doors, windows and passages. */
+import { MAX_LEAF_WIDTH } from '../building/index.js';
 import { addScaled, cross, scale } from '../geometry/point.js';
 import { getAxisPoint } from '../geometry/segment.js';
 import { createArc, createArea, createLine, getAngleDeg } from './shapes.js';
 
-const MIN_DOUBLE_DOOR_WIDTH = 1.3;
 const GLAZING_DEPTH_FRACTION = 0.25;
 
 /** Returns `{ hinge, closedDirection, openDirection, width }` for each leaf of a door. */
 const getDoorLeaves = door => {
-  const isDouble = door.width >= MIN_DOUBLE_DOOR_WIDTH;
+  const isDouble = door.width > MAX_LEAF_WIDTH;
   const openDirection = scale(door.normal, door.swingSide);
   return (isDouble ? ['start', 'end'] : [door.hinge]).map(edge => ({
     hinge: addScaled(

@@ -27,15 +27,13 @@ const readStableTransform = async (world, frameCount) => {
   return JSON.parse(transform);
 };
 
-/** Waits until a canvas has stopped moving, and returns its `{ x, y, scale }` in page pixels. */
-export const readViewport = async (page, testId = 'plan-canvas') => {
-  const { x, y, scale } = await findVisible(page, `${testId}-world`).evaluate(
+/** Waits until the canvas has stopped moving, and returns its `{ x, y, scale }` in page pixels. */
+export const readViewport = async page => {
+  const { x, y, scale } = await findVisible(page, 'plan-canvas-world').evaluate(
     readStableTransform,
     STABLE_FRAME_COUNT,
   );
-  const baseScale =
-    testId === 'plan-canvas' ? getBaseScale(PLAN_SCALE_RANGE) : 1;
-  return { x, y, scale: scale * baseScale };
+  return { x, y, scale: scale * getBaseScale(PLAN_SCALE_RANGE) };
 };
 
 export const toPagePixels = async (page, ...points) => {

@@ -4,9 +4,21 @@ import Svg from 'react-native-svg';
 
 import { canvasSizes } from '../../../constants/drawingTheme.js';
 import { createDrawing } from '../../../domain/drawing/index.js';
+import { doBoundsOverlap, getBounds } from '../../../domain/geometry/bounds.js';
 import DrawingShapes from '../../Drawing/DrawingShapes.js';
 
 const STROKE_MARGIN = canvasSizes.tagHeight;
+
+// Each label is a native view, so a plan far larger than a house paints only those near the screen.
+const MAX_UNCULLED_SHAPE_COUNT = 2000;
+
+const cullLabels = (shapes, bounds) =>
+  shapes.length <= MAX_UNCULLED_SHAPE_COUNT
+    ? shapes
+    : shapes.filter(
+        ({ type, point }) =>
+          type !== 'label' || doBoundsOverlap(getBounds([point]), bounds),
+      );
 
 /**
  * Paints `shapes` inside a `PanZoomView`. Android rasterizes an `Svg` to a
@@ -45,7 +57,11 @@ const ShapeLayer = ({
       viewBox={`${left} ${top} ${width} ${height}`}
       style={[styles.layer, { left, top }]}
     >
-      <DrawingShapes shapes={shapes} scale={scale} paints={paints} />
+      <DrawingShapes
+        shapes={cullLabels(shapes, paintedBounds)}
+        scale={scale}
+        paints={paints}
+      />
     </Svg>
   );
 };

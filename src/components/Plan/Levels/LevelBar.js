@@ -1,5 +1,10 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import LayersPlus from 'lucide-react-native/icons/layers-plus';
 import { useTranslation } from 'react-i18next';
 
@@ -60,6 +65,9 @@ const LevelBar = ({ onImport }) => {
   const [sheetName, setSheetName] = useState(null);
   const isBlank = project.levels.every(level => level.walls.length === 0);
 
+  const ImportButton =
+    useWindowDimensions().width < sizes.narrowBreakpoint ? IconButton : Chip;
+
   const openSheet = name => {
     savePendingEdit();
     setSheetName(name);
@@ -83,7 +91,7 @@ const LevelBar = ({ onImport }) => {
       />
       <View style={styles.end}>
         {isBlank ? (
-          <Chip
+          <ImportButton
             icon="image-outline"
             label={t('plan:import')}
             onPress={onImport}
