@@ -1,5 +1,8 @@
 import { TABLES } from '../storage/tables.js';
 
+// The messages of SQLite, of Android's file system and of iOS's.
+const QUOTA_ERROR_PATTERN = /database or disk is full|ENOSPC|out of space/i;
+
 const CREATE_TABLES_SQL = Object.values(TABLES)
   .map(
     table =>
@@ -72,6 +75,6 @@ export const createSqliteDatabase = openDatabase => {
       return transaction;
     },
 
-    isQuotaError: error => /database or disk is full/i.test(error?.message),
+    isQuotaError: error => QUOTA_ERROR_PATTERN.test(error?.message),
   };
 };

@@ -23,8 +23,12 @@ const purgeDeletedProjects = (projectRepository, now) =>
 /** Records when each of `mediaIds` was first found unused, and returns those entries. */
 const markUnusedMedia = (database, mediaIds, now) =>
   database.transact(async ({ get, getAll, put }) => {
-    const summaries = (await getAll(TABLES.rows)).map(row => row.summary);
-    const values = await getAll(TABLES.values);
+    const rows = await getAll(TABLES.rows);
+    const summaries = rows.map(row => row.summary);
+    const values = (await getAll(TABLES.values)).filter(
+      value =>
+        !value?.projectId || rows.some(row => row.id === value.projectId),
+    );
     const usedIds = new Set(
       [...summaries, ...values].flatMap(owner => owner?.mediaIds ?? []),
     );
@@ -38,7 +42,8 @@ const markUnusedMedia = (database, mediaIds, now) =>
 
 /**
  * Frees deleted projects and unused images after RETENTION_MS. An image is in
- * use while a project's summary or any stored value lists it in `mediaIds`.
+ * use while a project's summary or a stored value lists it in `mediaIds`.
+ * A value with a `projectId` counts only while that project exists.
  */
 export const collectGarbage = async (
   { database, mediaFiles, projectRepository },

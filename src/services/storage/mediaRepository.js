@@ -1,9 +1,10 @@
 import { MAX_MEDIA_BYTES } from '../../constants/limits.js';
 import { createEmitter } from '../../utils/createEmitter.js';
 import { Refusal } from '../../utils/refusal.js';
+import { toStorageError } from './toStorageError.js';
 
 /** JPEG files named by content hash, over a platform's `mediaFiles` adapter. */
-export const createMediaRepository = ({ mediaFiles, hashBytes }) => {
+export const createMediaRepository = ({ database, mediaFiles, hashBytes }) => {
   const saveEmitter = createEmitter();
 
   return {
@@ -17,7 +18,9 @@ export const createMediaRepository = ({ mediaFiles, hashBytes }) => {
       }
       const mediaId = await hashBytes(bytes);
       if (!(await mediaFiles.has(mediaId))) {
-        await mediaFiles.write(mediaId, bytes);
+        await mediaFiles.write(mediaId, bytes).catch(error => {
+          throw toStorageError(database, error);
+        });
         saveEmitter.emit(mediaId);
       }
       return mediaId;

@@ -50,6 +50,16 @@ test('keeps an image that a stored value lists', async () => {
   expect(await services.mediaRepository.hasJpeg(mediaId)).toBe(true);
 });
 
+test('removes the image of a value whose project is gone', async () => {
+  const { services, mediaId } = await createDeviceWithImage();
+  await services.valueRepository.setValue('job', {
+    projectId: 'purged',
+    mediaIds: [mediaId],
+  });
+  await collectAcrossRetentionPeriod(services);
+  expect(await services.mediaRepository.hasJpeg(mediaId)).toBe(false);
+});
+
 const countRowsAfterDeletion = async ({ ownerId }) => {
   const { services } = createAppContext(createMemoryServices());
   const { id } = await services.projectRepository.saveProject(
