@@ -21,11 +21,13 @@ import {
 } from '../support/browser/importActions.js';
 import {
   closePanel,
+  dragOnPlan,
   drawWalls,
   findPanel,
   moveWall,
   readViewport,
   selectOnPlan,
+  tapPlan,
   toPagePixels,
 } from '../support/browser/planActions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
@@ -57,8 +59,8 @@ const WINDOW_POINT = [1.9, 0.1];
 const expectSize = (size, width, depth) =>
   expect(size).toEqual([expect.closeTo(width, 1), expect.closeTo(depth, 1)]);
 
-const openReview = async options => {
-  const page = await openImport(webApp, options);
+const openReview = async () => {
+  const page = await openImport(webApp);
   await importUntilReview(page, HOUSE);
   return page;
 };
@@ -162,6 +164,18 @@ test('a finger on the image shows the magnifier', async () => {
       .getByTestId('magnifier')
       .evaluate(lens => getComputedStyle(lens).opacity),
   ).toBe('1');
+});
+
+test('a scale point can be dragged', async () => {
+  const page = await openImport(webApp);
+  await chooseAndCrop(page, HOUSE.bytes);
+  await tapPlan(page, toCanvasPoint([100, 100]));
+  await dragOnPlan(page, toCanvasPoint([100, 100]), toCanvasPoint([500, 100]));
+  const { scalePoints } = await readStoredJob(page);
+  // The point trails the finger by the drag threshold, which is 23 px of this image.
+  expect(scalePoints).toEqual([
+    [expect.closeTo(477, -1), expect.closeTo(100, -1)],
+  ]);
 });
 
 test('points under 50 px apart are refused', async () => {
@@ -275,9 +289,14 @@ test('a new scale resizes the draft and keeps its corrections', async () => {
 });
 
 test('a second import becomes the next level, on the walls of the first', async () => {
-  const page = await openReview({
-    project: createFinalizedProject({ levels: [createHouseLevel()] }),
+  const project = createFinalizedProject({ levels: [createHouseLevel()] });
+  const page = await webApp.openPage({
+    path: `/projects/${project.id}/plan`,
+    projects: [project],
   });
+  await pressButton(page, 'Add a level');
+  await pressButton(page, /^From an image/);
+  await importUntilReview(page, HOUSE);
   const [ground, upper] = await confirmAndBuild(page);
   expectSize(
     [upper.bounds.minX, upper.bounds.minY],

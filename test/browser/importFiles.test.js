@@ -2,6 +2,8 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { PNG } from 'pngjs';
 
+import { createServer } from '../../server/createServer.js';
+import { registerWebApp } from '../../server/routes/webApp.js';
 import { pressButton } from '../support/browser/actions.js';
 import {
   chooseImportFile,
@@ -12,6 +14,7 @@ import {
   waitForStep,
 } from '../support/browser/importActions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
+import { DIST_DIRECTORY } from '../support/browser/staticServer.js';
 import {
   createPdf,
   drawHouseImage,
@@ -20,8 +23,19 @@ import {
 } from '../support/importFixtures.js';
 import { degradeAsPhoto, encodeJpeg, encodePng } from '../support/planImage.js';
 import { createScannedPdf, SCAN_FILTERS } from '../support/scannedPdf.js';
+import { createServerContext } from '../support/server/serverContext.js';
 
-const webApp = await setUpWebApp();
+// The release server's routes add its content security policy, under which pdf.js has to work.
+const server = await createServer(createServerContext(), {
+  forceCloseConnections: true,
+});
+await server.register(registerWebApp, { root: DIST_DIRECTORY });
+const webApp = await setUpWebApp({
+  startServer: async () => ({
+    url: await server.listen({ port: 0, host: '127.0.0.1' }),
+    close: () => server.close(),
+  }),
+});
 
 const houseImage = drawHouseImage();
 const sidewaysImage = turnImage(houseImage);

@@ -10,10 +10,10 @@ import {
   spacing,
 } from '../../constants/theme.js';
 import { scale } from '../../domain/geometry/point.js';
+import { createLevelEdit } from '../../domain/plan/edits/document.js';
 import { clearLevel } from '../../domain/planImport/draft.js';
 import { translateLevel } from '../../domain/planImport/transformLevel.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { createLevelEdit } from '../../stores/planEditorStore.js';
 import { Button, IconButton } from '../Common/index.js';
 import { useEditorActions, useEditorContext } from '../Plan/usePlanEditor.js';
 import ChoiceSheet from './ChoiceSheet.js';

@@ -9,6 +9,7 @@ import {
 import { palette, sizes, spacing } from '../../constants/theme.js';
 import { TOOL_NAMES } from '../../domain/plan/tools/index.js';
 import { findDraftProblem } from '../../domain/planImport/draft.js';
+import { findDraftWarning } from '../../domain/planImport/findDraftWarning.js';
 import { startNaming } from '../../domain/planImport/nameRooms.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useProject } from '../../hooks/useProject.js';
@@ -68,7 +69,10 @@ const ReviewSummary = ({ style }) => {
 const ReviewWorkspace = () => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { selection } = useEditorContext();
+  const { level, selection } = useEditorContext();
+  const { job } = usePlanImport();
+  // The first correction shows that the user has accepted the draft.
+  const warning = !job.draft.isEdited && findDraftWarning(level);
   const isSummaryOnTop = useWindowDimensions().width > sizes.sheetWidth;
   // The selection sheet needs the height.
   const hasBottomBar = !isSummaryOnTop && !selection;
@@ -84,7 +88,18 @@ const ReviewWorkspace = () => {
         underlayOpacity={REVIEW_UNDERLAY_OPACITY}
         tracingPaints={reviewStyles}
         isAboveBar={hasBottomBar}
-        topBar={<ReviewTopBar />}
+        topBar={
+          <>
+            <ReviewTopBar />
+            {warning && (
+              <Banner
+                tone="danger"
+                message={t(`planImport:review.warnings.${warning}`)}
+                style={styles.warning}
+              />
+            )}
+          </>
+        }
         overview={<ReviewGuidePanel />}
       />
       {hasBottomBar && (
@@ -102,6 +117,7 @@ const ReviewWorkspace = () => {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row' },
   banner: { flex: 1, borderRadius: 0 },
+  warning: { maxWidth: sizes.sheetWidth, marginHorizontal: spacing.sm },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

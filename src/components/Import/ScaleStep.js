@@ -6,6 +6,7 @@ import { KNOWN_LENGTH_RANGE } from '../../constants/limits.js';
 import { sizes, spacing, typography } from '../../constants/theme.js';
 import { resumeReview } from '../../domain/planImport/draft.js';
 import {
+  changeScale,
   findScalePointsProblem,
   getMetresPerPixel,
   isDraftCurrent,
@@ -57,7 +58,7 @@ const ScaleStep = () => {
   const { t } = useTranslation();
   const project = useProject();
   const describeError = useDescribeError();
-  const { job, changeJob, updateJob } = usePlanImport();
+  const { job, updateJob } = usePlanImport();
   // A plan is not always dimensioned in the project's units.
   const [unitSystem, setUnitSystem] = useState(project.unitSystem);
   const { formatLength } = useFormatter({ unitSystem });
@@ -92,7 +93,7 @@ const ScaleStep = () => {
   const { knownLength } = form.values;
   useEffect(() => {
     if (knownLength) {
-      updateJob(current => ({ ...current, knownLength }));
+      updateJob(current => changeScale(current, { knownLength }));
     }
   }, [knownLength, updateJob]);
 
@@ -123,7 +124,9 @@ const ScaleStep = () => {
       canvas={
         <ScaleCanvas
           job={job}
-          onChange={points => changeJob({ scalePoints: points })}
+          onChange={points =>
+            updateJob(current => changeScale(current, { scalePoints: points }))
+          }
         />
       }
       footer={

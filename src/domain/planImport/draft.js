@@ -1,4 +1,5 @@
 /** The level that a job has detected, which stays outside the project until it is confirmed. */
+import { MAX_WALLS_PER_LEVEL } from '../../constants/limits.js';
 import { Refusal } from '../../utils/refusal.js';
 import { getBuilding, reconcileLevelRooms } from '../building/index.js';
 import { createLevel } from '../project/entities.js';
@@ -81,6 +82,11 @@ export const buildDraftLevel = (project, level) =>
 export const findDraftProblem = level => {
   if (level.walls.length === 0) {
     return new Refusal('planImport:refusals.noWalls');
+  }
+  if (level.walls.length > MAX_WALLS_PER_LEVEL) {
+    return new Refusal('plan:refusals.tooManyWalls', {
+      limit: MAX_WALLS_PER_LEVEL,
+    });
   }
   return level.openings.some(opening => opening.problem)
     ? new Refusal('planImport:refusals.openingDoesNotFit')

@@ -18,6 +18,7 @@ const CROP_HANDLE_LENGTH = 22;
 const MARKER_RADIUS = 14;
 const TAG_TEXT_SIZE = 11;
 const TAG_INSET = 13;
+const TAG_RISE = 44;
 
 const getCropCorners = crop => getBoundsCorners(getCropBounds(crop));
 
@@ -62,9 +63,15 @@ export const drawScalePoints = (points, pixel) => {
     : markers;
 };
 
-/** The tag sits at the top of the room, because the image's own label is usually in the middle. */
+/** The tag sits above the middle of the room, where the image usually has its own label. */
 const placeRoomTag = (room, name, pixel) => {
-  const topPoint = [room.labelPoint[0], room.bounds.minY + TAG_INSET * pixel];
+  const topPoint = [
+    room.labelPoint[0],
+    Math.max(
+      room.bounds.minY + TAG_INSET * pixel,
+      room.labelPoint[1] - TAG_RISE * pixel,
+    ),
+  ];
   const label = createLabel(
     'tagText',
     name,

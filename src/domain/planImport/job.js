@@ -68,6 +68,16 @@ export const findScalePointsProblem = scalePoints => {
     : null;
 };
 
+/** `changes` may hold `scalePoints` and `knownLength`. A captured job is scaled once it has both. */
+export const changeScale = (job, changes) => {
+  const { knownLength, scalePoints } = { ...job, ...changes };
+  const isScaled =
+    job.state === 'captured' &&
+    knownLength !== null &&
+    !findScalePointsProblem(scalePoints);
+  return { ...job, ...changes, state: isScaled ? 'scaled' : job.state };
+};
+
 export const startDetection = job => ({
   ...job,
   state: 'detecting',

@@ -95,6 +95,11 @@ export default {
     move: 'Line up with the level below',
     moveHint: 'Move the whole level with its image',
     drawHint: 'Drop the detected walls and trace your own',
+    warnings: {
+      scale:
+        'These rooms have an unusual size. Check the length that you typed, and its unit.',
+      tilt: 'Many walls are not square. If the photo is tilted, take it again from straight above.',
+    },
     guideTitle: 'What to check',
     guide: {
       walls: {

@@ -3,8 +3,8 @@ export default {
     source: 'Importer un plan',
     crop: 'Recadrer',
     scale: 'Régler l’échelle',
-    review: 'Vérifier l’ébauche',
-    rooms: 'Noms des pièces',
+    review: 'Vérification',
+    rooms: 'Les pièces',
     details: 'Hauteur et toit',
   },
   stepCount: 'Étape {{number}} sur {{total}}',
@@ -95,6 +95,11 @@ export default {
     move: 'Aligner sur le niveau du dessous',
     moveHint: 'Déplacer tout le niveau avec son image',
     drawHint: 'Retirer les murs détectés et tracer les vôtres',
+    warnings: {
+      scale:
+        'Ces pièces ont une taille inhabituelle. Vérifiez la longueur saisie et son unité.',
+      tilt: 'Beaucoup de murs ne sont pas d’équerre. Si la photo est de biais, reprenez-la bien de face.',
+    },
     guideTitle: 'À vérifier',
     guide: {
       walls: {
@@ -126,7 +131,7 @@ export default {
     image: 'Pièces du plan',
     position: 'Pièce {{number}} sur {{total}}',
     previous: 'Pièce précédente',
-    next: 'Pièce suivante',
+    next: 'Suivante',
     acceptRest: 'Tout accepter',
     type: 'Quelle est cette pièce ?',
     name: 'Nom (facultatif)',

@@ -2,6 +2,8 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import {
+  changeScale,
+  createJob,
   findScalePointsProblem,
   getMetresPerPixel,
   isDraftCurrent,
@@ -51,6 +53,14 @@ test('one point is refused', () => {
   expect(findScalePointsProblem([[0, 0]]).messageKey).toBe(
     'planImport:refusals.pointsMissing',
   );
+});
+
+test('a captured job is scaled once it has two points and a length', () => {
+  const markedJob = changeScale(createJob(project.id, job.image), {
+    scalePoints: job.scalePoints,
+  });
+  expect(markedJob.state).toBe('captured');
+  expect(changeScale(markedJob, { knownLength: 4 }).state).toBe('scaled');
 });
 
 test('leaving a detection returns the job to its scaled state', () => {

@@ -1,0 +1,33 @@
+/** Signs that a draft comes from a wrong scale or from a photo taken at an angle. */
+import { sumBy } from '../geometry/collections.js';
+import { toDegrees } from '../geometry/point.js';
+
+// Feet typed as metres make every room eleven times too large.
+const USUAL_MEAN_ROOM_AREA = { min: 3, max: 60 };
+// A wall that is slanted on purpose is usually much further from square.
+const PERSPECTIVE_ANGLE_DEG = { min: 1, max: 15 };
+const MAX_OFF_SQUARE_SHARE = 0.3;
+
+const isInRange = (value, { min, max }) => value >= min && value <= max;
+
+const getOffSquareDeg = ({ direction }) =>
+  toDegrees(Math.asin(Math.min(...direction.map(Math.abs))));
+
+const getTotalLength = walls => sumBy(walls, wall => wall.length);
+
+/** Returns 'scale', 'tilt' or null for a building `level`. */
+export const findDraftWarning = ({ walls, rooms, floorArea }) => {
+  if (
+    rooms.length > 1 &&
+    !isInRange(floorArea / rooms.length, USUAL_MEAN_ROOM_AREA)
+  ) {
+    return 'scale';
+  }
+  const offSquareWalls = walls.filter(wall =>
+    isInRange(getOffSquareDeg(wall), PERSPECTIVE_ANGLE_DEG),
+  );
+  return getTotalLength(offSquareWalls) >
+    MAX_OFF_SQUARE_SHARE * getTotalLength(walls)
+    ? 'tilt'
+    : null;
+};
