@@ -184,6 +184,7 @@ export const createPlanEditorStore = ({
       pressPointer: ({ point }) => {
         previewThrottled.cancel();
         stroke = { origin: point, point, isDrag: false };
+        set({ refusal: null });
       },
 
       /** Returns true when the tool has no use for the drag, which should then pan. */
@@ -292,5 +293,3 @@ export const createPlanEditorStore = ({
       },
     };
   });
-
-export { createLevelEdit } from '../domain/plan/edits/document.js';

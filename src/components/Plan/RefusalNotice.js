@@ -8,7 +8,7 @@ import { useEditorActions, useEditorState } from './usePlanEditor.js';
 
 const DURATION_MS = 6000;
 
-/** Says why the last edit changed nothing, until the next one. A toast would cover the totals and Undo. */
+/** Says why the last edit changed nothing, until the next stroke. A toast would cover the totals and Undo. */
 const RefusalNotice = () => {
   const describeError = useDescribeError();
   const refusal = useEditorState(state => state.refusal);

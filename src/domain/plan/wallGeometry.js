@@ -1,6 +1,6 @@
 /** Measurements of walls that edits, tools and snapping share. */
 import { MIN_CROSSING_SINE } from '../building/index.js';
-import { cross, TOLERANCE } from '../geometry/point.js';
+import { cross, dot, TOLERANCE } from '../geometry/point.js';
 import {
   createAxis,
   getAxisPoint,
@@ -28,6 +28,9 @@ export const getHalfThickness = ({ material, thickness }) =>
 
 export const getSine = (axis, otherAxis) =>
   Math.abs(cross(axis.direction, otherAxis.direction));
+
+export const getCosine = (axis, otherAxis) =>
+  Math.abs(dot(axis.direction, otherAxis.direction));
 
 export const isParallel = (axis, otherAxis) =>
   getSine(axis, otherAxis) < MIN_CROSSING_SINE;

@@ -34,7 +34,7 @@ export default {
     hint: 'Donnez le type Cuisine à une pièce pour chiffrer son évier et son plan de travail.',
   },
   noBathroom: {
-    title: 'La maison n’a pas de salle de bain',
-    hint: 'Donnez le type Salle de bain à une pièce pour chiffrer sa plomberie.',
+    title: 'La maison n’a pas de salle de bains',
+    hint: 'Donnez le type Salle de bains à une pièce pour chiffrer sa plomberie.',
   },
 };

@@ -77,8 +77,20 @@ export const useViewport = ({ min, max }) => {
           scaleRange,
         );
         const { current } = settledRef;
+        const corner = {
+          x: current.x + bounds.minX * current.scale,
+          y: current.y + bounds.minY * current.scale,
+        };
         const zoomed =
-          canZoomOut && fitted.scale < current.scale ? fitted : current;
+          canZoomOut && fitted.scale < current.scale
+            ? moveViewport(
+                current,
+                corner,
+                corner,
+                fitted.scale / current.scale,
+                scaleRange,
+              )
+            : current;
         moveTo(revealInViewport(zoomed, bounds, getFrame(insets)));
       },
       /** Zooms about the middle of the view, then pans by pixels. */

@@ -9,6 +9,8 @@ import { getBoundaryDistance } from '../../geometry/polygon.js';
 import { getAxisPoint } from '../../geometry/segment.js';
 import { offsetWalls } from '../edits/offsetWalls.js';
 import {
+  getCosine,
+  getHalfThickness,
   getSine,
   getWallDistance,
   isOnLine,
@@ -59,26 +61,35 @@ export const isDrawnByCentre = (level, axis) =>
 export const isInLineWith = (axis, walls) =>
   walls.some(wall => isOnLine(axis.start, wall) && isOnLine(axis.end, wall));
 
-const getInset = (axis, walls) =>
-  Math.max(
-    0,
-    ...walls
-      .filter(wall => !isParallel(axis, wall))
-      .map(wall => wall.thickness / 2 / getSine(axis, wall)),
-  );
+/** Like a building wall's clear length, this goes by the shorter face of an oblique wall. */
+const getInset = (axis, context, isMet) => {
+  const ownHalf = getHalfThickness(context.settings.wall);
+  const insets = classifyWalls(context)
+    .fixedWalls.filter(
+      wall => !wall.isOpen && !isParallel(axis, wall) && isMet(wall),
+    )
+    .map(
+      wall =>
+        (wall.thickness / 2 + ownHalf * getCosine(axis, wall)) /
+        getSine(axis, wall),
+    );
+  return Math.max(0, ...insets);
+};
 
 /** Returns how much of a new wall's `axis` is inside the fixed wall that it starts on. */
-export const getStartInset = (axis, fixedWalls) =>
+export const getStartInset = (axis, context) =>
   getInset(
     axis,
-    fixedWalls.filter(wall => getWallDistance(axis.start, wall) <= TOLERANCE),
+    context,
+    wall => getWallDistance(axis.start, wall) <= TOLERANCE,
   );
 
-/** The same for its end, which may be on a fixed wall's line where the next wall will continue it. */
-export const getEndInset = (axis, fixedWalls) =>
-  getInset(
-    axis,
-    fixedWalls.filter(wall => isOnLine(axis.end, wall)),
+/** The same for its end, which may also be square to a fixed wall's line, where the next wall will continue it. */
+export const getEndInset = (axis, context) =>
+  getInset(axis, context, wall =>
+    getCosine(axis, wall) < TOLERANCE
+      ? isOnLine(axis.end, wall)
+      : getWallDistance(axis.end, wall) <= TOLERANCE,
   );
 
 /** Moves out those of `wallIds` that have become outer walls of the document `level`. */

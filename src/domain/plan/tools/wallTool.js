@@ -45,7 +45,7 @@ const snapWallEnd = (point, anchor, context) => {
     corners: listCorners(walls),
     segments: walls,
     tolerances: context.tolerances,
-    getStartInset: axis => getStartInset(axis, fixedWalls),
+    getStartInset: axis => getStartInset(axis, context),
   });
 };
 
@@ -117,11 +117,10 @@ const drawWall = (state, axis, context, isLengthTyped = false) => {
 const trackWall = (state, start, point, context) => {
   const snap = snapWallEnd(point, start, context);
   const axis = createAxis(start, snap.point);
-  const { fixedWalls } = classifyWalls(context);
   const measure = measureAlongWall(
     { ...axis, thickness: context.settings.wall.thickness },
-    getStartInset(axis, fixedWalls),
-    axis.length - getEndInset(axis, fixedWalls),
+    getStartInset(axis, context),
+    axis.length - getEndInset(axis, context),
     -1,
   );
   return {
@@ -165,9 +164,8 @@ const track = (state, { origin, point, isDrag }, context) => {
 /** Shows the length of each wall of the chain. The last one can still be corrected. */
 const getOverlay = (state, context) => {
   const chain = getChain(state, context.level);
-  const { fixedWalls } = classifyWalls(context);
   const measures = chain.map(wall => {
-    const inset = getStartInset(wall, fixedWalls);
+    const inset = getStartInset(wall, context);
     const resize = (source, length) =>
       moveCorner(source, wall.end, getAxisPoint(wall, inset + length));
     return measureAlongWall(
@@ -194,10 +192,7 @@ const submit = (state, { length, direction }, context) => {
   const start = getAnchor(state, level) ??
     level.walls.at(-1)?.endJoin.point ?? [0, 0];
   const ray = createAxis(start, add(start, direction));
-  const typedEnd = getAxisPoint(
-    ray,
-    getStartInset(ray, classifyWalls(context).fixedWalls) + length,
-  );
+  const typedEnd = getAxisPoint(ray, getStartInset(ray, context) + length);
   const isTouching = (point, wall) =>
     getWallDistance(point, wall) <= wall.thickness / 2 + MAX_JOIN_GAP;
   const metWall = level.walls.find(

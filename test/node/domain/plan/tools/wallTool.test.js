@@ -82,6 +82,12 @@ for (const depth of [2.5, 3.95, 4, 4.1]) {
   });
 }
 
+test('a wall typed at 45° from another has that clear length', () => {
+  const editor = drawChain([[2, 4.1]], openEditorWithRooms());
+  editor.typeWall(3, [Math.SQRT1_2, Math.SQRT1_2]);
+  expect(editor.findWall([4, 6]).clearLength).toBeCloseTo(3, 4);
+});
+
 test('closing an extension moves no existing wall', () => {
   const editor = openEditorWithRooms();
   const { walls } = editor.getLevel().source;
