@@ -15,14 +15,12 @@ const CONTENT_SECURITY_POLICY = {
   useDefaults: false,
   directives: {
     defaultSrc: [SELF],
-    // pdf.js decodes scanned pages with WebAssembly.
-    scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+    scriptSrc: [SELF],
     // react-native-web writes its styles into the page.
     styleSrc: [SELF, "'unsafe-inline'"],
     imgSrc: [SELF, 'data:', 'blob:'],
     connectSrc: [SELF, 'data:', 'blob:'],
     fontSrc: [SELF, 'data:'],
-    workerSrc: [SELF, 'blob:'],
     formAction: [SELF],
     baseUri: [NONE],
     objectSrc: [NONE],

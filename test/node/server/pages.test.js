@@ -48,9 +48,7 @@ test('a missing script gets 404 instead of the page', async t => {
 
 test('the page may run only its own scripts', async t => {
   const { headers } = await getPath(t, '/projects/1/plan');
-  expect(headers['content-security-policy']).toContain(
-    "script-src 'self' 'wasm-unsafe-eval';",
-  );
+  expect(headers['content-security-policy']).toContain("script-src 'self';");
 });
 
 for (const [path, title] of [
