@@ -198,7 +198,7 @@ test('a drag of the pitch slider is one undo step', async () => {
   await pressButton(page, 'Roof');
   const { x, y } = await page.getByLabel('Pitch: increase').boundingBox();
 
-  await touchscreen.drag([180, y + 22], [x, y + 22], 4);
+  await touchscreen.drag([180, y + 22], [x - 16, y + 22], 4);
   await waitForText(page, '60°');
   await pressButton(page, 'Undo');
 

@@ -1,4 +1,5 @@
-import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { useFrame, useThree } from '@react-three/fiber';
 
 import { siteColors } from '../../../constants/sceneTheme.js';
@@ -9,6 +10,7 @@ import {
 import { captureSnapshot } from './captureSnapshot';
 
 const HAZE_DEPTH = 260;
+const RESIZE_REDRAW_DELAY_MS = 250;
 
 /** Centres the view on `frame`, a rectangle of the surface, and lets the scene run on beyond it. */
 const aimCamera = (camera, pose, frame, surface) => {
@@ -32,6 +34,8 @@ const aimCamera = (camera, pose, frame, surface) => {
 /** Renders a frame whenever `controller` changes. `ref` gets `takeSnapshot()`. */
 const CameraDriver = ({ ref, viewRef, controller, frame }) => {
   const getState = useThree(state => state.get);
+  const surfaceWidth = useThree(state => state.size.width);
+  const surfaceHeight = useThree(state => state.size.height);
   const snapshotSurfaceRef = useRef(null);
 
   useLayoutEffect(() => {
@@ -39,6 +43,18 @@ const CameraDriver = ({ ref, viewRef, controller, frame }) => {
     invalidate();
     return controller.subscribe(() => invalidate());
   }, [controller, frame, getState]);
+
+  // expo-gl resizes its buffers some time after layout, which discards the frame drawn for the new size.
+  useEffect(() => {
+    if (Platform.OS === 'web') {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => getState().invalidate(2),
+      RESIZE_REDRAW_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [getState, surfaceWidth, surfaceHeight]);
 
   useFrame(({ camera, scene, size }, elapsedSeconds) => {
     const snapshotSurface = snapshotSurfaceRef.current;
@@ -57,21 +73,24 @@ const CameraDriver = ({ ref, viewRef, controller, frame }) => {
     scene.fog.far = camera.far;
   });
 
-  useImperativeHandle(ref, () => ({
-    takeSnapshot: async () => {
-      const { gl, size, advance, invalidate } = getState();
-      const renderSnapshot = surface => {
-        snapshotSurfaceRef.current = surface;
-        advance(performance.now());
-      };
-      try {
-        return await captureSnapshot({ gl, size, viewRef, renderSnapshot });
-      } finally {
-        snapshotSurfaceRef.current = null;
-        invalidate();
-      }
-    },
-  }));
+  // Android replaces the GL surface after a pause, and the old scene unmounts last: it must not clear `ref`.
+  useLayoutEffect(() => {
+    ref.current = {
+      takeSnapshot: async () => {
+        const { gl, size, advance, invalidate } = getState();
+        const renderSnapshot = surface => {
+          snapshotSurfaceRef.current = surface;
+          advance(performance.now());
+        };
+        try {
+          return await captureSnapshot({ gl, size, viewRef, renderSnapshot });
+        } finally {
+          snapshotSurfaceRef.current = null;
+          invalidate();
+        }
+      },
+    };
+  });
 
   return <fog attach="fog" args={[siteColors.haze]} />;
 };
