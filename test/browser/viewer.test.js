@@ -131,7 +131,7 @@ test('a snapshot is a small landscape picture of the house, kept after a reload'
   const snapshot = await readSnapshot(page, 1);
 
   expect([snapshot.width, snapshot.height]).toEqual([1200, 800]);
-  expect(snapshot.byteCount).toBeLessThan(130_000);
+  expect(snapshot.byteCount).toBeLessThan(110_000);
   [isRoofRed, isLawnGreen, isSkyBlue].forEach(isMatch =>
     expect(getPixelShare(snapshot, isMatch)).toBeGreaterThan(0.04),
   );

@@ -14,6 +14,7 @@ import {
 } from '../../constants/theme.js';
 import { VIEWS } from '../../domain/scene/createSceneBuilder.js';
 import { useProject } from '../../hooks/useProject.js';
+import { useToast } from '../../hooks/useToast.js';
 import { AppText, Badge, Icon, Segments, Touchable } from '../Common/index.js';
 
 // Five captions share a phone's width.
@@ -38,8 +39,15 @@ const ToolButton = ({ icon, label, badge, ...touchableProps }) => (
 
 const ControlBar = ({ viewer, isCapturing, onOpen, onTakeSnapshot }) => {
   const { t } = useTranslation();
-  const snapshotCount = useProject().snapshots.length;
-  const { hasFurniture } = viewer;
+  const { showToast } = useToast();
+  const { snapshots, furniture } = useProject();
+  const snapshotCount = snapshots.length;
+  const hasFurniture = viewer.hasFurniture && furniture.length > 0;
+
+  const toggleFurniture = () =>
+    furniture.length > 0
+      ? viewer.setHasFurniture(!hasFurniture)
+      : showToast({ message: t('viewer:furniture.none') });
 
   return (
     <View style={styles.controls}>
@@ -87,7 +95,7 @@ const ControlBar = ({ viewer, isCapturing, onOpen, onTakeSnapshot }) => {
               />
             </View>
           }
-          onPress={() => viewer.setHasFurniture(!hasFurniture)}
+          onPress={toggleFurniture}
         />
         <ToolButton
           icon="images-outline"

@@ -120,6 +120,7 @@ export default {
   },
   furniture: {
     title: 'Furniture',
+    none: 'To furnish a room, give it a type in the plan, such as Bedroom.',
     models: {
       doubleBed: 'Double bed',
       singleBed: 'Single bed',

@@ -124,6 +124,7 @@ export default {
   },
   furniture: {
     title: 'Mobilier',
+    none: 'Pour meubler une pièce, donnez-lui un type sur le plan, par exemple Chambre.',
     models: {
       doubleBed: 'Lit double',
       singleBed: 'Lit simple',

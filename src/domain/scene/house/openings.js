@@ -1,5 +1,6 @@
 /** Window frames, glass and sills; door frames and leaves. */
 import { houseColors } from '../../../constants/sceneTheme.js';
+import { MAX_LEAF_WIDTH } from '../../building/index.js';
 import { add, rotatePoint, scale } from '../../geometry/point.js';
 import { createAxis, getAxisPoint } from '../../geometry/segment.js';
 import { FLOOR_THICKNESS } from '../dimensions.js';
@@ -14,7 +15,6 @@ const LINING_WIDTH = 0.025;
 const SURROUND_WIDTH = 0.08;
 const TRIM_PROJECTION = 0.02;
 const MAX_PANE_WIDTH = 0.75;
-const MAX_LEAF_WIDTH = 1.15;
 const LEAF_THICKNESS = 0.04;
 const OPEN_LEAF_ANGLE_DEG = 88;
 
