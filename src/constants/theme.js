@@ -76,6 +76,7 @@ export const sizes = {
   checkbox: 24,
   row: 56,
   header: 70,
+  panelHandle: 20,
   chipWidth: 260,
   iconBadge: 12,
   iconSmall: 16,

@@ -1,11 +1,9 @@
-import { Suspense } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 
 import CrashBoundary from '../components/App/CrashBoundary.js';
 import ProjectGate from '../components/App/ProjectGate.js';
-import { LoadingState } from '../components/Common/index.js';
 import { palette } from '../constants/theme.js';
 import { ROUTES } from './routes.js';
 
@@ -28,18 +26,16 @@ const renderScreenLayout = ({ route, navigation, children }) => (
   <CrashBoundary
     onBack={route.name === 'Projects' ? undefined : navigation.goBack}
   >
-    <Suspense fallback={<LoadingState />}>
-      {route.params?.projectId ? (
-        <ProjectGate
-          key={route.params.projectId}
-          projectId={route.params.projectId}
-        >
-          {children}
-        </ProjectGate>
-      ) : (
-        children
-      )}
-    </Suspense>
+    {route.params?.projectId ? (
+      <ProjectGate
+        key={route.params.projectId}
+        projectId={route.params.projectId}
+      >
+        {children}
+      </ProjectGate>
+    ) : (
+      children
+    )}
   </CrashBoundary>
 );
 

@@ -1,27 +1,32 @@
-import { lazy } from 'react';
-
 import ProjectsScreen from '../screens/ProjectsScreen.js';
+import { createLazyScreen } from './createLazyScreen.js';
 
 // iOS would take a stroke on a canvas for its swipe-back gesture.
 const CANVAS_OPTIONS = { gestureEnabled: false };
 
-const createLazyRoute = (name, path, loadScreen, options) => ({
+const createLazyRoute = (
+  name,
+  path,
+  importModule,
+  { exportName = 'default', options } = {},
+) => ({
   name,
   path,
   options,
-  loadScreen,
-  component: lazy(loadScreen),
+  ...createLazyScreen(async () => (await importModule())[exportName]),
 });
 
-const createProjectRoute = (name, pathSegment, loadScreen, options) =>
+const createProjectRoute = (name, pathSegment, importModule, settings) =>
   createLazyRoute(
     name,
     `projects/:projectId/${pathSegment}`,
-    loadScreen,
-    options,
+    importModule,
+    settings,
   );
 
-/** Every screen with its URL. On the web, each lazy screen is a chunk outside the first load. */
+const importPlanScreens = () => import('./planScreens.js');
+
+/** Every screen with its URL. On the web, lazy screens are outside the first load. */
 export const ROUTES = [
   { name: 'Projects', path: '', component: ProjectsScreen },
   createLazyRoute(
@@ -36,23 +41,19 @@ export const ROUTES = [
   ),
 
   // The plan
-  createProjectRoute(
-    'PlanEditor',
-    'plan',
-    () => import('../screens/PlanEditorScreen.js'),
-    CANVAS_OPTIONS,
-  ),
-  createProjectRoute(
-    'PlanImport',
-    'import',
-    () => import('../screens/PlanImportScreen.js'),
-    CANVAS_OPTIONS,
-  ),
+  createProjectRoute('PlanEditor', 'plan', importPlanScreens, {
+    exportName: 'PlanEditorScreen',
+    options: CANVAS_OPTIONS,
+  }),
+  createProjectRoute('PlanImport', 'import', importPlanScreens, {
+    exportName: 'PlanImportScreen',
+    options: CANVAS_OPTIONS,
+  }),
   createProjectRoute(
     'Viewer',
     '3d',
     () => import('../screens/ViewerScreen.js'),
-    CANVAS_OPTIONS,
+    { options: CANVAS_OPTIONS },
   ),
 
   // The estimate

@@ -7,6 +7,7 @@ import {
   waitForText,
 } from '../support/browser/actions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
+import { createTouchscreen } from '../support/browser/touch.js';
 import { createFinalizedProject } from '../support/storedProjects.js';
 
 const webApp = await setUpWebApp();
@@ -110,4 +111,13 @@ test('the URL of an unknown project explains itself', async () => {
   expect(await page.getByRole('alert').innerText()).toContain(
     'This project is not here',
   );
+});
+
+test('dragging its handle down closes a sheet', async () => {
+  const page = await openProjectMenu();
+  const handle = page.getByTestId('panel-handle');
+  await handle.hover();
+  const { y } = await handle.boundingBox();
+  await (await createTouchscreen(page)).drag([200, y + 10], [200, y + 150]);
+  expect(await page.getByRole('dialog').count()).toBe(0);
 });

@@ -1,19 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  palette,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-} from '../../constants/theme.js';
+import { sizes, spacing } from '../../constants/theme.js';
+import { panelStyles } from './panelStyles.js';
 
 /** The bar under a screen's content that holds its total or main action. */
 const PinnedBar = ({ children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: spacing.md + insets.bottom }]}>
+    <View
+      style={[
+        panelStyles.surface,
+        styles.bar,
+        { paddingBottom: spacing.md + insets.bottom },
+      ]}
+    >
       {children}
     </View>
   );
@@ -21,16 +22,12 @@ const PinnedBar = ({ children }) => {
 
 const styles = StyleSheet.create({
   bar: {
-    ...shadows.bar,
     width: '100%',
     maxWidth: sizes.contentWidth,
     alignSelf: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
-    backgroundColor: palette.surface,
   },
 });
 

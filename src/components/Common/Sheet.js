@@ -5,49 +5,18 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  durations,
-  palette,
-  radii,
-  sizes,
-  spacing,
-} from '../../constants/theme.js';
+import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import AppText from './AppText.js';
+import BottomPanel from './BottomPanel';
 import Dialog from './Dialog.js';
 import IconButton from './IconButton.js';
 import ModalLayer from './ModalLayer.js';
 
-const HANDLE_HEIGHT = spacing.xl;
 const TOP_GAP = spacing.xxl;
-
-const SheetHandle = () => (
-  <View style={styles.handleArea}>
-    <View style={styles.handle} />
-  </View>
-);
-
-const SheetBackground = ({ style }) => (
-  <View style={[style, styles.background]} />
-);
-
-/** The look of a `BottomSheet`. Its defaults would announce it as one slider and hide its fields from screen readers. */
-export const BOTTOM_SHEET_PROPS = {
-  accessible: false,
-  accessibilityRole: null,
-  accessibilityLabel: null,
-  animationConfigs: { duration: durations.sheet },
-  backgroundComponent: SheetBackground,
-  handleComponent: SheetHandle,
-  enableContentPanningGesture: false,
-  enableOverDrag: false,
-  // An attached sheet is clipped by a container that browsers scroll when a field takes focus.
-  detached: true,
-};
 
 /**
  * A modal sheet, centred on wide screens. It shows while it is mounted.
@@ -76,7 +45,7 @@ const Sheet = ({
   const content = (
     <View
       style={{
-        maxHeight: availableHeight - HANDLE_HEIGHT - TOP_GAP,
+        maxHeight: availableHeight - sizes.panelHandle - TOP_GAP,
         paddingBottom: insets.bottom,
       }}
     >
@@ -123,13 +92,9 @@ const Sheet = ({
       {isWide ? (
         <View style={styles.centeredPanel}>{content}</View>
       ) : (
-        <BottomSheet
-          {...BOTTOM_SHEET_PROPS}
-          enablePanDownToClose={!isDirty}
-          onClose={onClose}
-        >
-          <BottomSheetView>{content}</BottomSheetView>
-        </BottomSheet>
+        <BottomPanel isDismissible={!isDirty} onClose={onClose}>
+          {content}
+        </BottomPanel>
       )}
       {isConfirmingDiscard && (
         <Dialog
@@ -157,22 +122,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderRadius: radii.xl,
     backgroundColor: palette.surface,
-  },
-  background: {
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
-    backgroundColor: palette.surface,
-  },
-  handleArea: {
-    height: HANDLE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  handle: {
-    width: sizes.touchTarget,
-    height: spacing.xs,
-    borderRadius: radii.round,
-    backgroundColor: palette.border,
   },
   header: {
     flexDirection: 'row',

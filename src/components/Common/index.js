@@ -1,6 +1,7 @@
 export { default as AppText } from './AppText.js';
 export { default as Badge } from './Badge.js';
 export { default as Banner } from './Banner.js';
+export { default as BottomPanel } from './BottomPanel';
 export { default as Button } from './Button.js';
 export { default as ButtonRow } from './ButtonRow.js';
 export { default as Card } from './Card.js';
@@ -31,7 +32,7 @@ export { default as SearchBar } from './SearchBar.js';
 export { default as SectionTitle } from './SectionTitle.js';
 export { default as Segments } from './Segments.js';
 export { default as SelectField } from './SelectField.js';
-export { default as Sheet, BOTTOM_SHEET_PROPS } from './Sheet.js';
+export { default as Sheet } from './Sheet.js';
 export { default as StatTile } from './StatTile.js';
 export { default as SwitchRow } from './SwitchRow.js';
 export { default as TextField } from './TextField.js';

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 
-import { shadows, sizes, spacing } from '../../../constants/theme.js';
-import { BOTTOM_SHEET_PROPS } from '../../Common/index.js';
+import { sizes, spacing } from '../../../constants/theme.js';
+import { BottomPanel } from '../../Common/index.js';
 import { useEditorActions } from '../usePlanEditor.js';
 import SelectionPanel from './SelectionPanel.js';
 
@@ -19,21 +18,14 @@ const SelectionSheet = ({ availableHeight, bottomInset, onLayout }) => {
     availableHeight - spacing.xl,
   );
   return (
-    <BottomSheet
-      {...BOTTOM_SHEET_PROPS}
-      enablePanDownToClose
-      backgroundStyle={shadows.bar}
-      onClose={() => select(null)}
-    >
-      <BottomSheetView>
-        <View
-          onLayout={onLayout}
-          style={{ maxHeight, paddingBottom: bottomInset }}
-        >
-          <SelectionPanel />
-        </View>
-      </BottomSheetView>
-    </BottomSheet>
+    <BottomPanel onClose={() => select(null)}>
+      <View
+        onLayout={onLayout}
+        style={{ maxHeight, paddingBottom: bottomInset }}
+      >
+        <SelectionPanel />
+      </View>
+    </BottomPanel>
   );
 };
 
