@@ -1,12 +1,18 @@
 import { detectPlan } from '../../src/domain/detection/index.js';
 
-/** Runs the detector to its end on an image that carries its `metresPerPixel`. */
-export const runDetection = (image, onProgress = () => {}) => {
-  const detection = detectPlan(image, { metresPerPixel: image.metresPerPixel });
-  for (let step = detection.next(); ; step = detection.next()) {
+/** Runs a generator to its end and returns its result. */
+export const runGenerator = (generator, onYield = () => {}) => {
+  for (let step = generator.next(); ; step = generator.next()) {
     if (step.done) {
       return step.value;
     }
-    onProgress(step.value);
+    onYield(step.value);
   }
 };
+
+/** Runs the detector on an image that carries its `metresPerPixel`. */
+export const runDetection = (image, onProgress) =>
+  runGenerator(
+    detectPlan(image, { metresPerPixel: image.metresPerPixel }),
+    onProgress,
+  );

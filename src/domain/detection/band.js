@@ -11,6 +11,7 @@ import {
   getLateralOffset,
   projectSegment,
 } from '../geometry/segment.js';
+import { getSubAxis } from '../scene/intervals.js';
 import { getPixel } from './raster/raster.js';
 
 const MAX_PARALLEL_SINE = Math.sin(toRadians(8));
@@ -32,16 +33,14 @@ export const getArea = band => band.length * band.thickness;
 /** Returns the part of the band's axis between `from` and `to`, which may lie past its ends. Other fields are kept. */
 export const sliceBand = (band, from, to, across = 0) => ({
   ...band,
-  ...createBand(
-    getAxisPoint(band, from, across),
-    getAxisPoint(band, to, across),
-    band.thickness,
-  ),
+  ...getSubAxis(band, { from, to }, across),
 });
 
 /** Returns a plain band over an interval of the band's axis. */
-export const createSpanBand = (band, { from, to }) =>
-  createBand(getAxisPoint(band, from), getAxisPoint(band, to), band.thickness);
+export const createSpanBand = (band, span) => ({
+  ...getSubAxis(band, span),
+  thickness: band.thickness,
+});
 
 export const reverseBand = band => sliceBand(band, band.length, 0);
 

@@ -2,8 +2,8 @@
 import { maxBy } from '../geometry/collections.js';
 import { dot } from '../geometry/point.js';
 import { createOpening } from '../project/entities.js';
+import { subtractIntervals } from '../scene/intervals.js';
 import { createSpanBand, projectBand } from './band.js';
-import { subtractIntervals } from './intervals.js';
 import { buildWallLevel, roundToCentimetres } from './wallEntities.js';
 
 const MIN_OPENING_WIDTH = 0.3;

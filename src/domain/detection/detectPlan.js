@@ -66,9 +66,9 @@ export function* detectPlan(image, { metresPerPixel }) {
   const parts = yield* runStage(selectGaps(gaps, plan), 0.78);
 
   const assembled = yield* runStage(assembleWalls(parts, plan), 0.8);
-  const pruned = yield* runStage(pruneWalls(assembled, plan), 0.82);
-  const opened = yield* runStage(findInlineOpenings(pruned, plan), 0.95);
-  const classified = yield* runStage(classifyGaps(opened, plan), 0.96);
+  const opened = yield* runStage(findInlineOpenings(assembled, plan), 0.93);
+  const pruned = yield* runStage(pruneWalls(opened, plan), 0.95);
+  const classified = yield* runStage(classifyGaps(pruned, plan), 0.96);
   const squared = yield* runStage(squareWalls(classified, plan), 0.97);
   const sealed = yield* runStage(sealJoints(squared), 0.99);
   const entities = yield* runStage(createEntities(sealed), 1);

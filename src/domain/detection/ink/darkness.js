@@ -28,7 +28,13 @@ const MIN_SHADOW_RATIO = 0.35;
 
 const MIN_INK_DARKNESS = 30;
 const FULL_INK_QUANTILE = 0.9;
+const DARKEST_QUANTILE = 0.99;
 const MIN_FULL_INK_DARKNESS = 60;
+
+const RULING_BLOCKS_PER_SIDE = 20;
+const RULING_QUANTILE = 0.08;
+const MAX_RULING_SHARE = 0.5;
+const RULING_MARGIN = 1.1;
 
 /** Returns the luminance, with transparent pixels over white. */
 function* readLuminance({ width, height, data: pixels }, metresPerPixel) {
@@ -104,17 +110,40 @@ function* divideByPaper(luminance) {
   return darkness;
 }
 
+/** Returns the darkness that nearly every part of the page reaches: that of the lines of ruled or squared paper. */
+function* measureRuling(darkness) {
+  const blockSize = Math.ceil(
+    Math.max(darkness.width, darkness.height) / RULING_BLOCKS_PER_SIDE,
+  );
+  return getQuantile(
+    yield* reduceByMaximum(darkness, blockSize),
+    RULING_QUANTILE,
+  );
+}
+
+function* stretchContrast(darkness) {
+  const fullInk = Math.max(
+    MIN_FULL_INK_DARKNESS,
+    getQuantile(darkness, FULL_INK_QUANTILE, MIN_INK_DARKNESS),
+    getQuantile(darkness, DARKEST_QUANTILE),
+  );
+  const ruling = yield* measureRuling(darkness);
+  const isRuled =
+    ruling >= MIN_INK_DARKNESS && ruling <= MAX_RULING_SHARE * fullInk;
+  const paper = isRuled ? RULING_MARGIN * ruling : 0;
+  yield* mapValues(
+    darkness,
+    value => ((value - paper) * MAX_VALUE) / (fullInk - paper),
+  );
+}
+
 export function* measureDarkness(image, metresPerPixel) {
   const luminance = yield* readLuminance(image, metresPerPixel);
   if (hasLightInk(luminance)) {
     yield* mapValues(luminance, value => MAX_VALUE - value);
   }
   const darkness = yield* divideByPaper(luminance);
-  const fullInk = Math.max(
-    MIN_FULL_INK_DARKNESS,
-    getQuantile(darkness, FULL_INK_QUANTILE, MIN_INK_DARKNESS),
-  );
-  yield* mapValues(darkness, value => (value * MAX_VALUE) / fullInk);
+  yield* stretchContrast(darkness);
 
   // Enlarging a coarse image turns its anti-aliasing into positions that a mask can hold.
   const scale = Math.min(MAX_ENLARGEMENT, getWorkingScale(darkness));

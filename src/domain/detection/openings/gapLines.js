@@ -1,5 +1,7 @@
 /** Counts the lines that run along a gap: sills, glazing, a threshold or a dashed lintel. */
+import { samplePixel } from '../band.js';
 import { countPeaks, measureProfile } from '../profile.js';
+import { listSteps } from '../statistics.js';
 
 const MIN_LINE_PROMINENCE = 18;
 const FACE_MARGIN = 0.07;
@@ -8,9 +10,9 @@ const SILL_MARGIN = 0.14;
 // The share of its length for which a line may be missing.
 const MAX_MISSING_SHARE = 0.25;
 const MAX_DASHED_MISSING_SHARE = 0.6;
+const JAMB_MARGIN = 0.06;
+const MIN_CROSSING_PROMINENCE = 50;
 const MAX_PASSAGE_WIDTH = 2;
-const MAX_SINGLE_LINE_THICKNESS = 0.08;
-
 export const countGapLines = (darkness, gap) => {
   const margin =
     gap.isAligned && gap.isSourceFree && gap.isTargetFree
@@ -22,11 +24,30 @@ export const countGapLines = (darkness, gap) => {
   );
 };
 
-export const hasDashedLintel = ({ darkness, style }, gap) =>
-  gap.kind === 'axial' &&
-  gap.isTargetFree &&
-  gap.length <= MAX_PASSAGE_WIDTH &&
-  countPeaks(
-    measureProfile(darkness, gap, FACE_MARGIN, MAX_DASHED_MISSING_SHARE),
-    MIN_LINE_PROMINENCE,
-  ) >= (style === 'pen' || gap.thickness < MAX_SINGLE_LINE_THICKNESS ? 1 : 2);
+/** Counts the strokes that cross the gap between its jambs. */
+export const countCrossings = (darkness, gap) => {
+  const values = listSteps(
+    JAMB_MARGIN,
+    gap.length - JAMB_MARGIN,
+    darkness.metresPerPixel,
+  ).map(along => samplePixel(darkness, gap, along, 0));
+  return countPeaks({ values }, MIN_CROSSING_PROMINENCE);
+};
+
+/** True if the gap has only broken lines: one on each face with clear floor between, or a single one in a sketch. */
+export const hasDashedLintel = ({ darkness, style }, gap) => {
+  if (gap.kind !== 'axial' || gap.length > MAX_PASSAGE_WIDTH) {
+    return false;
+  }
+  const countLines = missingShare =>
+    countPeaks(
+      measureProfile(darkness, gap, FACE_MARGIN, missingShare),
+      MIN_LINE_PROMINENCE,
+    );
+  const lineCount = countLines(MAX_DASHED_MISSING_SHARE);
+  const hasLintel =
+    style === 'pen'
+      ? lineCount > 0
+      : lineCount === 2 && countCrossings(darkness, gap) <= 1;
+  return hasLintel && countLines(0) === 0;
+};

@@ -18,7 +18,7 @@ const MAX_COUNTED_DIFFERENCE = 60;
 const THRESHOLD_RANGE = { min: 22, max: 45 };
 const NOISE_QUANTILE = 0.3;
 const NOISE_FACTOR = 3;
-const MAX_TEXTURE = 22;
+const MAX_TEXTURE = 30;
 const MAX_TEXTURE_RATIO = 0.7;
 
 const MAX_CANDIDATE_COUNT = 12;
@@ -28,6 +28,9 @@ const END_LENGTH = 0.25;
 const END_WEIGHT = 0.5;
 
 const WIDTH_RANGE = { min: 0.45, max: 5 };
+const MAX_JAMB_DISTANCE = 0.17;
+const BACKGROUND_QUANTILE = 0.7;
+const MIN_JAMB_CONTRAST = 50;
 const MAX_MULLION_WIDTH = 0.13;
 
 const measureDifference = (first, second) => {
@@ -66,7 +69,10 @@ const averageSections = sections => {
   return mean;
 };
 
-/** Returns `{ along, section, texture }` at even steps. `texture` is how much the section changes along the wall. */
+/**
+ * Returns `{ along, section, texture, jambDarkness }` at even steps. `texture` is how much the section changes along
+ * the wall, and `jambDarkness` is that of a line right across it.
+ */
 export function* measureStations(darkness, wall) {
   const step = Math.max(SECTION_STEP, darkness.metresPerPixel / 2);
   const sections = [];
@@ -79,6 +85,11 @@ export function* measureStations(darkness, wall) {
     index =>
       stations.push({
         along: index * step,
+        jambDarkness: Math.max(
+          ...sections
+            .slice(index, index + SECTIONS_PER_STATION)
+            .map(section => Math.min(...section.subarray(1, -1))),
+        ),
         section: averageSections(
           sections.slice(
             Math.max(0, index - SMOOTHING_RADIUS_SECTIONS),
@@ -145,6 +156,20 @@ const groupIntoStretches = stations => {
   return stretches;
 };
 
+/** Smoothing blurs the end of a window, so a jamb line near `along` places it better, if one stands out. */
+const snapToJamb = (along, stations) => {
+  const getJambDarkness = ({ jambDarkness }) => jambDarkness;
+  const near = stations.filter(
+    station => Math.abs(station.along - along) <= MAX_JAMB_DISTANCE,
+  );
+  const darkest = maxBy(near, getJambDarkness);
+  return darkest.jambDarkness >=
+    getWeightedQuantile(near, BACKGROUND_QUANTILE, getJambDarkness) +
+      MIN_JAMB_CONTRAST
+    ? darkest.along
+    : along;
+};
+
 const getMedianTexture = stations =>
   getWeightedQuantile(stations, 0.5, ({ texture }) => texture) ?? 0;
 
@@ -182,5 +207,9 @@ export function* findInlineWindows(stations, similarStations) {
       stretch =>
         getMedianTexture(stretch.stations) <=
         Math.max(MAX_TEXTURE, MAX_TEXTURE_RATIO * masonryTexture),
-    );
+    )
+    .map(({ from, to }) => ({
+      from: snapToJamb(from, stations),
+      to: snapToJamb(to, stations),
+    }));
 }

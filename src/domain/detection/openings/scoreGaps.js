@@ -1,8 +1,8 @@
 /** Scores each gap as the sum of two kinds of evidence: its jambs, and the symbol that is drawn in it. */
 import { maxBy, sumBy } from '../../geometry/collections.js';
+import { subtractIntervals } from '../../scene/intervals.js';
 import { getLength, projectBand, sliceBand } from '../band.js';
-import { subtractIntervals } from '../intervals.js';
-import { countGapLines, hasDashedLintel } from './gapLines.js';
+import { countCrossings, countGapLines, hasDashedLintel } from './gapLines.js';
 import { findInlineDoors } from './inlineDoors.js';
 import { findSwing, hasDoorSymbol } from './swing.js';
 
@@ -23,11 +23,12 @@ const FREE_TARGET_BONUS = 0.15;
 const FACING_BONUS = 0.15;
 const MINOR_SOURCE_PENALTY = 0.05;
 const SIDEWAYS_TARGET_BONUS = 0.04;
-const OBLIQUE_ENDS_BONUS = 0.1;
+const OBLIQUE_ENDS_BONUS = 0.145;
 
 const SCORES_BY_LINE_COUNT = [0, 0.56, 0.8, 0.87];
-const DASHED_SCORE = 0.6;
+const DASHED_SCORE = 0.72;
 const CORNER_SCORE = 0.5;
+const CROSSING_PENALTY = 0.06;
 const THRESHOLD_BONUS = 0.11;
 const MAX_USUAL_THICKNESS = 0.3;
 
@@ -79,9 +80,12 @@ const scoreSymbol = gap => {
       : 0;
   const lineScore =
     SCORES_BY_LINE_COUNT[Math.min(lineCount, SCORES_BY_LINE_COUNT.length - 1)];
+  // A doorway is clear floor, so strokes across it count against a door.
+  const clearDoorScore =
+    doorScore - CROSSING_PENALTY * Math.max(0, gap.crossingCount - 1);
   return kind === 'oblique'
-    ? doorScore
-    : Math.max(doorScore, lineScore, gap.isDashed ? DASHED_SCORE : 0);
+    ? clearDoorScore
+    : Math.max(clearDoorScore, lineScore, gap.isDashed ? DASHED_SCORE : 0);
 };
 
 /** Returns the gap with its `score`. Of two readings of a blank gap, the one from the thinner jamb is preferred. */
@@ -110,7 +114,8 @@ const measureGap = (gap, plan) => {
   return addScore({
     ...gap,
     lineCount,
-    isDashed: lineCount < 2 && hasDashedLintel(plan, gap),
+    isDashed: hasDashedLintel(plan, gap),
+    crossingCount: countCrossings(plan.darkness, gap),
     swing: findSwing(plan.edges, gap),
     jambScore: scoreJambs(gap),
     otherLeg: gap.otherLeg && {

@@ -85,9 +85,11 @@ function* removeIndoorLines(gaps, masonry, darkness) {
   const regions = yield* mapRegions([...masonry, ...gaps], darkness);
   return gaps.filter(
     gap =>
-      gap.jambScore >= CLEAR_JAMB_SCORE ||
+      gap.jambScore >=
+        (gap.lineCount === 1 ? FACING_JAMB_SCORE : CLEAR_JAMB_SCORE) ||
       gap.length <= MAX_COLUMN_WIDTH ||
       hasDoorSymbol(gap) ||
+      gap.isDashed ||
       isExternal(regions, gap),
   );
 }
@@ -134,6 +136,7 @@ const isMasonry = (gap, style) =>
   (gap.kind === 'corner' && gap.length <= MAX_COLUMN_WIDTH) ||
   (style === 'outlined' &&
     !hasDoorSymbol(gap) &&
+    !gap.isDashed &&
     gap.lineCount > 0 &&
     (gap.jambScore < FACING_JAMB_SCORE || gap.length < MAX_IMPASSABLE_WIDTH));
 

@@ -3,10 +3,14 @@ import { sumBy } from '../../geometry/collections.js';
 import { sliceBand } from '../band.js';
 import { measureProfile } from '../profile.js';
 import { MAX_VALUE } from '../raster/raster.js';
+import { listSteps } from '../statistics.js';
 
 const OUTER_MARGIN = 0.035;
 const INNER_DEPTH = 0.06;
 const MIN_PEAK_SHARE = 0.75;
+const PEAK_FLANK_STEPS = 2;
+// A face that is wider than this many times the other has merged with hatching.
+const MAX_OUTLINE_RATIO = 1.4;
 const MIN_THICKNESS = 0.01;
 
 const measureInkWidth = (values, step) =>
@@ -35,14 +39,22 @@ const findFace = (offsets, values, step) => {
       : offsets[first] +
         ((offsets[first - 1] - offsets[first]) * (near[first] - level)) /
           (near[first] - near[first - 1]);
+  const peakIndices = listSteps(
+    Math.max(0, first - PEAK_FLANK_STEPS),
+    Math.min(near.length - 1, last + PEAK_FLANK_STEPS),
+    1,
+  );
+  const centroid =
+    sumBy(peakIndices, index => offsets[index] * near[index]) /
+    (sumBy(peakIndices, index => near[index]) || 1);
   return {
     offset,
-    width: (last - first + 1) * step,
+    width: 2 * Math.abs(centroid - offset),
     weight: measureInkWidth(near, step),
   };
 };
 
-/** Also adds the `inkWidth` of the whole section, and the `outlineWidth` and `faceWeight` of its lighter face. */
+/** Also adds the `inkWidth` of the whole section, its `outlineWidth`, and the `faceWeight` of its lighter face. */
 export const refineFaces = (piece, darkness) => {
   const { offsets, values, step } = measureProfile(
     darkness,
@@ -56,7 +68,14 @@ export const refineFaces = (piece, darkness) => {
     ...sliceBand(piece, 0, piece.length, (back.offset + front.offset) / 2),
     thickness: Math.max(MIN_THICKNESS, front.offset - back.offset),
     inkWidth: measureInkWidth(values, step),
-    outlineWidth: Math.min(back.width, front.width),
+    outlineWidth: Math.min(
+      (back.width + front.width) / 2,
+      MAX_OUTLINE_RATIO * Math.min(back.width, front.width),
+    ),
     faceWeight: Math.min(back.weight, front.weight),
   };
 };
+
+/** True if a refined piece has room between its two outlines. */
+export const isHollow = ({ outlineWidth, thickness }) =>
+  2 * outlineWidth < thickness;

@@ -17,6 +17,8 @@ import { traceBands } from './traceBands.js';
 const MAX_HATCH_CELL_METRES = 0.2;
 const MAX_CAVITY_METRES = 0.48;
 const MAX_TIGHT_CELL_METRES = 0.1;
+// Longer than a floor tile that a wall cuts.
+const MIN_LONG_CELL_METRES = 0.7;
 // More than this is the page's margin, and less may be a wall that the crop cuts.
 const MAX_BORDER_CONTACT_METRES = 0.9;
 const CHANNEL_MARGIN_PIXELS = 1.5;
@@ -106,13 +108,18 @@ export function* fillOutlines(ink) {
     ) {
       return;
     }
-    if (width <= MAX_TIGHT_CELL_METRES) {
+    const length = (cell.area * metresPerPixel ** 2) / width;
+    if (
+      width <=
+      (length >= MIN_LONG_CELL_METRES
+        ? MAX_HATCH_CELL_METRES
+        : MAX_TIGHT_CELL_METRES)
+    ) {
       fillRuns(tight, cell.runs, 1);
     }
     if (width <= MAX_HATCH_CELL_METRES) {
       fillRuns(filled, cell.runs, 1);
     } else {
-      const length = (cell.area * metresPerPixel ** 2) / width;
       const center = getComponentCenter(cell, metresPerPixel);
       wideCells.push({ ...cell, width, length, center });
     }

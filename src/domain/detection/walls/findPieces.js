@@ -6,7 +6,7 @@ import { findOutlinedPieces } from './outlinedPieces.js';
 import { findPenPieces } from './penPieces.js';
 import { selectPieces } from './selectPieces.js';
 import { estimateSkew } from './skew.js';
-import { hasSolidWalls, isSketch } from './style.js';
+import { hasEnoughWalls, hasSolidWalls, isSketch } from './style.js';
 import { traceBands } from './traceBands.js';
 
 function* findSolidPieces({ solidFragments, minSolidThickness, skew }, ink) {
@@ -21,6 +21,14 @@ function* findSolidPieces({ solidFragments, minSolidThickness, skew }, ink) {
       refineFaces(piece, ink.darkness),
     ),
   };
+}
+
+function* findPrintedPieces(survey, ink) {
+  const outlined =
+    !hasSolidWalls(survey, ink) && (yield* findOutlinedPieces(survey, ink));
+  return outlined && hasEnoughWalls(outlined.pieces, survey)
+    ? outlined
+    : yield* findSolidPieces(survey, ink);
 }
 
 /** Returns the plan's `style`, its `skew` in radians, its wall `pieces`, and the `mask` in which they were traced. */
@@ -40,10 +48,8 @@ export function* findPieces({ filled, tight }, ink) {
     skew,
   };
   yield;
-  const printed = hasSolidWalls(survey, ink)
-    ? yield* findSolidPieces(survey, ink)
-    : yield* findOutlinedPieces(survey, ink);
-  const { style, mask, pieces } = isSketch(printed.pieces, skew)
+  const printed = yield* findPrintedPieces(survey, ink);
+  const { style, mask, pieces } = isSketch(printed.pieces, skew, ink.lines)
     ? yield* findPenPieces(survey, ink)
     : printed;
   return { style, skew, mask, pieces: yield* selectPieces(pieces) };

@@ -1,18 +1,21 @@
 /** Removes what fittings leave once the walls are assembled: spaces too small for a room, and short dead ends. */
 import { sumBy } from '../../geometry/collections.js';
-import { containsPoint } from '../band.js';
+import { getBoundaryDistance } from '../../geometry/polygon.js';
+import { containsPoint, getCenter } from '../band.js';
 import { filterInSlices } from '../slices.js';
 import { findWallSpaces } from '../wallEntities.js';
 
 const MIN_ROOM_AREA = 0.75;
-const MAX_FITTING_LENGTH = 1.9;
+const MAX_FITTING_AREA = 2.2;
+const MAX_FITTING_LENGTH = 2.3;
 const MAX_SPUR_LENGTH = 0.95;
 const TOUCH_MARGIN = 0.02;
+const OPENING_MARGIN = 0.1;
 const END_MARGIN = 0.05;
 
 const FULL_CONFIDENCE_THICKNESS = 0.1;
 const NEUTRAL_SWING_SCORE = 0.85;
-const SWING_CONFIDENCE_FACTOR = 3;
+const SWING_CONFIDENCE_FACTOR = 8;
 
 /** A long, thick wall with a clear door symbol is the last to go. */
 const getConfidence = ({ length, thickness, gaps }) =>
@@ -23,20 +26,39 @@ const getConfidence = ({ length, thickness, gaps }) =>
       SWING_CONFIDENCE_FACTOR * (swing.score - NEUTRAL_SWING_SCORE),
   );
 
-const isRoom = ({ area }) => area >= MIN_ROOM_AREA;
+/** Returns the enclosed spaces with `isRoom`. An outlined bath or cupboard encloses a space too, but has no opening. */
+const classifySpaces = (walls, style) => {
+  const gaps = walls.flatMap(wall => wall.gaps);
+  const hasOpening = ({ outer }) =>
+    gaps.some(
+      gap =>
+        getBoundaryDistance(getCenter(gap), outer) <=
+        gap.thickness / 2 + OPENING_MARGIN,
+    );
+  return findWallSpaces(walls).map(space => ({
+    ...space,
+    isRoom:
+      space.area >= MIN_ROOM_AREA &&
+      (style !== 'outlined' ||
+        space.area > MAX_FITTING_AREA ||
+        hasOpening(space)),
+  }));
+};
+
+const countRooms = spaces => spaces.filter(({ isRoom }) => isRoom).length;
 
 const bordersSmallSpace = (wall, spaces) =>
   spaces.some(
     space =>
-      !isRoom(space) &&
+      !space.isRoom &&
       space.outer.filter(point => containsPoint(wall, point, TOUCH_MARGIN))
         .length >= 2,
   );
 
 /** Opens each small space by removing one of its walls, unless that would also open a room. */
-function* openSmallSpaces(assembled) {
+function* openSmallSpaces(assembled, style) {
   let walls = assembled;
-  let spaces = findWallSpaces(walls);
+  let spaces = classifySpaces(walls, style);
   const candidates = assembled
     .filter(({ length }) => length <= MAX_FITTING_LENGTH)
     .sort((a, b) => getConfidence(a) - getConfidence(b));
@@ -44,10 +66,10 @@ function* openSmallSpaces(assembled) {
     yield;
     if (bordersSmallSpace(wall, spaces)) {
       const others = walls.filter(other => other !== wall);
-      const remaining = findWallSpaces(others);
+      const remaining = classifySpaces(others, style);
       if (
         remaining.length < spaces.length &&
-        remaining.filter(isRoom).length >= spaces.filter(isRoom).length
+        countRooms(remaining) >= countRooms(spaces)
       ) {
         walls = others;
         spaces = remaining;
@@ -73,7 +95,7 @@ function* removeSpurs(walls) {
 }
 
 export function* pruneWalls(assembled, { style }) {
-  const walls = yield* openSmallSpaces(assembled);
+  const walls = yield* openSmallSpaces(assembled, style);
   // A fitting leaves an L, whose second leg is a spur once the first is gone.
   return style === 'outlined'
     ? yield* removeSpurs(yield* removeSpurs(walls))

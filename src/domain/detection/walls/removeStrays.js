@@ -1,6 +1,7 @@
 /** Removes the walls that are no part of the house: detached groups, and stubs that barely leave another wall. */
 import { maxBy, sumBy } from '../../geometry/collections.js';
 import { TOLERANCE } from '../../geometry/point.js';
+import { subtractIntervals } from '../../scene/intervals.js';
 import {
   areParallel,
   areTouching,
@@ -8,7 +9,6 @@ import {
   getArea,
   getLength,
 } from '../band.js';
-import { subtractIntervals } from '../intervals.js';
 
 const GROUP_MARGIN = 0.1;
 const MIN_GROUP_SHARE = 0.15;

@@ -3,7 +3,9 @@ import { getBounds } from '../../geometry/bounds.js';
 import { sumBy } from '../../geometry/collections.js';
 import { toRadians } from '../../geometry/point.js';
 import { getArea, getLength, getThickness } from '../band.js';
+import { getQuantile } from '../raster/raster.js';
 import { getWeightedQuantile } from '../statistics.js';
+import { isHollow } from './faces.js';
 import { SURE_WALL_THICKNESS } from './lineWidths.js';
 import { getAxisDeviation } from './skew.js';
 
@@ -16,7 +18,8 @@ const MIN_SOLID_SHARE = 0.5;
 
 // Longer than the windows that a sketch shows as double lines.
 const MIN_WALL_LENGTH = 2;
-const MIN_HOUSE_LENGTH = 8;
+const MAX_SKETCH_INK_SHARE = 0.2;
+const MIN_HOUSE_LENGTH = 4;
 const THICK_WALL_QUANTILE = 0.7;
 const MAX_PEN_WIDTH = 0.13;
 const WOBBLE_RANGE = { min: toRadians(0.25), max: toRadians(5) };
@@ -29,7 +32,8 @@ const listStrokes = (fragments, minThickness) =>
       length >= Math.max(MIN_STROKE_LENGTH, MIN_STROKE_ELONGATION * thickness),
   );
 
-const hasSolidOuterWalls = ({ solidFragments, filledFragments }) => {
+/** True if the bands add up to half the perimeter of the thick strokes of the drawing. */
+const canOutlineHouse = (bands, { filledFragments }) => {
   const bounds = getBounds(
     listStrokes(filledFragments, SURE_WALL_THICKNESS).flatMap(
       ({ start, end }) => [start, end],
@@ -38,11 +42,15 @@ const hasSolidOuterWalls = ({ solidFragments, filledFragments }) => {
   const halfPerimeter = bounds
     ? bounds.maxX - bounds.minX + bounds.maxY - bounds.minY
     : 0;
-  return (
-    sumBy(listStrokes(solidFragments, MIN_OUTER_WALL_THICKNESS), getLength) >=
-    halfPerimeter
-  );
+  return sumBy(bands, getLength) > halfPerimeter;
 };
+
+const listWalls = pieces =>
+  pieces.filter(({ length }) => length >= MIN_WALL_LENGTH);
+
+/** False if the outlined pieces are only the windows and fittings of a plan in another style. */
+export const hasEnoughWalls = (pieces, survey) =>
+  canOutlineHouse(listWalls(pieces), survey);
 
 /** True unless filling the outlines turns up much more wall than the solid ink holds. */
 export const hasSolidWalls = (survey, { sourceMetresPerPixel }) => {
@@ -61,7 +69,11 @@ export const hasSolidWalls = (survey, { sourceMetresPerPixel }) => {
     ({ length, thickness }) => length * (thickness - rim),
   );
   return (
-    solidArea >= MIN_SOLID_SHARE * filledArea || hasSolidOuterWalls(survey)
+    solidArea > MIN_SOLID_SHARE * filledArea ||
+    canOutlineHouse(
+      listStrokes(solidFragments, MIN_OUTER_WALL_THICKNESS),
+      survey,
+    )
   );
 };
 
@@ -76,9 +88,12 @@ const isFreehand = (strokes, skew) => {
   );
 };
 
-/** True if the `pieces` of a printed style are too few for a house, or are only lines. */
-export const isSketch = (pieces, skew) => {
-  const walls = pieces.filter(({ length }) => length >= MIN_WALL_LENGTH);
+/** True if the page is mostly blank, and the `pieces` of a printed style are too few for a house, or are only lines. */
+export const isSketch = (pieces, skew, lines) => {
+  if (getQuantile(lines, 1 - MAX_SKETCH_INK_SHARE) > 0) {
+    return false;
+  }
+  const walls = listWalls(pieces);
   if (sumBy(walls, getLength) < MIN_HOUSE_LENGTH) {
     return true;
   }
@@ -88,15 +103,10 @@ export const isSketch = (pieces, skew) => {
     getThickness,
     getLength,
   );
-  const isHollow =
-    getWeightedQuantile(
-      walls,
-      0.5,
-      wall => wall.outlineWidth / wall.thickness,
-      getLength,
-    ) < 0.5;
+  const areHollow =
+    sumBy(walls.filter(isHollow), getLength) > sumBy(walls, getLength) / 2;
   return (
     thickness < MIN_FILLED_THICKNESS ||
-    (thickness <= MAX_PEN_WIDTH && !isHollow && isFreehand(pieces, skew))
+    (thickness <= MAX_PEN_WIDTH && !areHollow && isFreehand(pieces, skew))
   );
 };
