@@ -1,11 +1,7 @@
-import { useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
 
 import { viewerSizes } from '../../constants/sceneTheme.js';
 import { palette, radii, shadows } from '../../constants/theme.js';
@@ -20,13 +16,13 @@ const DEAD_ZONE = 0.15 * TRAVEL;
 /** Walks while one thumb holds it. It runs alongside `lookGestureRef`, so that the other thumb can look around. */
 const Joystick = ({ controller, lookGestureRef }) => {
   const { t } = useTranslation();
-  const knobOffset = useSharedValue([0, 0]);
+  const [knobOffset] = useState(() => new Animated.ValueXY());
 
   const gesture = useMemo(() => {
     const moveKnob = offset => {
       const distance = Math.hypot(...offset);
       const [x, y] = scale(offset, TRAVEL / Math.max(distance, TRAVEL));
-      knobOffset.value = [x, y];
+      knobOffset.setValue({ x, y });
       controller.setInput(
         distance < DEAD_ZONE
           ? {}
@@ -44,13 +40,6 @@ const Joystick = ({ controller, lookGestureRef }) => {
 
   useEffect(() => () => controller.setInput({}), [controller]);
 
-  const knobStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: knobOffset.value[0] },
-      { translateY: knobOffset.value[1] },
-    ],
-  }));
-
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -60,7 +49,12 @@ const Joystick = ({ controller, lookGestureRef }) => {
         collapsable={false}
         style={styles.base}
       >
-        <Animated.View style={[styles.knob, knobStyle]}>
+        <Animated.View
+          style={[
+            styles.knob,
+            { transform: knobOffset.getTranslateTransform() },
+          ]}
+        >
           <Icon name="walk" color="textLabel" />
         </Animated.View>
       </View>

@@ -36,11 +36,11 @@ export const useSnapshots = (canvasRef, onSaved) => {
       const { bytes, width, height } = await canvasRef.current.takeSnapshot();
       const mediaId = await mediaRepository.saveJpeg(bytes);
       const createdAt = new Date().toISOString();
-      if (
-        storeEdit(project =>
-          addSnapshot(project, { mediaId, width, height, createdAt }),
-        )
-      ) {
+      const isAdded = storeEdit(project =>
+        addSnapshot(project, { mediaId, width, height, createdAt }),
+      );
+      // The app's own notice reports a failed save.
+      if (isAdded && (await openProject.getState().flushSaves())) {
         showToast({ message: t('viewer:snapshots.saved') });
         onSaved?.();
       }
