@@ -24,6 +24,7 @@ const openStore = async services => {
 
 const startJob = async () => {
   const { services } = createAppContext(createMemoryServices());
+  await services.projectRepository.saveProject(project);
   await services.mediaFiles.write(MEDIA_ID, new Uint8Array(1));
   const getState = await openStore(services);
   await getState().updateJob(() => job);
