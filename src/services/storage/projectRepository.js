@@ -10,9 +10,9 @@ import {
 } from '../../domain/project/copyProject.js';
 import { createEmitter } from '../../utils/createEmitter.js';
 import { createId } from '../../utils/createId.js';
-import { Refusal } from '../../utils/refusal.js';
 import { ACCOUNT_KEY, markUnsynced, NEW_ROW } from '../sync/projectRows.js';
 import { TABLES } from './tables.js';
+import { toStorageError } from './toStorageError.js';
 
 const markEdited = row =>
   markUnsynced({
@@ -82,9 +82,7 @@ export const createProjectRepository = ({
     const result = await database
       .transact(tables => callback(createOperations(tables)))
       .catch(error => {
-        throw database.isQuotaError(error)
-          ? new Refusal('common:refusals.storageFull', {}, { cause: error })
-          : error;
+        throw toStorageError(database, error);
       });
     if (changes.length > 0) {
       changeEmitter.emit(changes);
@@ -132,8 +130,10 @@ export const createProjectRepository = ({
     saveProject: async (document, { baseSaveId, ownerId = null } = {}) => {
       const summary = summarizeProject(document);
       return transactEdit(async operations => {
-        const account = await operations.getValue(ACCOUNT_KEY);
-        const storedRow = await operations.getRow(document.id);
+        const [account, storedRow] = await Promise.all([
+          operations.getValue(ACCOUNT_KEY),
+          operations.getRow(document.id),
+        ]);
         if (storedRow && storedRow.saveId !== baseSaveId) {
           await keepReplacedVersion(operations, storedRow, document);
         }
