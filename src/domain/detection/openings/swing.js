@@ -16,7 +16,7 @@ import {
 } from './doorStrokes.js';
 
 /** A swing of this score is a door symbol. A whole arc scores 1. */
-export const MIN_SYMBOL_SCORE = 0.72;
+const MIN_SYMBOL_SCORE = 0.72;
 export const OPEN_ANGLE_DEG = 90;
 
 const OPEN_LEAF_BONUS = 0.15;

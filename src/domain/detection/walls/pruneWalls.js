@@ -1,7 +1,9 @@
-/** Removes what fittings leave once the walls are assembled: spaces too small for a room, and short dead ends. */
+/** Removes what fittings and lettering leave once the walls are assembled: spaces too small for a room, and short dead ends. */
+import { doBoundsOverlap, getBounds } from '../../geometry/bounds.js';
 import { sumBy } from '../../geometry/collections.js';
 import { getBoundaryDistance } from '../../geometry/polygon.js';
 import { containsPoint, getCenter } from '../band.js';
+import { getSideAreas, mapRegions } from '../regions.js';
 import { filterInSlices } from '../slices.js';
 import { findWallSpaces } from '../wallEntities.js';
 
@@ -9,6 +11,8 @@ const MIN_ROOM_AREA = 0.75;
 const MAX_FITTING_AREA = 2.2;
 const MAX_FITTING_LENGTH = 2.3;
 const MAX_SPUR_LENGTH = 0.95;
+const MIN_HOUSE_WALL_LENGTH = 3;
+const HOUSE_MARGIN = 0.5;
 const TOUCH_MARGIN = 0.02;
 const OPENING_MARGIN = 0.1;
 const END_MARGIN = 0.05;
@@ -94,8 +98,35 @@ function* removeSpurs(walls) {
   );
 }
 
-export function* pruneWalls(assembled, { style }) {
-  const walls = yield* openSmallSpaces(assembled, style);
+/** The letters of a title leave short walls that lie beyond all the long ones and bound no room. */
+function* removeOutliers(walls, darkness) {
+  const bounds = getBounds(
+    walls
+      .filter(({ length }) => length >= MIN_HOUSE_WALL_LENGTH)
+      .flatMap(({ start, end }) => [start, end]),
+  );
+  const regions = yield* mapRegions(walls, darkness);
+  const boundsRoom = wall =>
+    getSideAreas(regions, wall).some(
+      area => area >= MIN_ROOM_AREA && area < Infinity,
+    );
+  return walls.filter(
+    wall =>
+      !bounds ||
+      doBoundsOverlap(
+        bounds,
+        getBounds([wall.start, wall.end]),
+        HOUSE_MARGIN,
+      ) ||
+      boundsRoom(wall),
+  );
+}
+
+export function* pruneWalls(assembled, { style, darkness }) {
+  const walls = yield* openSmallSpaces(
+    yield* removeOutliers(assembled, darkness),
+    style,
+  );
   // A fitting leaves an L, whose second leg is a spur once the first is gone.
   return style === 'outlined'
     ? yield* removeSpurs(yield* removeSpurs(walls))

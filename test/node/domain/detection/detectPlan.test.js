@@ -2,6 +2,7 @@ import { describe, test } from 'node:test';
 import { expect } from 'expect';
 import jpeg from 'jpeg-js';
 import { getWorkingSize } from '../../../../src/domain/detection/index.js';
+import { validateProject } from '../../../../src/domain/project/validateProject.js';
 import {
   degradeAsPhoto,
   drawPlanImage,
@@ -13,6 +14,7 @@ import {
   compareRooms,
   createTwoRoomLevel,
 } from '../../../support/planImageLevels.js';
+import { createPlanProject } from '../../../support/plans.js';
 
 const LEVEL = createTwoRoomLevel();
 const NOTHING = { walls: [], openings: [] };
@@ -125,6 +127,16 @@ describe('detectPlan', () => {
 
     expect(values).toEqual([...values].sort((a, b) => a - b));
     expect(values.at(-1)).toBe(1);
+  });
+
+  test('returns entities that a project document accepts', () => {
+    const { walls, openings } = runDetection(
+      drawPlanImage(LEVEL, { rotationDeg: 2 }),
+    );
+
+    const project = createPlanProject([{ walls, openings }]);
+
+    expect(validateProject(project)).toBe(project);
   });
 
   test('leaves the image unchanged', () => {
