@@ -20,12 +20,13 @@ const getStoredStatus = storedProject => {
  * The project being edited, with its undo history. `status` is 'loading',
  * 'ready', 'missing', 'newerFormat' or 'failed'.
  */
-export const createOpenProjectStore = ({ projectRepository }) =>
+export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
   createStore((set, get) => {
     const saveQueue = createSaveQueue({
       projectRepository,
       onSettled: saveError => set({ saveError }),
     });
+    guardUnload?.(saveQueue.hasUnsavedDocuments);
 
     const commitProject = (project, history) => {
       saveQueue.enqueue(project);

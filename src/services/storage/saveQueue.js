@@ -42,6 +42,7 @@ export const createSaveQueue = ({ projectRepository, onSettled }) => {
       unsavedDocuments.set(document.id, document);
       flush();
     },
+    hasUnsavedDocuments: () => unsavedDocuments.size > 0,
     getUnsavedDocument: id => unsavedDocuments.get(id),
     getBaseSaveId: id => baseSaveIds.get(id),
     setBaseSaveId: (id, saveId) => baseSaveIds.set(id, saveId),

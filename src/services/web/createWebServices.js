@@ -2,6 +2,7 @@ import { createBackend } from '../api/createBackend.js';
 import { deviceServices } from '../device.js';
 import { assetFiles } from './assetFiles.js';
 import { filePicker } from './filePicker.js';
+import { guardUnload } from './guardUnload.js';
 import { imageSource } from './imageSource.js';
 import { createIndexedDatabase } from './indexedDatabase.js';
 import { createMediaFiles } from './mediaFiles.js';
@@ -18,6 +19,7 @@ export const createWebServices = ({ serverUrl }) => ({
   backend: createBackend({ serverUrl }),
   assetFiles,
   filePicker,
+  guardUnload,
   imageSource,
   network,
   secureStorage,

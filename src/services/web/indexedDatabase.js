@@ -7,7 +7,13 @@ const SCHEMA_VERSION = 1;
 const createOperations = transaction => ({
   get: (table, key) => transaction.objectStore(table).get(key),
   getAll: table => transaction.objectStore(table).getAll(),
-  put: (table, key, value) => transaction.objectStore(table).put(value, key),
+  // Waiting for each write would queue the commit behind rendering. A failed one rejects `done`.
+  put: async (table, key, value) => {
+    transaction
+      .objectStore(table)
+      .put(value, key)
+      .catch(() => {});
+  },
   remove: (table, key) => transaction.objectStore(table).delete(key),
 });
 
@@ -36,7 +42,9 @@ export const createIndexedDatabase = databaseName => {
       );
       const runCallback = async () => {
         try {
-          return await callback(createOperations(transaction));
+          const callbackResult = await callback(createOperations(transaction));
+          transaction.commit();
+          return callbackResult;
         } catch (error) {
           if (!transaction.error) {
             transaction.abort();
