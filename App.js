@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FONT_ASSETS } from './src/assets/fonts.js';
@@ -11,6 +10,7 @@ import AppNotice from './src/components/App/AppNotice.js';
 import CrashBoundary from './src/components/App/CrashBoundary.js';
 import LaunchView from './src/components/App/LaunchView.js';
 import ToastHost from './src/components/App/ToastHost.js';
+import GestureRoot from './src/components/Common/GestureRoot';
 import { AppContext } from './src/hooks/useAppContext.js';
 import RootStack from './src/navigation/RootStack.js';
 import { createAppContext } from './src/stores/createAppContext.js';
@@ -31,7 +31,7 @@ const App = ({ services, initialNavigationState }) => {
   return (
     <AppContext value={appContext}>
       <I18nextProvider i18n={appContext.i18n}>
-        <GestureHandlerRootView style={styles.root}>
+        <GestureRoot style={styles.root}>
           <SafeAreaProvider>
             {isStarted && (areFontsLoaded || fontError) ? (
               <CrashBoundary>
@@ -43,7 +43,7 @@ const App = ({ services, initialNavigationState }) => {
               <LaunchView />
             )}
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </I18nextProvider>
     </AppContext>
   );

@@ -1,30 +1,30 @@
 import ProjectsScreen from '../screens/ProjectsScreen.js';
 import { createLazyScreen } from './createLazyScreen.js';
 
-// iOS would take a stroke on a canvas for its swipe-back gesture.
-const CANVAS_OPTIONS = { gestureEnabled: false };
-
-const createLazyRoute = (
+const createLazyRoute = (name, path, importModule, exportName = 'default') => ({
   name,
   path,
-  importModule,
-  { exportName = 'default', options } = {},
-) => ({
-  name,
-  path,
-  options,
   ...createLazyScreen(async () => (await importModule())[exportName]),
 });
 
-const createProjectRoute = (name, pathSegment, importModule, settings) =>
+const createProjectRoute = (name, pathSegment, importModule, exportName) =>
   createLazyRoute(
     name,
     `projects/:projectId/${pathSegment}`,
     importModule,
-    settings,
+    exportName,
   );
 
-const importPlanScreens = () => import('./planScreens.js');
+const createCanvasRoute = (name, pathSegment, exportName) => ({
+  ...createProjectRoute(
+    name,
+    pathSegment,
+    () => import('./canvasScreens.js'),
+    exportName,
+  ),
+  // iOS would take a stroke on the canvas for its swipe-back gesture.
+  options: { gestureEnabled: false },
+});
 
 /** Every screen with its URL. On the web, lazy screens are outside the first load. */
 export const ROUTES = [
@@ -41,20 +41,9 @@ export const ROUTES = [
   ),
 
   // The plan
-  createProjectRoute('PlanEditor', 'plan', importPlanScreens, {
-    exportName: 'PlanEditorScreen',
-    options: CANVAS_OPTIONS,
-  }),
-  createProjectRoute('PlanImport', 'import', importPlanScreens, {
-    exportName: 'PlanImportScreen',
-    options: CANVAS_OPTIONS,
-  }),
-  createProjectRoute(
-    'Viewer',
-    '3d',
-    () => import('../screens/ViewerScreen.js'),
-    { options: CANVAS_OPTIONS },
-  ),
+  createCanvasRoute('PlanEditor', 'plan', 'PlanEditorScreen'),
+  createCanvasRoute('PlanImport', 'import', 'PlanImportScreen'),
+  createCanvasRoute('Viewer', '3d', 'ViewerScreen'),
 
   // The estimate
   createProjectRoute(

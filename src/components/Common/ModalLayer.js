@@ -5,10 +5,10 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '../../constants/theme.js';
+import GestureRoot from './GestureRoot';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
@@ -28,7 +28,7 @@ const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
       onRequestClose={onRequestClose}
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureRoot style={styles.scrim}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -43,7 +43,7 @@ const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
             {children}
           </View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 };
