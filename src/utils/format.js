@@ -1,4 +1,6 @@
 /** The one formatter of numbers, lengths, areas, amounts and dates. parse.js reads its output back. */
+import Big from 'big.js';
+
 import { getCurrencyDecimals } from './currencyDecimals.js';
 import { getDisplayUnit, INCHES_PER_FOOT, METRES_PER_INCH } from './units.js';
 
@@ -21,6 +23,12 @@ const getIntlFormat = (IntlFormat, language, options) => {
   return intlFormatCache.get(cacheKey);
 };
 
+// Hermes on iOS formats with NSNumberFormatter, which rounds ties to even.
+const roundHalfUp = (value, decimals) =>
+  Number.isFinite(value) && !Number.isInteger(value)
+    ? Big(value).round(decimals, Big.roundHalfUp).toNumber()
+    : value;
+
 const formatFeetAndInches = metres => {
   const stepsPerInch = INCH_FRACTIONS.length;
   // Rounding before the split carries 11.99 inches into the next foot.
@@ -39,8 +47,13 @@ export const createFormatter = ({
   unitSystem = 'metric',
   currency,
 }) => {
-  const formatWithOptions = (value, options) =>
-    getIntlFormat(Intl.NumberFormat, language, options).format(value);
+  const formatWithOptions = (value, options) => {
+    const decimals =
+      options.maximumFractionDigits + (options.style === 'percent' ? 2 : 0);
+    return getIntlFormat(Intl.NumberFormat, language, options).format(
+      roundHalfUp(value, decimals),
+    );
+  };
 
   const formatNumber = (value, maxDecimals = 2, minDecimals = 0) =>
     formatWithOptions(value, {

@@ -39,3 +39,16 @@ test('keeps the decimals of a small unit price', () => {
     createFormatter({ language: 'en', currency: 'USD' }).formatUnitPrice(0.396),
   ).toBe('$0.396');
 });
+
+test('rounds a tie up where Intl rounds it to even, as on iOS', context => {
+  const { NumberFormat } = Intl;
+  context.mock.method(Intl, 'NumberFormat', function (language, options) {
+    return new NumberFormat(language, { ...options, roundingMode: 'halfEven' });
+  });
+  // No other test has cached a format for this locale.
+  const { formatLength, formatPercent } = createFormatter({
+    language: 'en-GB',
+  });
+
+  expect([formatLength(3.125), formatPercent(12.5)]).toEqual(['3.13 m', '13%']);
+});
