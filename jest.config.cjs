@@ -25,7 +25,10 @@ const createPlatformProject = platform => {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['<rootDir>/test/native/**/*.test.js'],
+    testMatch: [
+      '<rootDir>/test/native/*.test.js',
+      `<rootDir>/test/native/{services,${platform}Only}/*.test.js`,
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.js'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
@@ -35,6 +38,8 @@ const createPlatformProject = platform => {
     moduleNameMapper: {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       '^@react-three/fiber$': '@react-three/fiber/native',
+      // As in metro.config.cjs.
+      '^three$': '<rootDir>/node_modules/three/build/three.module.js',
     },
   };
 };

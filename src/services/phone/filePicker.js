@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { readBinaryFile } from './binaryFiles.js';
+import { toFilePath } from './toFilePath.js';
 
 export const filePicker = {
   /** Resolves to `{ name, size, uri, readBytes }`, or null when the user cancels. `uri` is a copy in the app's cache. */
@@ -14,7 +15,7 @@ export const filePicker = {
       name,
       size,
       uri,
-      readBytes: () => readBinaryFile(decodeURIComponent(uri)),
+      readBytes: () => readBinaryFile(toFilePath(uri)),
     };
   },
 };

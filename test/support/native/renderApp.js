@@ -5,6 +5,14 @@ import { ROUTES } from '../../../src/navigation/routes.js';
 import { createProjectRepository } from '../../../src/services/storage/projectRepository.js';
 import { createMemoryServices } from '../memoryServices.js';
 
+/** Transforming a lazy screen's modules can take longer than a query's timeout. */
+export const preloadScreens = routeNames =>
+  Promise.all(
+    ROUTES.filter(({ name }) => routeNames.includes(name)).map(
+      ({ loadScreen }) => loadScreen?.(),
+    ),
+  );
+
 /**
  * Renders the whole app on `routeName`, with `project` stored and open.
  * `readProject()` resolves to the project as it is stored at that moment.
@@ -28,12 +36,7 @@ export const renderApp = async ({
       params: { projectId: project?.id, ...params },
     });
   }
-  // Transforming a lazy screen's modules can take longer than a query's timeout.
-  await Promise.all(
-    ROUTES.filter(({ name }) => preloadedRouteNames.includes(name)).map(
-      ({ loadScreen }) => loadScreen(),
-    ),
-  );
+  await preloadScreens(preloadedRouteNames);
   render(<App services={services} initialNavigationState={{ routes }} />);
   await screen.findAllByRole('heading');
 

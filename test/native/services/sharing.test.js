@@ -1,14 +1,14 @@
 import Share from 'react-native-share';
 
-import { writeBinaryFile } from '../../src/services/phone/binaryFiles.js';
-import { sharing } from '../../src/services/phone/sharing.js';
+import { writeBinaryFile } from '../../../src/services/phone/binaryFiles.js';
+import { sharing } from '../../../src/services/phone/sharing.js';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   mkdir: jest.fn(),
 }));
-jest.mock('../../src/services/phone/binaryFiles.js');
+jest.mock('../../../src/services/phone/binaryFiles.js');
 
 const FILE = {
   name: 'Villa à Thiès.pdf',
