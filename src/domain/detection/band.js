@@ -11,7 +11,7 @@ import {
   getLateralOffset,
   projectSegment,
 } from '../geometry/segment.js';
-import { getSubAxis } from '../scene/intervals.js';
+import { getSubAxis } from '../geometry/intervals.js';
 import { getPixel } from './raster/raster.js';
 
 const MAX_PARALLEL_SINE = Math.sin(toRadians(8));

@@ -2,7 +2,7 @@
 import { maxBy } from '../geometry/collections.js';
 import { dot } from '../geometry/point.js';
 import { createOpening } from '../project/entities.js';
-import { subtractIntervals } from '../scene/intervals.js';
+import { subtractIntervals } from '../geometry/intervals.js';
 import { createSpanBand, projectBand } from './band.js';
 import { buildWallLevel, roundToCentimetres } from './wallEntities.js';
 

@@ -1,6 +1,6 @@
 /** Scores each gap as the sum of two kinds of evidence: its jambs, and the symbol that is drawn in it. */
 import { maxBy, sumBy } from '../../geometry/collections.js';
-import { subtractIntervals } from '../../scene/intervals.js';
+import { subtractIntervals } from '../../geometry/intervals.js';
 import { getLength, projectBand, sliceBand } from '../band.js';
 import { countCrossings, countGapLines, hasDashedLintel } from './gapLines.js';
 import { findInlineDoors } from './inlineDoors.js';

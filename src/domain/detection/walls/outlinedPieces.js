@@ -2,7 +2,7 @@
 import { sumBy } from '../../geometry/collections.js';
 import { TOLERANCE, toRadians } from '../../geometry/point.js';
 import { getLateralOffset } from '../../geometry/segment.js';
-import { subtractIntervals } from '../../scene/intervals.js';
+import { subtractIntervals } from '../../geometry/intervals.js';
 import { areParallel, getCenter, projectBand } from '../band.js';
 import { filterInSlices, mapInSlices } from '../slices.js';
 import { getWeightedQuantile } from '../statistics.js';

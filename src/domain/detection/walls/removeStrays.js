@@ -1,7 +1,7 @@
 /** Removes the walls that are no part of the house: detached groups, and stubs that barely leave another wall. */
 import { maxBy, sumBy } from '../../geometry/collections.js';
 import { TOLERANCE } from '../../geometry/point.js';
-import { subtractIntervals } from '../../scene/intervals.js';
+import { subtractIntervals } from '../../geometry/intervals.js';
 import {
   areParallel,
   areTouching,

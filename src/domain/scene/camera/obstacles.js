@@ -5,7 +5,7 @@ import { getBounds } from '../../geometry/bounds.js';
 import { createAxis, getAxisRectangle } from '../../geometry/segment.js';
 import { POST_SIZE, RAILING_HEIGHT } from '../dimensions.js';
 import { getPostAxes, getRailings } from '../house/railings.js';
-import { getSubAxis, subtractIntervals } from '../intervals.js';
+import { getSubAxis, subtractIntervals } from '../../geometry/intervals.js';
 
 const MAX_THRESHOLD_HEIGHT = 0.35;
 const MIN_DOORWAY_HEIGHT = 1.5;

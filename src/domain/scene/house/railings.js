@@ -14,7 +14,7 @@ import {
   projectSegment,
 } from '../../geometry/segment.js';
 import { POST_SIZE, RAILING_HEIGHT } from '../dimensions.js';
-import { getSubAxis, subtractIntervals } from '../intervals.js';
+import { getSubAxis, subtractIntervals } from '../../geometry/intervals.js';
 import { addBeam, liftTo } from '../mesh/faces.js';
 import { createFrame, getSpan } from '../mesh/solids.js';
 import { getApproaches, getPosts, isOnEdge } from './entrances.js';

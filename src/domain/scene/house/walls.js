@@ -13,7 +13,11 @@ import {
   projectSegment,
 } from '../../geometry/segment.js';
 import { FLOOR_THICKNESS } from '../dimensions.js';
-import { getSubAxis, listStops, subtractIntervals } from '../intervals.js';
+import {
+  getSubAxis,
+  listStops,
+  subtractIntervals,
+} from '../../geometry/intervals.js';
 import {
   addLevelFaces,
   addPolygon,

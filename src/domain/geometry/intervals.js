@@ -1,5 +1,5 @@
-import { TOLERANCE } from '../geometry/point.js';
-import { createAxis, getAxisPoint } from '../geometry/segment.js';
+import { TOLERANCE } from './point.js';
+import { createAxis, getAxisPoint } from './segment.js';
 
 /** Returns the parts of a `{ from, to }` interval that lie in none of `gaps`. */
 export const subtractIntervals = (interval, gaps) =>
