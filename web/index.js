@@ -2,8 +2,12 @@
 import { registerRootComponent } from 'expo';
 
 import App from '../App.js';
+import { preloadScreens } from '../src/navigation/routes.js';
 import { createWebServices } from '../src/services/web/createWebServices.js';
 import { registerServiceWorker } from './registerServiceWorker.js';
+
+// Long enough for the projects list to render first.
+const PRELOAD_DELAY_MS = 1000;
 
 const services = {
   ...createWebServices({ serverUrl: window.location.origin }),
@@ -11,3 +15,4 @@ const services = {
 };
 
 registerRootComponent(() => <App services={services} />);
+setTimeout(preloadScreens, PRELOAD_DELAY_MS);

@@ -82,3 +82,10 @@ export const ROUTES = [
     () => import('../screens/ExportScreen.js'),
   ),
 ];
+
+/** Loads every lazy screen, one at a time. One that fails is loaded again when it is opened. */
+export const preloadScreens = async () => {
+  for (const { loadScreen } of ROUTES) {
+    await Promise.allSettled([loadScreen?.()]);
+  }
+};

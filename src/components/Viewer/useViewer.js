@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
 
 import { createCameraController } from '../../domain/scene/camera/createCameraController.js';
 import { createWalkSpace } from '../../domain/scene/camera/walk.js';
@@ -14,19 +14,29 @@ export const useViewer = (project, frame) => {
   const [roofPreview, setRoofPreview] = useState(null);
   const levelIndex = Math.min(chosenLevelIndex, project.levels.length - 1);
 
+  // The controls show a choice at once, and the scene follows in a later render.
+  const choices = useMemo(
+    () => ({ view, levelIndex, hasFurniture }),
+    [view, levelIndex, hasFurniture],
+  );
+  const sceneOptions = useDeferredValue(choices);
+
   const scene = useMemo(
     () =>
       getScene(
         roofPreview
           ? { ...project, roof: { ...project.roof, ...roofPreview } }
           : project,
-        { view, levelIndex, hasFurniture },
+        sceneOptions,
       ),
-    [getScene, project, roofPreview, view, levelIndex, hasFurniture],
+    [getScene, project, roofPreview, sceneOptions],
   );
   const walkSpace = useMemo(
-    () => (view === 'eyeLevel' ? createWalkSpace(project, hasFurniture) : null),
-    [project, view, hasFurniture],
+    () =>
+      sceneOptions.view === 'eyeLevel'
+        ? createWalkSpace(project, sceneOptions.hasFurniture)
+        : null,
+    [project, sceneOptions],
   );
 
   useLayoutEffect(() => {

@@ -79,7 +79,24 @@ const buildRoof = ({ levels }, roof) => {
 
 const getCachedRoof = createDependencyCache();
 
-export const getRoof = project =>
-  getCachedRoof(project.levels, [project.roof], () =>
-    buildRoof(getBuilding(project), project.roof),
+/** What a roof depends on. Upper openings count because a wing's roof stays under their sills. */
+const listRoofInputs = ({ id, index, floorHeight, footprint, source }) => [
+  id,
+  floorHeight,
+  source.walls,
+  footprint.regions,
+  index > 0 && source.openings,
+];
+
+export const getRoof = project => {
+  const building = getBuilding(project);
+  return getCachedRoof(
+    project.levels[0].walls,
+    [
+      project.roof,
+      building.levels.length,
+      ...building.levels.flatMap(listRoofInputs),
+    ],
+    () => buildRoof(building, project.roof),
   );
+};
