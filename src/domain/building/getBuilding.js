@@ -7,18 +7,23 @@ import { getLayout } from './layout.js';
 import { createDependencyCache, memoizeByObject } from './memoize.js';
 import { placeOpenings } from './openings.js';
 import { buildRooms } from './rooms.js';
+import { removeSpurs } from './spurs.js';
 import { buildStair } from './stairs.js';
 import { buildWall } from './walls.js';
 
-const buildFootprint = (envelope, courtyards) => {
-  const regions =
-    courtyards.length > 0
-      ? subtractRegions(
-          envelope,
-          courtyards.map(({ region }) => region),
-        )
-      : envelope;
-  return measureRegions(regions);
+const getRegions = rooms => rooms.map(({ region }) => region);
+
+const findFootprint = ({ envelope, walls }, spaces) => {
+  const courtyards = spaces.filter(room => room.isCourtyard);
+  if (courtyards.length === 0) {
+    return envelope;
+  }
+  return removeSpurs(subtractRegions(envelope, getRegions(courtyards)), {
+    walls,
+    roomRegions: getRegions(spaces.filter(room => !room.isCourtyard)),
+    isOpenAir: ({ spaceIndex }) =>
+      spaceIndex === null || spaces[spaceIndex].isCourtyard,
+  });
 };
 
 /** Returns the part of a building level that depends on the document `level` alone: all but its stairs and elevation. */
@@ -42,7 +47,7 @@ export const getLevelPlan = memoizeByObject(level => {
     courtyards,
     roomsById,
     outsideEdges: layout.outsideEdges,
-    footprint: buildFootprint(layout.envelope, courtyards),
+    footprint: measureRegions(findFootprint(layout, spaces)),
     floorArea: sumBy(rooms, room => room.area),
     bounds: layout.bounds,
   };

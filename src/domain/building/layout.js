@@ -1,7 +1,6 @@
 /** Everything that depends only on a level's walls. It is the costly part of a level, cached by the walls array. */
 import { getBounds } from '../geometry/bounds.js';
-import { removeNarrowParts, unionRegions } from '../geometry/clipping.js';
-import { indexById, sumBy } from '../geometry/collections.js';
+import { indexById } from '../geometry/collections.js';
 import { TOLERANCE } from '../geometry/point.js';
 import { getOrientedBox, orientPolygon } from '../geometry/polygon.js';
 import {
@@ -9,14 +8,13 @@ import {
   findInteriorPoint,
   getRings,
 } from '../geometry/region.js';
-import { getIntervalOverlap, projectSegment } from '../geometry/segment.js';
+import { projectSegment } from '../geometry/segment.js';
 import { findContacts } from './contacts.js';
 import { findWallEdges } from './edges.js';
 import { memoizeByObject } from './memoize.js';
 import { getBodyOutline } from './outlines.js';
 import { getEnclosure } from './spaces.js';
-
-const SPUR_WIDTH_MARGIN = 0.01;
+import { removeSpurs } from './spurs.js';
 
 const measureSpace = (space, joins) => {
   const box = getOrientedBox(space.outer);
@@ -64,39 +62,17 @@ const measureWall = (body, joins) => {
   };
 };
 
-/** Returns the length over which a face in `faces` has a face in `otherFaces` on the wall's other side. */
-export const getBackToBackLength = (faces, otherFaces) =>
-  sumBy(faces, face =>
-    sumBy(otherFaces, other =>
-      other.side === face.side
-        ? 0
-        : Math.max(0, getIntervalOverlap(face, other)),
-    ),
+const findEnvelope = (components, walls) =>
+  removeSpurs(
+    components
+      .filter(({ spaces }) => spaces.length > 0)
+      .map(({ outline }) => createRegion(outline)),
+    {
+      walls,
+      roomRegions: components.flatMap(({ spaces }) => spaces),
+      isOpenAir: face => face.spaceIndex === null,
+    },
   );
-
-/** A spur has the outside on both sides, like a garden wall. It carries no slab or roof. */
-const isSpur = wall => {
-  const outsideFaces = wall.faces.filter(face => face.spaceIndex === null);
-  return getBackToBackLength(outsideFaces, outsideFaces) > TOLERANCE;
-};
-
-const findEnvelope = (components, walls) => {
-  const regions = components
-    .filter(({ spaces }) => spaces.length > 0)
-    .map(({ outline }) => createRegion(outline));
-  const spurThicknesses = walls.filter(isSpur).map(wall => wall.thickness);
-  if (spurThicknesses.length === 0) {
-    return regions;
-  }
-  // Removing a thick spur must not take the sharp corner of a room with it.
-  return unionRegions([
-    ...removeNarrowParts(
-      regions,
-      Math.max(...spurThicknesses) + SPUR_WIDTH_MARGIN,
-    ),
-    ...components.flatMap(({ spaces }) => spaces),
-  ]);
-};
 
 export const getLayout = memoizeByObject(documentWalls => {
   const { joins, components, spaces: regions } = getEnclosure(documentWalls);
@@ -121,6 +97,7 @@ export const getLayout = memoizeByObject(documentWalls => {
 
   return {
     walls,
+    wallsById,
     spaces,
     outsideEdges,
     envelope: findEnvelope(components, walls),

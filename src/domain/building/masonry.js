@@ -8,7 +8,7 @@ import {
   getAxisRectangle,
   getIntervalOverlap,
 } from '../geometry/segment.js';
-import { getBackToBackLength } from './layout.js';
+import { getBackToBackLength } from './spurs.js';
 import { memoizeByObject } from './memoize.js';
 
 const endsOn = (wall, other) =>

@@ -1,7 +1,8 @@
 /** Gives each enclosed space its document room, and decides which rooms are outdoors. */
 import { TOLERANCE } from '../geometry/point.js';
 import { createRoom } from '../project/entities.js';
-import { getBackToBackLength } from './layout.js';
+import { getBackToBackLength } from './spurs.js';
+import { isYard } from './isYard.js';
 import { matchRooms } from './matchRooms.js';
 
 /** True for an `open` wall, and for a balustrade: a wall of at most half the floor height. */
@@ -37,11 +38,16 @@ export const buildRooms = (level, layout) => {
     const room =
       roomsBySpace.get(space) ??
       createRoom({ id: `${level.id}-space-${index}` });
+    const isCourtyard =
+      room.isCourtyard ??
+      (room.type === 'other' && isYard(space, layout.wallsById, level.rooms));
     return {
       ...room,
       ...space,
       isEnclosed: true,
-      isOutdoor: Boolean(room.isCourtyard),
+      isCourtyard,
+      nameKey: isCourtyard ? 'courtyard' : room.nameKey,
+      isOutdoor: isCourtyard,
       openings: [],
     };
   });

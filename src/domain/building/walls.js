@@ -1,6 +1,6 @@
 /** Adds to each wall of a layout what depends on its rooms: which faces are outdoors. */
 import { sumBy } from '../geometry/collections.js';
-import { getBackToBackLength } from './layout.js';
+import { getBackToBackLength } from './spurs.js';
 import { isOutdoorFace } from './rooms.js';
 
 // Shorter stretches are the steps left where walls of different thickness meet.

@@ -63,7 +63,7 @@ export const createRoom = fields => ({
   type: 'other',
   finishLevel: 'standard',
   isEnclosed: true,
-  isCourtyard: false,
+  isCourtyard: null,
   ...fields,
 });
 
