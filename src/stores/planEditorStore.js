@@ -234,7 +234,7 @@ export const createPlanEditorStore = ({
         );
       },
 
-      /** Backs out of one thing: the stroke, the selection with its typed values, the tool's phase, the tool. */
+      /** Cancels the first that is active of: the stroke, the selection with its typed values, the tool's phase, the tool. */
       escape: () => {
         if (stroke) {
           clearPreview();

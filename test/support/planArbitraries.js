@@ -6,17 +6,20 @@ import { rotatePoint } from '../../src/domain/geometry/point.js';
 import { createRegion } from '../../src/domain/geometry/region.js';
 import { createRectangle, createWallBetween, rotatePolygon } from './plans.js';
 
-const integerBetween = (min, max) => fc.integer({ min, max });
+const createIntegerArbitrary = (min, max) => fc.integer({ min, max });
 
-export const angleArbitrary = fc.oneof(fc.constant(0), integerBetween(0, 359));
+export const angleArbitrary = fc.oneof(
+  fc.constant(0),
+  createIntegerArbitrary(0, 359),
+);
 
 // Whole-metre sizes make many skeleton events simultaneous.
 const rectangleArbitrary = fc
   .tuple(
-    integerBetween(0, 10),
-    integerBetween(0, 10),
-    integerBetween(3, 10),
-    integerBetween(3, 10),
+    createIntegerArbitrary(0, 10),
+    createIntegerArbitrary(0, 10),
+    createIntegerArbitrary(3, 10),
+    createIntegerArbitrary(3, 10),
   )
   .map(([x, y, width, depth]) =>
     createRegion(createRectangle(x, y, x + width, y + depth)),
@@ -27,7 +30,7 @@ export const rectilinearOutlineArbitrary = fc
   .map(rectangles => unionRegions(rectangles)[0].outer);
 
 const slantedOutlineArbitrary = fc
-  .array(integerBetween(4, 10), { minLength: 3, maxLength: 10 })
+  .array(createIntegerArbitrary(4, 10), { minLength: 3, maxLength: 10 })
   .map(radii =>
     radii.map((radius, index) =>
       rotatePoint([radius, 0], (360 * index) / radii.length),
@@ -44,7 +47,7 @@ export const outlineArbitrary = fc
 // Near misses around a coarse grid, as a finger or the plan importer makes them.
 const coordinateArbitrary = fc
   .tuple(
-    integerBetween(0, 3),
+    createIntegerArbitrary(0, 3),
     fc.constantFrom(0, 0, 0, 0.0004, 0.015, -0.1, 0.25),
   )
   .map(([gridIndex, error]) => 3 * gridIndex + error);

@@ -7,7 +7,7 @@ const SHADOW_SHARPNESS = 14;
 const NOISE_AMPLITUDE = 6;
 
 /** Blurs with the kernel 1, 2, 1 over values that are `step` apart. */
-const blur = (data, step) =>
+const blurPixels = (data, step) =>
   data.map(
     (value, index) =>
       ((data[index - step] ?? value) +
@@ -20,7 +20,7 @@ const blur = (data, step) =>
 export const degradeAsPhoto = image => {
   const { width, height } = image;
   const random = createRandom(2);
-  const data = blur(blur(image.data, 4), width * 4);
+  const data = blurPixels(blurPixels(image.data, 4), width * 4);
   for (let index = 0; index < width * height; index++) {
     const diagonal = (index % width) / width + (0.4 * index) / width / height;
     const light =

@@ -8,7 +8,7 @@ export {
 export { findRoomAt, getBuilding, getLevelPlan } from './getBuilding.js';
 export { MAX_JOIN_GAP, MIN_CROSSING_SINE } from './joins.js';
 export { getMasonry, getRoomWallArea } from './masonry.js';
-export { findOpeningProblem, MAX_LEAF_WIDTH } from './openings.js';
+export { MAX_LEAF_WIDTH } from './openings.js';
 export { reconcileLevelRooms, reconcileRooms } from './reconcileRooms.js';
 export { getFaceElevation } from './roof/faces.js';
 export { getRoof } from './roof/getRoof.js';

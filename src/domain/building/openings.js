@@ -73,10 +73,6 @@ const findProblem = (opening, wallsById, openingsByWallId) => {
 
 const groupByWallId = openings => groupBy(openings, opening => opening.wallId);
 
-/** Returns the `problem` that a new or changed document `opening` would have on a building `level`, or null. */
-export const findOpeningProblem = (level, opening) =>
-  findProblem(opening, level.wallsById, groupByWallId(level.openings));
-
 /** Of doubled walls only one owns a face, so every inline wall is searched. */
 const findFace = (inlineWalls, point, side) => {
   for (const host of inlineWalls) {

@@ -98,8 +98,11 @@ const getOpeningStops = (level, side) => {
   const openings = walls
     .flatMap(wall => wall.openings)
     .filter(opening => opening.isExternal);
-  const project = edge => projectEdge(side, edge);
-  return getVisibleEnds(openings.map(project), walls.map(project));
+  const projectOntoSide = edge => projectEdge(side, edge);
+  return getVisibleEnds(
+    openings.map(projectOntoSide),
+    walls.map(projectOntoSide),
+  );
 };
 
 const createChain = stops =>

@@ -141,19 +141,19 @@ export const drawRoomLabels = (level, options) => {
       documentRoomsById.get(room.id),
       options,
     );
-    const fit = (blocks, obstacles) =>
+    const fitRoomBlocks = (blocks, obstacles) =>
       fitFirstBlock(room, blocks, createLabelSpace(room, obstacles), textSize);
     const fixed = findFixed(room);
     const fixedAndSwings = [...fixed, ...findSwings(room)];
     const furniture = findFurniture(room);
     return (
       (furniture.length > 0
-        ? fit(complete, [...furniture, ...fixedAndSwings])
+        ? fitRoomBlocks(complete, [...furniture, ...fixedAndSwings])
         : null) ??
-      fit(complete, fixedAndSwings) ??
-      fit(names, fixedAndSwings) ??
-      fit(names, fixed) ??
-      fit(truncated, fixed) ??
+      fitRoomBlocks(complete, fixedAndSwings) ??
+      fitRoomBlocks(names, fixedAndSwings) ??
+      fitRoomBlocks(names, fixed) ??
+      fitRoomBlocks(truncated, fixed) ??
       []
     );
   });

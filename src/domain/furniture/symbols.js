@@ -3,7 +3,7 @@ import { getBoxCorners, getBoxPoint, getPieceBox } from './boxes.js';
 
 const ELLIPSE_POINT_COUNT = 16;
 
-const line = (x1, y1, x2, y2) => ({
+const createLineSymbol = (x1, y1, x2, y2) => ({
   points: [
     [x1, y1],
     [x2, y2],
@@ -11,7 +11,7 @@ const line = (x1, y1, x2, y2) => ({
   isClosed: false,
 });
 
-const rectangle = (minX, minY, maxX, maxY) => ({
+const createRectangleSymbol = (minX, minY, maxX, maxY) => ({
   points: [
     [minX, minY],
     [maxX, minY],
@@ -21,7 +21,7 @@ const rectangle = (minX, minY, maxX, maxY) => ({
   isClosed: true,
 });
 
-const ellipse = (x, y, radiusX, radiusY = radiusX) => ({
+const createEllipseSymbol = (x, y, radiusX, radiusY = radiusX) => ({
   points: Array.from({ length: ELLIPSE_POINT_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / ELLIPSE_POINT_COUNT;
     return [x + radiusX * Math.cos(angle), y + radiusY * Math.sin(angle)];
@@ -29,59 +29,82 @@ const ellipse = (x, y, radiusX, radiusY = radiusX) => ({
   isClosed: true,
 });
 
-const BODY = rectangle(0, 0, 1, 1);
-const ROUND_BODY = ellipse(0.5, 0.5, 0.5);
-const CROSS = [line(0, 0, 1, 1), line(1, 0, 0, 1)];
+const BODY = createRectangleSymbol(0, 0, 1, 1);
+const ROUND_BODY = createEllipseSymbol(0.5, 0.5, 0.5);
+const CROSS = [createLineSymbol(0, 0, 1, 1), createLineSymbol(1, 0, 0, 1)];
 
 const WARDROBE = [
   BODY,
-  line(0, 0.5, 1, 0.5),
-  ...[0.2, 0.4, 0.6, 0.8].map(x => line(x - 0.02, 0.2, x + 0.02, 0.8)),
+  createLineSymbol(0, 0.5, 1, 0.5),
+  ...[0.2, 0.4, 0.6, 0.8].map(x =>
+    createLineSymbol(x - 0.02, 0.2, x + 0.02, 0.8),
+  ),
 ];
 
 const SYMBOLS = {
   doubleBed: [
     BODY,
-    rectangle(0.08, 0.06, 0.46, 0.22),
-    rectangle(0.54, 0.06, 0.92, 0.22),
-    rectangle(0, 0.29, 1, 0.39),
+    createRectangleSymbol(0.08, 0.06, 0.46, 0.22),
+    createRectangleSymbol(0.54, 0.06, 0.92, 0.22),
+    createRectangleSymbol(0, 0.29, 1, 0.39),
   ],
   singleBed: [
     BODY,
-    rectangle(0.17, 0.06, 0.83, 0.22),
-    rectangle(0, 0.29, 1, 0.39),
+    createRectangleSymbol(0.17, 0.06, 0.83, 0.22),
+    createRectangleSymbol(0, 0.29, 1, 0.39),
   ],
-  nightstand: [BODY, ellipse(0.5, 0.5, 0.24, 0.26)],
+  nightstand: [BODY, createEllipseSymbol(0.5, 0.5, 0.24, 0.26)],
   wardrobe: WARDROBE,
   narrowWardrobe: WARDROBE,
-  sofa: [BODY, rectangle(0.09, 0.26, 0.91, 1), line(0.5, 0.26, 0.5, 1)],
-  armchair: [BODY, rectangle(0.2, 0.27, 0.8, 1)],
+  sofa: [
+    BODY,
+    createRectangleSymbol(0.09, 0.26, 0.91, 1),
+    createLineSymbol(0.5, 0.26, 0.5, 1),
+  ],
+  armchair: [BODY, createRectangleSymbol(0.2, 0.27, 0.8, 1)],
   coffeeTable: [BODY],
   sideTable: [ROUND_BODY],
-  tvUnit: [BODY, rectangle(0.14, 0.35, 0.86, 0.5)],
+  tvUnit: [BODY, createRectangleSymbol(0.14, 0.35, 0.86, 0.5)],
   diningTable: [BODY],
-  chair: [BODY, line(0, 0.18, 1, 0.18)],
-  desk: [BODY, rectangle(0.36, 0.3, 0.64, 0.7)],
-  bookcase: [BODY, line(0.33, 0, 0.33, 1), line(0.67, 0, 0.67, 1)],
+  chair: [BODY, createLineSymbol(0, 0.18, 1, 0.18)],
+  desk: [BODY, createRectangleSymbol(0.36, 0.3, 0.64, 0.7)],
+  bookcase: [
+    BODY,
+    createLineSymbol(0.33, 0, 0.33, 1),
+    createLineSymbol(0.67, 0, 0.67, 1),
+  ],
   counter: [BODY],
   sinkUnit: [
     BODY,
-    rectangle(0.1, 0.2, 0.54, 0.84),
-    ...[0.34, 0.52, 0.7].map(y => line(0.62, y, 0.9, y)),
+    createRectangleSymbol(0.1, 0.2, 0.54, 0.84),
+    ...[0.34, 0.52, 0.7].map(y => createLineSymbol(0.62, y, 0.9, y)),
   ],
   cooker: [
     BODY,
-    ...[0.29, 0.71].flatMap(x => [0.29, 0.71].map(y => ellipse(x, y, 0.14))),
+    ...[0.29, 0.71].flatMap(x =>
+      [0.29, 0.71].map(y => createEllipseSymbol(x, y, 0.14)),
+    ),
   ],
-  fridge: [BODY, line(0, 0.86, 1, 0.86), line(0, 0, 1, 0.86)],
-  toilet: [ellipse(0.5, 0.62, 0.46, 0.38), rectangle(0, 0, 1, 0.27)],
-  basin: [BODY, ellipse(0.5, 0.56, 0.36, 0.31), line(0.5, 0.08, 0.5, 0.38)],
+  fridge: [
+    BODY,
+    createLineSymbol(0, 0.86, 1, 0.86),
+    createLineSymbol(0, 0, 1, 0.86),
+  ],
+  toilet: [
+    createEllipseSymbol(0.5, 0.62, 0.46, 0.38),
+    createRectangleSymbol(0, 0, 1, 0.27),
+  ],
+  basin: [
+    BODY,
+    createEllipseSymbol(0.5, 0.56, 0.36, 0.31),
+    createLineSymbol(0.5, 0.08, 0.5, 0.38),
+  ],
   shower: [BODY, ...CROSS],
-  bathtub: [BODY, ellipse(0.5, 0.5, 0.44, 0.38)],
+  bathtub: [BODY, createEllipseSymbol(0.5, 0.5, 0.44, 0.38)],
   plant: [
     ROUND_BODY,
-    ellipse(0.5, 0.5, 0.42, 0.12),
-    ellipse(0.5, 0.5, 0.12, 0.42),
+    createEllipseSymbol(0.5, 0.5, 0.42, 0.12),
+    createEllipseSymbol(0.5, 0.5, 0.12, 0.42),
   ],
 };
 

@@ -3,11 +3,7 @@ import { getBounds } from './bounds.js';
 import { maxBy } from './collections.js';
 import { fromFrame, getNearestXAxis, toFrame } from './frame.js';
 import { getDistance, getNormal, TOLERANCE } from './point.js';
-import {
-  createAxis,
-  getSegmentDistance,
-  intersectSegments,
-} from './segment.js';
+import { createAxis, getSegmentDistance } from './segment.js';
 
 /** Shoelace formula. The area is positive when each edge's normal points inwards. */
 export const getSignedArea = polygon => {
@@ -55,15 +51,6 @@ export const isPointInPolygon = (point, polygon) => {
     }
   }
   return isInside;
-};
-
-export const isSelfIntersecting = polygon => {
-  const edges = getPolygonEdges(polygon);
-  return edges.some((edge, index) =>
-    edges
-      .slice(index + 2, index === 0 ? -1 : undefined)
-      .some(otherEdge => intersectSegments(edge, otherEdge)),
-  );
 };
 
 /** True when the triangle of three consecutive vertices is no higher than `tolerance`. */

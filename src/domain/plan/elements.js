@@ -1,5 +1,5 @@
 /**
- * The things that can be selected. A selection is `{ type, id, point? }`, where
+ * The elements that can be selected. A selection is `{ type, id, point? }`, where
  * `type` is 'wall', 'opening', 'stair', 'room' or 'furniture'.
  */
 import { findRoomAt } from '../building/index.js';

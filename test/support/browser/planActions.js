@@ -11,16 +11,16 @@ const findVisible = (page, testId) =>
 
 /** Runs in the page. */
 const readStableTransform = async (world, frameCount) => {
-  const read = () => {
+  const readTransform = () => {
     const { x, y } = world.getBoundingClientRect();
     const { a: scale } = new DOMMatrix(getComputedStyle(world).transform);
     return JSON.stringify({ x, y, scale });
   };
-  let transform = read();
+  let transform = readTransform();
   for (let stableCount = 0; stableCount < frameCount; stableCount++) {
     await new Promise(requestAnimationFrame);
-    if (read() !== transform) {
-      transform = read();
+    if (readTransform() !== transform) {
+      transform = readTransform();
       stableCount = 0;
     }
   }

@@ -113,7 +113,7 @@ export const snapDraggedRectangle = (origin, point, options) => {
   const snapSpans = roughSpans =>
     COORDINATE_INDEXES.map(index => {
       const sign = second[index] < first[index] ? -1 : 1;
-      const snap = (value, inwardSign) =>
+      const snapEdgeValue = (value, inwardSign) =>
         snapSide(
           value,
           inwardSign,
@@ -121,10 +121,10 @@ export const snapDraggedRectangle = (origin, point, options) => {
           targets[index],
           options,
         );
-      const near = snap(first[index], sign) ?? {
+      const near = snapEdgeValue(first[index], sign) ?? {
         value: roundToStep(first[index], step),
       };
-      const far = snap(second[index], -sign) ?? {
+      const far = snapEdgeValue(second[index], -sign) ?? {
         value: near.value + roundToStep(second[index] - near.value, step),
       };
       return {

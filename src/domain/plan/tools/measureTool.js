@@ -23,7 +23,7 @@ const getOverlay = ({ start, end }) => ({
   measures: end ? [createMeasure(start, end, 0)] : [],
 });
 
-const track = (state, { origin, point, isDrag }, context) => {
+const trackPointer = (state, { origin, point, isDrag }, context) => {
   const isContinued = state.phase === 'measuring' && !isDrag;
   const start = isContinued
     ? state.start
@@ -43,6 +43,6 @@ const track = (state, { origin, point, isDrag }, context) => {
 
 export const measureTool = {
   initialState: { phase: 'idle' },
-  track,
+  track: trackPointer,
   getOverlay,
 };

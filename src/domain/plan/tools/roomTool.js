@@ -89,7 +89,7 @@ const trackIdleTap = (point, context) => {
     : { state: { phase: 'sizing', origin: point } };
 };
 
-const track = (state, { origin, point, isDrag }, context) => {
+const trackPointer = (state, { origin, point, isDrag }, context) => {
   if (state.phase === 'placing') {
     return placeRoom(state.sizes, point, context);
   }
@@ -119,7 +119,7 @@ export const getTypedRoomState = sizes =>
 
 export const roomTool = {
   initialState: IDLE,
-  track,
+  track: trackPointer,
   submit,
   getOverlay: ({ origin }) => ({ markers: origin ? [origin] : [] }),
 };

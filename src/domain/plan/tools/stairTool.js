@@ -47,7 +47,7 @@ const addStair = (stroke, context) => {
   };
 };
 
-const track = (state, stroke, context) => {
+const trackPointer = (state, stroke, context) => {
   const existingStair = context.level.stairs.find(({ outline }) =>
     isPointInPolygon(stroke.origin, outline),
   );
@@ -62,4 +62,7 @@ const track = (state, stroke, context) => {
     : addStair(stroke, context);
 };
 
-export const stairTool = { initialState: { phase: 'idle' }, track };
+export const stairTool = {
+  initialState: { phase: 'idle' },
+  track: trackPointer,
+};

@@ -134,7 +134,7 @@ const trackWall = (state, start, point, context) => {
   };
 };
 
-const track = (state, { origin, point, isDrag }, context) => {
+const trackPointer = (state, { origin, point, isDrag }, context) => {
   const anchor = getAnchor(state, context.level);
   const isOnAnchor =
     anchor && isSamePoint(origin, anchor, context.tolerances.join);
@@ -208,4 +208,9 @@ const submit = (state, { length, direction }, context) => {
   };
 };
 
-export const wallTool = { initialState: IDLE, track, submit, getOverlay };
+export const wallTool = {
+  initialState: IDLE,
+  track: trackPointer,
+  submit,
+  getOverlay,
+};

@@ -66,7 +66,7 @@ export const createCameraController = () => {
   };
 
   /** `step` is `[forward, sideways]` in metres. */
-  const walk = step => {
+  const applyWalkStep = step => {
     hasWalked = true;
     const moved = moveWalker(
       walkSpace,
@@ -153,7 +153,7 @@ export const createCameraController = () => {
 
     zoom: factor =>
       isWalking()
-        ? walk([PINCH_WALK_METRES * Math.log(factor), 0])
+        ? applyWalkStep([PINCH_WALK_METRES * Math.log(factor), 0])
         : setOrbit(zoomOrbit(getOrbit(), factor)),
 
     reset: () =>
@@ -185,7 +185,7 @@ export const createCameraController = () => {
         const speed =
           WALK_METRES_PER_SECOND / Math.max(1, Math.hypot(forward, sideways));
         walker = turnWalker(walker, turn * angle, 0);
-        walk(scale([forward, sideways], speed * seconds));
+        applyWalkStep(scale([forward, sideways], speed * seconds));
       } else {
         setOrbit(
           turnOrbit(

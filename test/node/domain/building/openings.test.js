@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import {
-  findOpeningProblem,
   getMasonry,
   getRoomWallArea,
   getWallSection,
@@ -106,7 +105,10 @@ const PROBLEM_CASES = [
 
 for (const [description, fields, problem] of PROBLEM_CASES) {
   test(`the problem of a window ${description} is ${problem}`, () => {
-    const level = buildSingleLevel({ walls, openings: [createWindow()] });
-    expect(findOpeningProblem(level, createWindow(fields))).toBe(problem);
+    const level = buildSingleLevel({
+      walls,
+      openings: [createWindow(), createWindow(fields)],
+    });
+    expect(level.openings[1].problem).toBe(problem);
   });
 }

@@ -58,7 +58,7 @@ const WALL_MODELS =
   /Bed|ardrobe|sofa|tvUnit|counter|sink|cooker|fridge|toilet|basin|shower|bathtub/;
 const AREA_TOLERANCE = 0.005;
 
-const furnish = draft => {
+const placeAllFurniture = draft => {
   const project = reconcileRooms(null, draft);
   return reconcileFurniture(project, project);
 };
@@ -92,7 +92,7 @@ const createHouse = () => {
     ...createWallLoop(createRectangle(0, 0, 13, 5)),
     createWallBetween([6, 0], [6, 5]),
   ];
-  return furnish(
+  return placeAllFurniture(
     createPlanProject([
       {
         walls,
@@ -178,11 +178,11 @@ const ESSENTIAL_MODELS = {
 
 for (const { id } of TEMPLATES) {
   test(`the furniture of the ${id} template keeps the rules`, () => {
-    expectRulesKept(furnish(createTemplateProject(id)));
+    expectRulesKept(placeAllFurniture(createTemplateProject(id)));
   });
 
   test(`every room of the ${id} template gets its essential pieces`, () => {
-    const { levels, furniture } = furnish(createTemplateProject(id));
+    const { levels, furniture } = placeAllFurniture(createTemplateProject(id));
     levels
       .flatMap(level => level.rooms)
       .forEach(room => {
@@ -227,7 +227,7 @@ test('furniture keeps the rules in a random room, through random edits', () => {
       (outline, type, openings, stairs, edits) => {
         const polygon = outline.map(([x, y]) => [0.6 * x, 0.6 * y]);
         const walls = createWallLoop(polygon);
-        let project = furnish(
+        let project = placeAllFurniture(
           createPlanProject([
             {
               walls,

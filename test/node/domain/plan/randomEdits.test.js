@@ -126,12 +126,12 @@ const OPERATIONS = {
     editor.edit(updateLevel, { floorHeight: 2 + size }),
 };
 
-const centimetresBetween = (min, max) =>
+const createCentimetreArbitrary = (min, max) =>
   fc.integer({ min, max }).map(value => value / 100);
 const shiftArbitrary = fc.oneof(
   fc.constant(0),
-  centimetresBetween(-500, 500),
-  centimetresBetween(-500, 500),
+  createCentimetreArbitrary(-500, 500),
+  createCentimetreArbitrary(-500, 500),
 );
 
 const sessionArbitrary = fc.record({
@@ -149,7 +149,7 @@ const sessionArbitrary = fc.record({
       index: fc.nat(1000),
       fraction: fc.constantFrom(0, 0.15, 0.5, 0.8, 1),
       vector: fc.tuple(shiftArbitrary, shiftArbitrary),
-      size: centimetresBetween(40, 800),
+      size: createCentimetreArbitrary(40, 800),
     }),
     { maxLength: 14, size: 'max' },
   ),
