@@ -11,6 +11,14 @@ export const FIT_OUT_WORKS = {
       'unit',
       { internalDoor: 1, lockset: 1, skilled: 0.75, labourer: 0.25 },
     ],
+    wideEntranceDoors: [
+      'm²',
+      { wideEntranceDoor: 1, skilled: 0.53, labourer: 0.26 },
+    ],
+    wideInternalDoors: [
+      'm²',
+      { wideInternalDoor: 1, skilled: 0.4, labourer: 0.13 },
+    ],
     windows: ['m²', { window: 1, skilled: 0.3, labourer: 0.15 }],
     grilles: ['m²', { grille: 1 }],
     counters: ['m', { counter: 1 }],

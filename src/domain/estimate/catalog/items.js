@@ -108,6 +108,8 @@ const ITEMS_BY_GROUP = {
   joinery: {
     entranceDoor: createItem('unit', 320),
     internalDoor: createItem('unit', 170),
+    wideEntranceDoor: createItem('m²', 170, { shopStep: 0.1 }),
+    wideInternalDoor: createItem('m²', 100, { shopStep: 0.1 }),
     lockset: createItem('unit', 15),
     window: createItem('m²', 75, { shopStep: 0.1 }),
     grille: createItem('m²', 35, { shopStep: 0.1 }),

@@ -100,6 +100,7 @@ const listFacadeWorks = ({ levels, ground, roof, rooms }, project) => {
   const terms = [
     { facade: sumBy(walls, wall => wall.facadeArea) },
     { perimeter: ground.perimeter, height: PLINTH_HEIGHT },
+    { overhang: sumBy(levels, level => level.overhangArea) },
     { gable: sumBy(roof.gables, wall => wall.area) },
     { parapet: sumBy(roof.parapets, wall => wall.area), faces: 2 },
   ];

@@ -24,7 +24,7 @@ const getPadSize = (storeyCount, { footingThickness }) => {
 };
 
 const listSiteWorks = ({ ground, builtArea }) =>
-  ground.area > 0
+  builtArea > 0
     ? [
         createWork('clearSite', [{ clearedGround: ground.clearedArea }]),
         createWork('stripTopsoil', [{ strippedGround: ground.strippedArea }]),

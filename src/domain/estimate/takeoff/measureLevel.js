@@ -101,6 +101,7 @@ const measureOwnParts = (level, columnSpacing) => {
         thickness: wall.thickness,
         height: balustrades.includes(wall) ? level.floorHeight : wall.height,
       })),
+    columnPoints: columns.map(column => column.point),
     postCount: columns.filter(column => column.isPost).length,
     openEdgeLength: sumLengths(getOpenEdges(level)),
     balustradeLength: sumLengths(balustrades),

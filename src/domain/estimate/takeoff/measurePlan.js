@@ -9,6 +9,7 @@ import { createDependencyCache } from '../../building/memoize.js';
 import { sumBy } from '../../geometry/collections.js';
 import { MIN_FOUNDATION_WALL_THICKNESS } from './allowances.js';
 import { measureLevel } from './measureLevel.js';
+import { addOverhangs } from './measureOverhangs.js';
 
 const CLEARING_MARGIN = 2;
 const STRIPPING_MARGIN = 1;
@@ -60,8 +61,9 @@ const getCachedGround = createDependencyCache();
 
 export const measurePlan = (project, settings) => {
   const building = getBuilding(project);
-  const levels = building.levels.map(level =>
-    measureLevel(building, level, settings),
+  const levels = addOverhangs(
+    building,
+    building.levels.map(level => measureLevel(building, level, settings)),
   );
   const [groundLevel] = building.levels;
   return {

@@ -204,6 +204,7 @@ export const measureQuickRooms = (
       },
     ],
     postCount: 0,
+    overhangArea: 0,
     openEdgeLength: 0,
     balustradeLength: 0,
     openings: [

@@ -7,7 +7,7 @@ const MEASURE_NAMES_BY_UNIT = {
   'm²': `footprint clearedGround strippedGround builtArea padArea padOverStrip innerArea
     openings upperFloor roofSlab roofSlope stairSoffit risers gable parapet
     beamFaces columnFaces lintelSoffits window wallFaces reveals facade floor
-    thresholds ceiling splashback wallArea`,
+    thresholds ceiling splashback wallArea overhang`,
   'm³': 'excavation concrete buriedWall surplusSoil stairSteps',
   'kg/m³': 'steelRate',
   'm³/m²': 'volumeRate',

@@ -286,3 +286,57 @@ test('40 kg bags mean a quarter more bags and the same cost', () => {
     summarizeEstimate(project).subtotal / summarizeEstimate(house).subtotal,
   ).toBeCloseTo(1, 3);
 });
+
+const createBoxWithDoor = width => {
+  const walls = createBoxWalls();
+  const door = {
+    wallId: walls[0].id,
+    type: 'door',
+    offset: 1,
+    width,
+    height: 2.1,
+  };
+  return createEstimatedPlan([{ walls, openings: [createOpening(door)] }]);
+};
+
+test('a double door is priced by its area, and a single one by number', () => {
+  const [single, double] = [0.8, 2.4].map(createBoxWithDoor);
+  expect(getMaterialQuantity(single, 'entranceDoor')).toBe(1);
+  expect(getMaterialQuantity(double, 'entranceDoor')).toBe(0);
+  expect(getMaterialQuantity(double, 'wideEntranceDoor')).toBe(5.04);
+  expect(getLotSubtotal(double, 'joinery')).toBeGreaterThan(
+    2 * getLotSubtotal(single, 'joinery'),
+  );
+});
+
+/** Returns how much a work grows when the upper floor of a 10 x 6 m box overhangs by `distance`. */
+const getOverhangIncrease = (distance, code) => {
+  const [flush, overhanging] = [0, distance].map(overhang =>
+    createEstimatedPlan([
+      { walls: createBoxWalls() },
+      { walls: createWallLoop(createRectangle(0, 0, 10 + overhang, 6)) },
+    ]),
+  );
+  return getWorkQuantity(overhanging, code) - getWorkQuantity(flush, code);
+};
+
+test('a floor that overhangs by 4 m stands on three posts, each with its pad', () => {
+  expect(getOverhangIncrease(4, 'padFooting')).toBeCloseTo(
+    3 * 1.2 * 1.2 * 0.3,
+    1,
+  );
+});
+
+test('a floor that overhangs by 1 m needs no post', () => {
+  expect(getOverhangIncrease(1, 'padFooting')).toBe(0);
+});
+
+test('the underside of an overhanging floor is rendered', () => {
+  const wallArea = 2 * 4 * 3;
+  expect(getOverhangIncrease(4, 'render')).toBeCloseTo(wallArea + 4 * 6.2, 1);
+});
+
+test('a house above an empty ground floor has a pad under each of its columns', () => {
+  const project = createEstimatedPlan([{}, { walls: createBoxWalls() }]);
+  expect(getWorkQuantity(project, 'padFooting')).toBe(1.28);
+});
