@@ -2,7 +2,7 @@
 import { createId } from '../../../utils/createId.js';
 import { sumBy } from '../../geometry/collections.js';
 import { listWorkMaterials, listWorkWages } from '../catalog/works.js';
-import { findLine, getCatalogUnit, getFinishFactor } from '../lines.js';
+import { findLine, getCatalogUnit } from '../lines.js';
 import { getPriceItem } from '../prices.js';
 import { getEstimateSettings } from '../settings.js';
 import { resetItemPrice, updateItem } from './priceEdits.js';
@@ -135,28 +135,14 @@ export const discardLine = (project, lineId) => ({
   estimateLines: project.estimateLines.filter(line => line.id !== lineId),
 });
 
-/** Turns an orphaned line into a custom one, which counts in the totals again. */
+/** Turns an orphaned line into a custom one, which counts in the totals again and is priced as before. */
 export const adoptLine = (project, lineId, description) => {
-  const line = findLine(project, lineId);
-  const { kind, lot, quantity, unit } = line;
-  const finishFactor = getFinishFactor(line);
-  const pricing =
-    line.priceCode && finishFactor === 1
-      ? { code: line.priceCode }
-      : { unit, unitPrice: line.unitPrice * finishFactor };
-  const id = createId();
-  const adoptedProject = addLine(discardLine(project, lineId), {
-    ...line.overrides,
-    ...pricing,
-    id,
-    kind,
-    lot,
-    description,
-    quantity,
+  const { overrides, lot, quantity } = findLine(project, lineId);
+  return replaceLine(project, lineId, {
+    id: createId(),
+    isCustom: true,
+    overrides: { ...overrides, lot, description, quantity },
   });
-  return line.estimated && !pricing.code
-    ? editLine(adoptedProject, id, { isPriceUnconfirmed: true })
-    : adoptedProject;
 };
 
 /**

@@ -4,6 +4,7 @@ import { expect } from 'expect';
 import {
   addLine,
   adoptLine,
+  calibratePrices,
   checkLineTotal,
   deleteLine,
   discardLine,
@@ -212,4 +213,18 @@ test('an absurd line total is refused', () => {
   expect(checkLineTotal(editedProject, SLAB_LINE_ID).messageKey).toBe(
     'estimate:refusals.lineTooLarge',
   );
+});
+
+test('an adopted orphan follows a later calibration', () => {
+  const orphanProject = removeWalls(editSlab({ quantity: 10 }));
+  const adoptedProject = applyEdit(
+    orphanProject,
+    adoptLine,
+    SLAB_LINE_ID,
+    'Slab',
+  );
+  const project = applyEdit(adoptedProject, calibratePrices, 'cement', {
+    price: 10_000,
+  });
+  expect(getLotSubtotal(project, 'foundations')).toBe(346_200);
 });
