@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme.js';
+import { describeMissingParts } from '../../domain/estimate/index.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { AppText, Badge, Banner, Card, SectionTitle } from '../Common/index.js';
 import BasisSheet from './BasisSheet.js';
@@ -40,10 +41,11 @@ const getBudgetTone = ({ budget, range }) => {
 
 /** The grand total, with how far it can be trusted and what it leaves out. */
 const TotalCard = () => {
-  const { summary, context, t, formatter } = useEstimate();
+  const { project, summary, context, t, formatter } = useEstimate();
   const [isBasisShown, setIsBasisShown] = useState(false);
   const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
   const { range, budget, isReferencePriced } = summary;
+  const missingPartsText = describeMissingParts(project, context);
   const totalText = formatter.formatMoney(summary.grandTotal);
   const isLong =
     totalText.length > MAX_DISPLAY_LENGTH[isNarrow ? 'narrow' : 'regular'];
@@ -77,6 +79,7 @@ const TotalCard = () => {
           </AppText>
         )}
       </View>
+      {missingPartsText && <Banner message={missingPartsText} />}
       {budget && (
         <Banner
           tone={getBudgetTone(summary)}

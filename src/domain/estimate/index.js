@@ -26,6 +26,7 @@ export {
   LINE_KINDS,
 } from './lines.js';
 export * from './materials.js';
+export * from './present/describeMissingParts.js';
 export {
   getItemName,
   getLineDescription,

@@ -48,6 +48,18 @@ export default {
     underBudget: '{{amount}} under your budget.',
     affordableArea: 'The budget buys about {{area}}.',
   },
+  missing: {
+    rooms:
+      'The walls close no room yet, so this total has no floor, roof, plumbing or wiring.',
+    message: 'Not in this total until you add them: {{names}}.',
+    parts: {
+      doors: 'doors',
+      windows: 'windows',
+      kitchen: 'a kitchen',
+      bathroom: 'a bathroom',
+      stairs: 'a stair',
+    },
+  },
   checks: {
     title: 'Prices to check next',
     doneTitle: 'The price list is confirmed',
@@ -127,7 +139,7 @@ export default {
     marginPct: {
       label: 'Margin',
       add: 'Add margin',
-      hint: 'Overheads and profit, often about 15%. An export for a client can fold it into the prices.',
+      hint: 'Overheads and profit, often about 15%. Exports fold it into the prices, unless you choose to show it.',
     },
     taxPct: {
       label: 'Tax',

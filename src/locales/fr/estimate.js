@@ -36,7 +36,7 @@ export default {
     other: 'Autre article ou autre sac',
   },
   summary: {
-    range: 'Environ {{low}} à {{high}}',
+    range: 'Entre {{low}} et {{high}} environ',
     referenceHint: 'Ce montant ne sera réel qu’avec un prix local.',
     directCost:
       'Coût direct seulement, hors marge d’entreprise, livraison, clôture, terrain et honoraires.',
@@ -48,6 +48,18 @@ export default {
     overBudget: '{{amount}} au-dessus de votre budget.',
     underBudget: '{{amount}} en dessous de votre budget.',
     affordableArea: 'Ce budget permet environ {{area}}.',
+  },
+  missing: {
+    rooms:
+      'Les murs ne ferment encore aucune pièce : ce total ne compte ni sol, ni toiture, ni plomberie, ni électricité.',
+    message: 'Reste à ajouter, donc absent de ce total : {{names}}.',
+    parts: {
+      doors: 'portes',
+      windows: 'fenêtres',
+      kitchen: 'cuisine',
+      bathroom: 'salle de bains',
+      stairs: 'escalier',
+    },
   },
   checks: {
     title: 'Prochains prix à vérifier',
@@ -74,7 +86,7 @@ export default {
   },
   breakdown: {
     chart: 'Part de chaque lot dans le coût',
-    largest: 'Premier lot',
+    largest: 'Lot le plus cher',
     split: 'Main-d’œuvre et matériaux',
   },
   line: {
@@ -84,16 +96,16 @@ export default {
     unit: 'Unité',
     unitPrice: 'Prix unitaire',
     lot: 'Lot',
-    kind: 'Compte comme',
+    kind: 'Nature',
     item: 'Origine du prix',
     ownPrice: 'Mon propre prix',
     total: 'Montant de la ligne',
-    finishFactor: 'Finition {{level}}',
+    finishFactor: 'Finition : {{level}}',
     finishHint: 'Le prix unitaire est celui de la finition standard.',
     confirmPrice: 'Confirmer ce prix',
     confirmPriceHint: 'Sinon, il reste une estimation.',
     sharedPrice: 'Ce prix s’applique partout où l’article est utilisé.',
-    quote: 'Saisir le prix tel qu’il est annoncé',
+    quote: 'Saisir le prix par unité de vente',
     priceCovers: 'Ce prix comprend-il les fournitures ?',
     labourOnly: 'Pose seule',
     withMaterials: 'Fourniture et pose',
@@ -112,7 +124,7 @@ export default {
   },
   working: {
     title: 'Détail du métré',
-    uses: 'Ce qu’il faut',
+    uses: 'Main-d’œuvre et matériaux nécessaires',
     plus: 'plus {{term}}',
     less: 'moins {{term}}',
     measured: 'Quantité calculée',
@@ -128,7 +140,7 @@ export default {
     marginPct: {
       label: 'Marge',
       add: 'Ajouter une marge',
-      hint: 'Frais généraux et bénéfice, souvent 15 % environ. L’export pour un client peut l’intégrer aux prix.',
+      hint: 'Frais généraux et bénéfice, souvent 15 % environ. Les exports l’intègrent aux prix, sauf si vous choisissez de l’afficher.',
     },
     taxPct: {
       label: 'Taxes',
@@ -223,7 +235,7 @@ export default {
       footingThickness: 'Épaisseur des semelles',
       groundSlabThickness: 'Épaisseur du dallage',
       upperSlabThickness: 'Épaisseur des dalles hautes',
-      columnSpacing: 'Écart maximal des poteaux',
+      columnSpacing: 'Entraxe maximal des poteaux',
       cementBagKg: 'Sac de ciment',
       drainage: 'Assainissement',
       dwellingCount: 'Nombre de logements',
@@ -249,7 +261,7 @@ export default {
     progressValue: '{{purchased}} sur {{total}}',
     hint: 'Les pertes sont comprises et chaque quantité est arrondie à l’unité de vente. Les blocs sont achetés tout faits : les mouler sur place demande environ un sac de ciment de 50 kg de plus pour 25 blocs. Main-d’œuvre, locations et prestations figurent au devis.',
     packDetail: '{{quantity}}, à {{size}} l’unité',
-    barDetail: '{{quantity}}, comptés en {{size}}',
+    barDetail: '{{quantity}}, en barres de {{size}}',
     missing: 'Il manque {{quantity}}',
     topUp: 'C’est acheté',
     empty: {
@@ -293,12 +305,12 @@ export default {
     referencePrices:
       'Les montants sont en prix de référence, pas en monnaie réelle : la liste n’a pas encore été calibrée sur un prix local.',
     range:
-      'Le coût devrait se situer entre {{low}} et {{high}} environ ; {{pct}} repose sur des prix confirmés.',
+      'Le coût devrait se situer entre {{low}} et {{high}} environ ; {{pct}} du total repose sur des prix confirmés.',
     directCost:
       'C’est le coût direct de la main-d’œuvre et des matériaux, pas l’offre d’une entreprise.',
     quick:
       'Longueurs et surfaces viennent de ratios courants par type de pièce, pour une maison de plain-pied.',
-    ground: 'Plat et ferme, creusé à la main',
+    ground: 'Plat, bon sol, fouilles à la main',
   },
   exclusions: {
     margin: 'Frais généraux et marge d’une entreprise',

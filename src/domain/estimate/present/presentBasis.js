@@ -2,6 +2,7 @@
 import { getEstimateSettings, SIZE_RANGES } from '../settings.js';
 import { summarizeEstimate } from '../summarizeEstimate.js';
 import { getWorks } from '../takeoff/getWorks.js';
+import { describeMissingParts } from './describeMissingParts.js';
 
 const EXCLUSIONS = [
   'margin',
@@ -61,6 +62,7 @@ export const presentBasis = (project, context) => {
   return {
     notes: [
       describePrices(summary, context),
+      describeMissingParts(project, context),
       !isIncluded.margin && t('estimate:basis.directCost'),
       project.kind === 'quick' && t('estimate:basis.quick'),
     ].filter(Boolean),

@@ -4,6 +4,7 @@ import { expect } from 'expect';
 import { ITEM_CODES } from '../../../../src/domain/estimate/catalog/items.js';
 import { WORK_CODES } from '../../../../src/domain/estimate/catalog/works.js';
 import {
+  describeMissingParts,
   listQuoteUnits,
   presentBasis,
   presentEstimate,
@@ -23,7 +24,11 @@ import {
   createEstimatedPlan,
   createQuickProject,
 } from '../../../support/estimates.js';
-import { createWallBetween } from '../../../support/plans.js';
+import {
+  createRectangle,
+  createWallBetween,
+  createWallLoop,
+} from '../../../support/plans.js';
 import {
   createFinalizedProject,
   createFinalizedTemplate,
@@ -149,3 +154,27 @@ LANGUAGES.forEach(language =>
     });
   }),
 );
+
+const createBareLevel = () => ({
+  walls: createWallLoop(createRectangle(0, 0, 8, 6)),
+});
+const readMissingParts = project =>
+  describeMissingParts(project, createContext(project));
+
+test('the total of bare walls names the parts that it lacks', () => {
+  const project = createEstimatedPlan([createBareLevel(), createBareLevel()]);
+  expect(presentBasis(project, createContext(project)).notes).toContain(
+    'Not in this total until you add them: doors, windows, a kitchen, a bathroom, a stair.',
+  );
+});
+
+test('the total of walls that do not close says that it has no floor or roof', () => {
+  const walls = createBareLevel().walls.slice(1);
+  expect(readMissingParts(createEstimatedPlan([{ walls }]))).toContain(
+    'no floor, roof',
+  );
+});
+
+test('a complete house lacks no part', () => {
+  expect(readMissingParts(createFinalizedTemplate('villa'))).toBeNull();
+});
