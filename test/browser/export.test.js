@@ -128,10 +128,19 @@ test('the choice of content survives a reload', async () => {
 
 test('the preview on a wide screen follows the choices', async () => {
   const page = await openScreen('export', { device: DESKTOP });
+  await page.getByRole('switch', { name: 'Fold margin' }).click();
   await waitForText(page, 'Margin (15%)');
   await page.getByRole('switch', { name: 'Show prices' }).click();
   await waitForText(page, 'Request for quotation');
   expect(await page.getByText('Margin (15%)').count()).toBe(0);
+});
+
+test('a copy that shows the margin is named apart', async () => {
+  const page = await openScreen('export');
+  await page.getByRole('switch', { name: 'Fold margin' }).click();
+  expect((await downloadFile(page, /^Spreadsheet/)).name).toBe(
+    'Plot 4 5 our house - Cost prices.xlsx',
+  );
 });
 
 test('a browser with a share sheet uses it', async () => {

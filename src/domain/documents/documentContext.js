@@ -8,11 +8,18 @@ import { sumDecimals } from '../estimate/rounding.js';
 import { groupBy } from '../geometry/collections.js';
 import { getExportSettings, listParties } from './exportSettings.js';
 
+/** Such a line's materials are on no other line, so whoever prices it must know. */
+const describeLine = ({ description, source }, t) =>
+  source.overrides.includesMaterials
+    ? `${description} (${t('estimate:badges.withMaterials')})`
+    : description;
+
 /** Numbers lots and lines, so that a quote can refer to "4.2". */
-const numberLots = lots =>
+const numberLots = (lots, t) =>
   lots.map((lot, lotIndex) => {
     const numberLine = line => ({
       ...line,
+      description: describeLine(line, t),
       reference: `${lotIndex + 1}.${lot.lines.indexOf(line) + 1}`,
     });
     return {
@@ -79,7 +86,7 @@ export const createDocumentContext = ({
     parties: listParties(settings, t),
     estimate: {
       ...estimate,
-      lots: numberLots(estimate.lots),
+      lots: numberLots(estimate.lots, t),
       title: t(`documents:titles.${hasPrices ? 'estimate' : 'quantities'}`),
     },
     // The notes hold amounts, and the exclusions describe a total that a request for quotes lacks.

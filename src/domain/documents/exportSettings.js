@@ -16,7 +16,7 @@ const SETTINGS = {
   hasEstimate: [true, isBoolean],
   hasMaterials: [true, isBoolean],
   hasPrices: [true, isBoolean],
-  isMarginFolded: [false, isBoolean],
+  isMarginFolded: [true, isBoolean],
   paperSize: ['A4', isPaperSize],
   preparedFor: ['', isPartyName],
   preparedBy: ['', isPartyName],

@@ -60,7 +60,7 @@ export default {
     },
     project: {
       title: 'Project file',
-      hint: 'An editable copy for Lintel, with all your prices and images',
+      hint: 'An editable copy for Lintel, with your prices, margin and images',
     },
   },
   backup: {
@@ -105,7 +105,11 @@ export default {
     missingImages_other:
       '{{count}} images are not on this device and were left out.',
   },
-  fileNames: { backup: 'Lintel backup', noPrices: 'No prices' },
+  fileNames: {
+    backup: 'Lintel backup',
+    noPrices: 'No prices',
+    costPrices: 'Cost prices',
+  },
 
   titles: {
     estimate: 'Construction cost estimate',

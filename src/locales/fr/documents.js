@@ -60,7 +60,7 @@ export default {
     },
     project: {
       title: 'Fichier du projet',
-      hint: 'Une copie modifiable dans Lintel, avec tous vos prix et vos images',
+      hint: 'Une copie modifiable dans Lintel, avec vos prix, votre marge et vos images',
     },
   },
   backup: {
@@ -104,7 +104,11 @@ export default {
     missingImages_other:
       '{{count}} images absentes de cet appareil ont été omises.',
   },
-  fileNames: { backup: 'Sauvegarde Lintel', noPrices: 'Sans prix' },
+  fileNames: {
+    backup: 'Sauvegarde Lintel',
+    noPrices: 'Sans prix',
+    costPrices: 'Déboursés',
+  },
 
   titles: {
     estimate: 'Estimation du coût de construction',
@@ -131,7 +135,7 @@ export default {
   parties: { preparedFor: 'Établi pour', preparedBy: 'Établi par' },
   summary: {
     costPerArea: 'Coût au {{unit}}',
-    confirmedShare: 'Part aux prix confirmés',
+    confirmedShare: 'Part des prix confirmés',
     levels: 'Niveaux',
     rooms: 'Pièces',
     lines: 'Postes à chiffrer',

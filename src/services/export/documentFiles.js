@@ -8,21 +8,28 @@ import { getSelectedContent } from '../../domain/documents/exportContent.js';
 import { getExportSettings } from '../../domain/documents/exportSettings.js';
 import { buildPdf, layOutPdf } from '../../domain/documents/pdf/buildPdf.js';
 import { buildSpreadsheet } from '../../domain/documents/spreadsheet/buildSpreadsheet.js';
+import { getEstimateSettings } from '../../domain/estimate/index.js';
 import { getLevelName } from '../../domain/project/names.js';
 import { createFile } from './createFile.js';
 import { readImages } from './readImages.js';
 
-/** Names the versions apart, so that a priced copy is not sent to a contractor by mistake. */
-const getNameParts = ({ project, t, scope }) => ({
-  name: project.name,
-  detail: [
-    scope && t('documents:sheetNames.materials'),
-    scope?.lot && t(`common:lots.${scope.lot}`),
-    !getExportSettings(project).hasPrices && t('documents:fileNames.noPrices'),
-  ]
-    .filter(Boolean)
-    .join(' - '),
-});
+/** Names the versions apart, so that prices or a margin are not sent out by mistake. */
+const getNameParts = ({ project, t, scope }) => {
+  const { hasPrices, isMarginFolded } = getExportSettings(project);
+  const showsCosts =
+    !isMarginFolded && getEstimateSettings(project).marginPct > 0;
+  return {
+    name: project.name,
+    detail: [
+      scope && t('documents:sheetNames.materials'),
+      scope?.lot && t(`common:lots.${scope.lot}`),
+      !hasPrices && t('documents:fileNames.noPrices'),
+      hasPrices && showsCosts && t('documents:fileNames.costPrices'),
+    ]
+      .filter(Boolean)
+      .join(' - '),
+  };
+};
 
 const readPdfInputs = async (services, options) => {
   const { snapshots } = getSelectedContent(options.project, options.scope);

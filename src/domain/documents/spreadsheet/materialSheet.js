@@ -69,7 +69,7 @@ export const createMaterialSheet = context => {
   );
   return createSheet(context, {
     name: t('documents:sheetNames.materials'),
-    columns: columns,
+    columns,
     rows,
     notes: [materials.note],
   });

@@ -2,6 +2,7 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import {
+  editLine,
   presentEstimate,
   presentMaterials,
 } from '../../../../src/domain/estimate/index.js';
@@ -19,6 +20,7 @@ import {
   normalizeSpaces,
 } from '../../../support/documents/readPdf.js';
 import { createSnapshotImage } from '../../../support/documents/snapshots.js';
+import { applyEdit, SLAB_LINE_ID } from '../../../support/estimates.js';
 import {
   createFinalizedProject,
   createFinalizedTemplate,
@@ -28,7 +30,7 @@ const house = applyBuilderPrices(createFinalizedTemplate('bedroom3'));
 const options = createDocumentOptions(house);
 const estimate = presentEstimate(house, options);
 const grandTotalRow = `Grand total ${estimate.totals.at(-1).text}`;
-const pdf = await exportPdf(house);
+const pdf = await exportPdf(house, { settings: { isMarginFolded: false } });
 
 const listMissing = (text, expectedTexts) =>
   expectedTexts.filter(expected => !text.includes(normalizeSpaces(expected)));
@@ -144,10 +146,8 @@ test('a version without prices has the quantities and no money', async () => {
   expect(text).not.toMatch(/\$|%|margin|contingency/i);
 });
 
-test('a folded margin is never named, and leaves the total unchanged', async () => {
-  const { text } = await exportPdf(house, {
-    settings: { isMarginFolded: true },
-  });
+test('by default the margin is never named, which leaves the total unchanged', async () => {
+  const { text } = await exportPdf(house);
   expect(text).toContain(grandTotalRow);
   expect(text).not.toMatch(/margin/i);
 });
@@ -169,9 +169,11 @@ test('"Prepared for" and "Prepared by" print only when they are filled in', asyn
 
 test('the materials of one lot can be exported alone', async () => {
   const { text } = await exportPdf(house, { scope: { lot: 'roofing' } });
-  const rows = presentMaterials(house, { ...options, lot: 'roofing' }).map(
-    row => `${row.quantityText} ${row.unit} ${row.costText}`,
-  );
+  const rows = presentMaterials(house, {
+    ...options,
+    lot: 'roofing',
+    isMarginFolded: true,
+  }).map(row => `${row.quantityText} ${row.unit} ${row.costText}`);
   expect(listMissing(text, ['Materials list – Roofing', ...rows])).toEqual([]);
   expect(text).not.toMatch(/Grand total|Scale|Floor tiles/);
 });
@@ -224,7 +226,7 @@ test('the longest names and largest amounts print whole, without overlapping', a
   });
   expect(result.pages[0].text.replaceAll(' ', '')).toContain(name);
   expect(
-    listMissing(result.text, [description, 'NGN 900,000,000,000.00']),
+    listMissing(result.text, [description, 'NGN 1,035,000,000,000.00']),
   ).toEqual([]);
   expect(listLayoutFaults(result)).toEqual([]);
 });
@@ -248,3 +250,13 @@ for (const [name, project] of Object.entries(SAMPLE_PROJECTS)) {
     });
   }
 }
+
+test('a request for quotation says which work includes its materials', async () => {
+  const project = applyEdit(house, editLine, SLAB_LINE_ID, {
+    unitPrice: 200,
+    includesMaterials: true,
+    description: 'Slab',
+  });
+  const { text } = await exportPdf(project, { settings: { hasPrices: false } });
+  expect(text).toContain('Slab (materials included)');
+});

@@ -33,7 +33,7 @@ const exportSheets = async (project, options) =>
   ).worksheets;
 
 const TOTAL_CASES = {
-  'with a margin and tax': [house],
+  'with a margin and tax': [house, { isMarginFolded: false }],
   'in imperial units': [{ ...house, unitSystem: 'imperial' }],
   'with the margin folded in': [house, { isMarginFolded: true }],
   'with finish factors and no minor unit': [
@@ -71,7 +71,7 @@ test('the materials sheet adds up to the materials list', async () => {
   expect(
     recalculateCell(findCell(sheet, 'Materials total', 'Amount')),
   ).toBeCloseTo(
-    sumBy(listMaterials(house), row => row.cost),
+    sumBy(listMaterials(house, { isMarginFolded: true }), row => row.cost),
     5,
   );
 });
