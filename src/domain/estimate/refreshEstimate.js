@@ -1,7 +1,8 @@
 /** Rewrites the stored lines from the take-off and the price list, keeping whatever the user changed. */
+import { createDependencyCache } from '../building/memoize.js';
 import { indexById, sumBy } from '../geometry/collections.js';
 import { listWorkWages } from './catalog/works.js';
-import { getCatalogUnit, listPriceParts } from './lines.js';
+import { findLine, getCatalogUnit, listPriceParts } from './lines.js';
 import { sumMaterialUses } from './materialUses.js';
 import { completePriceList, getPriceItem } from './prices.js';
 import { removeFloatError, roundQuantity } from './rounding.js';
@@ -68,9 +69,7 @@ const isSameLine = (line, storedLine) =>
     key => key === 'variant' || line[key] === storedLine[key],
   );
 
-/** Returns `project` with its lines up to date, or `project` itself if they were. */
-export const refreshEstimate = editedProject => {
-  const project = completePriceList(editedProject);
+const refreshLines = project => {
   const storedLines = project.estimateLines;
   const storedLinesById = indexById(storedLines);
   const generatedLines = listGeneratedLines(project).map(line => ({
@@ -95,5 +94,30 @@ export const refreshEstimate = editedProject => {
   const isUnchanged =
     estimateLines.length === storedLines.length &&
     estimateLines.every((line, index) => line === storedLines[index]);
-  return isUnchanged ? project : { ...project, estimateLines };
+  return isUnchanged ? storedLines : estimateLines;
+};
+
+const getCachedLines = createDependencyCache();
+
+/** Returns `project` with its lines up to date, or `project` itself if they were. */
+export const refreshEstimate = editedProject => {
+  const project = completePriceList(editedProject);
+  const estimateLines = getCachedLines(
+    project.estimateLines,
+    [getWorks(project), project.priceItems],
+    () => refreshLines(project),
+  );
+  return estimateLines === project.estimateLines
+    ? project
+    : { ...project, estimateLines };
+};
+
+/** Returns one edited line as `refreshEstimate` will store it. */
+export const previewLine = (editedProject, lineId) => {
+  const line = findLine(editedProject, lineId);
+  const needsMeasuring =
+    line.quantityOverridden && line.overrides.quantity === undefined;
+  return needsMeasuring
+    ? findLine(refreshEstimate(editedProject), lineId)
+    : resolveLine(line, line.sortOrder, editedProject);
 };

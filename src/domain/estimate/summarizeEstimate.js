@@ -1,6 +1,6 @@
 /** The totals of a project's stored lines. */
 import { getBuilding } from '../building/index.js';
-import { memoizeByObject } from '../building/memoize.js';
+import { createDependencyCache, memoizeByObject } from '../building/memoize.js';
 import { groupBy, sumBy } from '../geometry/collections.js';
 import { LOTS } from '../project/enums.js';
 import {
@@ -139,11 +139,19 @@ const getFloorArea = project =>
     ? sumBy(project.quickRooms, room => room.area)
     : getBuilding(project).floorArea;
 
-export const summarizeEstimate = memoizeByObject(project => {
-  const lines = listActiveLines(project).map(line => ({
+const getCachedLine = createDependencyCache();
+
+/** An unchanged line gives the same object, so that its row is not rendered again. */
+const addLineTotal = (line, currency) =>
+  getCachedLine(line, [currency], () => ({
     ...line,
-    total: getLineTotal(line, project.currency),
+    total: getLineTotal(line, currency),
   }));
+
+const computeSummary = (project, floorArea) => {
+  const lines = listActiveLines(project).map(line =>
+    addLineTotal(line, project.currency),
+  );
   const totals = addMarkups(sumTotals(lines), project);
   const { subtotal, grandTotal } = totals;
   const priceWeights = listPriceWeights(project, lines, subtotal);
@@ -153,7 +161,6 @@ export const summarizeEstimate = memoizeByObject(project => {
       ? priceWeights.some(({ item }) => item.source === 'default')
       : !isCalibrated(project);
   const isRealMoney = !isReferencePriced && grandTotal > 0;
-  const floorArea = getFloorArea(project);
   const { budget } = getEstimateSettings(project);
   return {
     ...totals,
@@ -175,6 +182,18 @@ export const summarizeEstimate = memoizeByObject(project => {
           }
         : null,
   };
+};
+
+const getCachedSummary = createDependencyCache();
+
+export const summarizeEstimate = memoizeByObject(project => {
+  const { priceItems, estimateSettings, currency, contingencyPct } = project;
+  const floorArea = getFloorArea(project);
+  return getCachedSummary(
+    project.estimateLines,
+    [priceItems, estimateSettings, currency, contingencyPct, floorArea],
+    () => computeSummary(project, floorArea),
+  );
 });
 
 /** Returns the grand total that `editedProject` will have once it is refreshed. */

@@ -16,28 +16,41 @@ export const WORKS = Object.fromEntries(
 
 export const WORK_CODES = Object.keys(WORKS);
 
-const listRecipeParts = ({ code, variant }) => {
-  const { recipe } = WORKS[code];
-  return Object.entries(
-    typeof recipe === 'function' ? recipe(variant) : recipe,
-  ).map(([itemCode, amount]) => ({ code: itemCode, amount }));
-};
-
 export const needsVariant = code => typeof WORKS[code].recipe === 'function';
 
-export const hasMaterials = work =>
-  listRecipeParts(work).some(({ code }) => !isWage(code));
+const splitRecipe = ({ code, variant }) => {
+  const { recipe } = WORKS[code];
+  const parts = Object.entries(
+    needsVariant(code) ? recipe(variant) : recipe,
+  ).map(([itemCode, amount]) => ({ code: itemCode, amount }));
+  return {
+    wages: parts.filter(part => isWage(part.code)),
+    materials: parts.filter(part => !isWage(part.code)),
+  };
+};
+
+const recipesByKey = new Map();
+
+const getRecipe = work => {
+  const { code, variant } = work;
+  const key = variant
+    ? `${code}:${variant.material}:${variant.thicknessMm}`
+    : code;
+  if (!recipesByKey.has(key)) {
+    recipesByKey.set(key, splitRecipe(work));
+  }
+  return recipesByKey.get(key);
+};
+
+export const hasMaterials = work => getRecipe(work).materials.length > 0;
 
 /** Returns `{ code, amount }` for the days of each wage in one unit of `work`. */
-export const listWorkWages = work =>
-  listRecipeParts(work).filter(({ code }) => isWage(code));
+export const listWorkWages = work => getRecipe(work).wages;
 
 /** Returns `{ code, amount }` for each material in one unit of `work`. */
 export const listWorkMaterials = (work, { cementBagKg }) =>
-  listRecipeParts(work)
-    .filter(({ code }) => !isWage(code))
-    .map(({ code, amount }) => ({
-      code,
-      amount:
-        code === 'cement' ? (amount * REFERENCE_BAG_KG) / cementBagKg : amount,
-    }));
+  getRecipe(work).materials.map(({ code, amount }) => ({
+    code,
+    amount:
+      code === 'cement' ? (amount * REFERENCE_BAG_KG) / cementBagKg : amount,
+  }));

@@ -1,8 +1,8 @@
 /** Between a line's form and its stored values. */
 import { Refusal } from '../../../utils/refusal.js';
 import { getDisplayUnit } from '../../../utils/units.js';
-import { findLine, getLineTotal } from '../lines.js';
-import { refreshEstimate } from '../refreshEstimate.js';
+import { getLineTotal } from '../lines.js';
+import { previewLine } from '../refreshEstimate.js';
 import { MAX_LINE_TOTAL } from '../settings.js';
 
 /** Converts the `quantity` and `unitPrice` in `fields`, typed in `unitSystem`, to `unit`. */
@@ -19,10 +19,7 @@ export const toStoredFigures = (fields, unit, unitSystem) => {
 
 /** Returns the total that a line will have once `editedProject` is refreshed. */
 export const previewLineTotal = (editedProject, lineId) =>
-  getLineTotal(
-    findLine(refreshEstimate(editedProject), lineId),
-    editedProject.currency,
-  );
+  getLineTotal(previewLine(editedProject, lineId), editedProject.currency);
 
 export const checkLineTotal = (editedProject, lineId) =>
   previewLineTotal(editedProject, lineId) > MAX_LINE_TOTAL

@@ -1,12 +1,16 @@
 /** The estimate as it is read, on screen and in every export. */
 import { getCurrencyDecimals } from '../../../utils/currencyDecimals.js';
 import { getDisplayUnit } from '../../../utils/units.js';
+import { createDependencyCache } from '../../building/memoize.js';
 import { getReaderSummary } from '../foldMargin.js';
 import { getFinishFactor, getLineTotal, LINE_KINDS } from '../lines.js';
 import { multiplyMoney, removeFloatError, roundHalfUp } from '../rounding.js';
+import { getEstimateSettings } from '../settings.js';
 import { getLineDescription, presentQuantity } from './names.js';
 
-const MAX_EXTRA_RATE_DECIMALS = 2;
+const EXTRA_RATE_DECIMALS = [0, 1, 2];
+// For a rate that cannot multiply out, as when an imperial quantity is rounded.
+const MIN_RATE_DIGIT_COUNT = 5;
 
 /** Prices are stored unrounded, so a rate shows the fewest decimals with which the line multiplies out. */
 const formatRate = (
@@ -20,18 +24,18 @@ const formatRate = (
       [quantity, roundHalfUp(unitPrice, decimalCount), finishFactor],
       currency,
     ) === total;
-  let decimals = minDecimals;
-  while (
-    decimals < minDecimals + MAX_EXTRA_RATE_DECIMALS &&
-    !multipliesOut(decimals)
-  ) {
-    decimals += 1;
-  }
-  return formatter.formatCurrency(unitPrice, decimals);
+  const candidates = EXTRA_RATE_DECIMALS.map(count => minDecimals + count);
+  const hasEnoughDigits = decimalCount =>
+    unitPrice * 10 ** decimalCount >= 10 ** (MIN_RATE_DIGIT_COUNT - 1);
+  return formatter.formatCurrency(
+    unitPrice,
+    candidates.find(multipliesOut) ??
+      candidates.find(hasEnoughDigits) ??
+      candidates.at(-1),
+  );
 };
 
-/** Numbers are in the formatter's unit system; `source` is the stored line. */
-export const presentLine = (project, line, context) => {
+const formatLine = (project, line, context) => {
   const { formatter } = context;
   const { metricPerUnit } = getDisplayUnit(line.unit, formatter.unitSystem);
   const figures = {
@@ -56,6 +60,16 @@ export const presentLine = (project, line, context) => {
     totalText: formatter.formatMoney(figures.total),
     estimated: line.estimated,
   };
+};
+
+const getCachedLine = createDependencyCache();
+
+/** Numbers are in the formatter's unit system; `source` is the stored line. */
+export const presentLine = (project, line, context) => {
+  const { cementBagKg } = getEstimateSettings(project);
+  return getCachedLine(line, [context, cementBagKg], () =>
+    formatLine(project, line, context),
+  );
 };
 
 /** Returns a lot's presented `lines` under their headings. */

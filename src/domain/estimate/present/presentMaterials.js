@@ -1,5 +1,6 @@
 /** The materials list as it is read, in what shops sell. */
 import { getDisplayUnit } from '../../../utils/units.js';
+import { createDependencyCache } from '../../building/memoize.js';
 import { listMaterials } from '../materials.js';
 import { roundUpToStep } from '../rounding.js';
 import {
@@ -75,10 +76,17 @@ const presentRow = (project, row, context) => ({
   missingText: row.missingQuantity > 0 ? describeMissing(row, context) : null,
 });
 
+const getCachedRow = createDependencyCache();
+
+/** A tick changes one row, so the text of the others is reused. */
 export const presentMaterials = (
   project,
-  { lot, isMarginFolded, ...context },
+  { lot, isMarginFolded, t, formatter },
 ) =>
   listMaterials(project, { lot, isMarginFolded }).map(row =>
-    presentRow(project, row, context),
+    getCachedRow(
+      row.line,
+      [t, formatter, project.estimateSettings, ...Object.values(row)],
+      () => presentRow(project, row, { t, formatter }),
+    ),
   );

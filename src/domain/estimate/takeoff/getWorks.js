@@ -2,7 +2,7 @@
 import { createDependencyCache } from '../../building/memoize.js';
 import { WORK_CODES } from '../catalog/works.js';
 import { createCatalogComparator } from '../lines.js';
-import { getEstimateSettings } from '../settings.js';
+import { DEFAULT_METHOD, getEstimateSettings } from '../settings.js';
 import { listFinishWorks } from './finishes.js';
 import { listGroundworks } from './groundworks.js';
 import { listJoineryWorks } from './joinery.js';
@@ -55,11 +55,12 @@ const takeOffWorks = project => {
 const getCachedWorks = createDependencyCache();
 
 export const getWorks = project => {
-  const { kind, levels, quickRooms, roof, finishes, estimateSettings } =
-    project;
+  const { kind, levels, quickRooms, roof, finishes } = project;
+  const settings = getEstimateSettings(project);
+  const methodValues = Object.keys(DEFAULT_METHOD).map(name => settings[name]);
   return getCachedWorks(
     levels,
-    [kind, quickRooms, roof, finishes, estimateSettings],
+    [kind, quickRooms, roof, finishes, ...methodValues],
     () => takeOffWorks(project),
   );
 };

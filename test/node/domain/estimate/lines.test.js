@@ -13,6 +13,7 @@ import {
   getLineCalibration,
   getPriceItem,
   listResettableFields,
+  previewLineTotal,
   refreshEstimate,
   resetLineField,
   restoreLine,
@@ -227,4 +228,12 @@ test('an adopted orphan follows a later calibration', () => {
     price: 10_000,
   });
   expect(getLotSubtotal(project, 'foundations')).toBe(346_200);
+});
+
+test('the preview of a lump sum that returns to its own unit uses the measured quantity', () => {
+  const lumpSumProject = editSlab({ unit: 'unit', quantity: 1, unitPrice: 5 });
+  const editedProject = editLine(lumpSumProject, SLAB_LINE_ID, { unit: 'm³' });
+  expect(previewLineTotal(editedProject, SLAB_LINE_ID)).toBe(
+    summarizeEstimate(house).lines.find(({ id }) => id === SLAB_LINE_ID).total,
+  );
 });
