@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import {
   ChipGroup,
@@ -17,6 +17,9 @@ const PriceListScreen = () => {
   const { project, t } = useEstimate();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(PRICE_FILTERS[0]);
+  // The field and the chips answer first; the long list follows.
+  const listQuery = useDeferredValue(query);
+  const listFilter = useDeferredValue(filter);
   return (
     <Screen
       header={
@@ -33,7 +36,7 @@ const PriceListScreen = () => {
       }
     >
       <ScreenScroll>
-        {query === '' && <PriceListActions />}
+        {listQuery === '' && <PriceListActions />}
         <ChipGroup
           isLabelHidden
           label={t('estimate:prices.filter')}
@@ -44,7 +47,7 @@ const PriceListScreen = () => {
           value={filter}
           onChange={setFilter}
         />
-        <PriceGroups filter={filter} query={query} />
+        <PriceGroups filter={listFilter} query={listQuery} />
       </ScreenScroll>
     </Screen>
   );

@@ -7,9 +7,11 @@ import {
   addQuickRoomInApp,
   editLineInApp,
   fillField,
+  findLines,
   findLot,
   findRow,
   giveCementPrice,
+  openAllLots,
   readFigures,
   readRow,
   toggleLot,
@@ -50,10 +52,7 @@ const openProject = (project, pathSegment = 'estimate', options = {}) =>
 
 /** Returns the lines of the open lots in `scope`. */
 const readLines = async scope => {
-  const texts = await scope
-    .getByRole('button')
-    .filter({ hasText: '×' })
-    .allInnerTexts();
+  const texts = await findLines(scope).allInnerTexts();
   return texts.map(text => {
     const [total, unitPrice] = text
       .match(/(?<=\$)[\d,.]+/g)
@@ -71,7 +70,7 @@ test('acceptance 2: the 3-bedroom template has estimated lines in every lot', as
   const page = await webApp.openPage();
   await createProjectInApp(page, { start: 'Template', template: /^3/ });
   await pressButton(page, 'Estimate');
-  await pressButton(page, 'Open all');
+  await openAllLots(page);
   for (const name of LOT_NAMES) {
     const lines = await readLines(findLot(page, name));
     expect(lines.length).toBeGreaterThan(0);
@@ -83,7 +82,7 @@ test('acceptance 2: the 3-bedroom template has estimated lines in every lot', as
 
 test('acceptance 4: calibrating cement at 12 multiplies every price by 1.2 and confirms only cement', async () => {
   const page = await openProject(createFinalizedTemplate('bedroom3'));
-  await pressButton(page, 'Open all');
+  await openAllLots(page);
   const linesBefore = await readLines(page);
 
   await pressButton(page, 'Calibrate');
@@ -159,7 +158,7 @@ test('a total in the billions fits a 320 px screen', async () => {
   const page = await openProject(project, 'estimate', {
     device: { ...PHONE, viewport: { width: 320, height: 640 } },
   });
-  await pressButton(page, 'Open all');
+  await openAllLots(page);
   const brokenAmounts = await page
     .getByText(/^IRR\s[\d,.]+$/)
     .evaluateAll(elements =>

@@ -5,7 +5,6 @@ import {
   checkLineTotal,
   getItemName,
   getPriceItem,
-  isWage,
   LINE_PRICE_RANGE,
   LINE_QUANTITY_RANGE,
   MAX_DESCRIPTION_LENGTH,
@@ -17,7 +16,8 @@ import { useEstimate } from '../../hooks/useEstimate.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useSubmitEdit } from '../../hooks/useSubmitEdit.js';
 import { createId } from '../../utils/createId.js';
-import { FormSheet, SelectField, TextField } from '../Common/index.js';
+import { FormSheet, TextField } from '../Common/index.js';
+import ItemField, { NO_ITEM } from '../Prices/ItemField.js';
 import {
   FigureFields,
   KindField,
@@ -25,14 +25,12 @@ import {
   UnitAndLotFields,
 } from './LineFields.js';
 
-const OWN_PRICE = 'ownPrice';
-
 /** A line with a price of its own, or more of an item of the price list. */
 const AddLineSheet = ({ lot = LOTS[0], onAdded, onClose }) => {
   const { project, context, t, formatter } = useEstimate();
   const submitEdit = useSubmitEdit();
   const [id] = useState(createId);
-  const [code, setCode] = useState(OWN_PRICE);
+  const [code, setCode] = useState(NO_ITEM);
   const item = getPriceItem(project, code);
 
   const addTypedLine = (current, values) => {
@@ -71,13 +69,6 @@ const AddLineSheet = ({ lot = LOTS[0], onAdded, onClose }) => {
       ),
   });
 
-  const itemOptions = project.priceItems
-    .filter(entry => !isWage(entry.code))
-    .map(entry => ({
-      value: entry.code,
-      label: getItemName(project, entry.code, context),
-    }));
-
   return (
     <FormSheet
       form={form}
@@ -90,12 +81,10 @@ const AddLineSheet = ({ lot = LOTS[0], onAdded, onClose }) => {
         placeholder={item && getItemName(project, code, context)}
         {...form.getFieldProps('description')}
       />
-      <SelectField
+      <ItemField
         label={t('estimate:line.item')}
-        options={[
-          { value: OWN_PRICE, label: t('estimate:line.ownPrice') },
-          ...itemOptions,
-        ]}
+        hasWages={false}
+        noItemLabel={t('estimate:line.ownPrice')}
         value={code}
         onChange={setCode}
       />

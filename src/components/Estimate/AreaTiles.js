@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { getDisplayUnit } from '../../utils/units.js';
 import { StatTile } from '../Common/index.js';
-import TileRow from './TileRow.js';
 
 const AreaTiles = () => {
   const { summary, t, formatter } = useEstimate();
@@ -10,7 +12,7 @@ const AreaTiles = () => {
     return null;
   }
   return (
-    <TileRow>
+    <View style={styles.row}>
       <StatTile
         label={t('estimate:summary.floorArea')}
         value={formatter.formatArea(summary.floorArea)}
@@ -18,9 +20,14 @@ const AreaTiles = () => {
       <StatTile
         label={t('estimate:summary.costPerArea')}
         value={`${formatter.formatMoney(summary.costPerArea * metricPerUnit)}/${unit}`}
+        caption={summary.isReferencePriced && t('common:referencePrices')}
       />
-    </TileRow>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});
 
 export default AreaTiles;

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { useEstimate } from '../../hooks/useEstimate.js';
 import FirstPriceCard from '../Prices/FirstPriceCard.js';
 import PriceChecks from '../Prices/PriceChecks.js';
@@ -18,4 +20,4 @@ const EstimateOverview = () => {
   );
 };
 
-export default EstimateOverview;
+export default memo(EstimateOverview);

@@ -1,5 +1,5 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 import { palette, sizes, spacing } from '../../constants/theme.js';
 import { AppText, Badge, Touchable } from '../Common/index.js';
@@ -13,11 +13,11 @@ export const formatCalculation = line =>
     .filter(Boolean)
     .join(' ');
 
-const LineRow = ({ line, onPress }) => {
-  const { t } = useTranslation();
+/** `t` is a prop because a `useTranslation` in each of 150 rows is slow. */
+const LineRow = ({ line, t, onEdit }) => {
   const { quantityOverridden, isCustom, overrides } = line.source;
   return (
-    <Touchable onPress={onPress} style={lineStyles.row}>
+    <Touchable onPress={() => onEdit(line.id)} style={lineStyles.row}>
       <FigureRow trailing={<Figure>{line.totalText}</Figure>}>
         <AppText variant="label">{line.description}</AppText>
       </FigureRow>
@@ -47,4 +47,4 @@ export const lineStyles = StyleSheet.create({
   },
 });
 
-export default LineRow;
+export default memo(LineRow);

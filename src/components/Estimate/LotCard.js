@@ -1,8 +1,9 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, sizes, spacing } from '../../constants/theme.js';
 import { groupLines, presentLine } from '../../domain/estimate/index.js';
+import { useDeferredRows } from '../../hooks/useDeferredRows.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import {
   AppText,
@@ -13,10 +14,10 @@ import {
 } from '../Common/index.js';
 import ExcludedLineRow from './ExcludedLineRow.js';
 import Figure from './Figure.js';
-import FigureRow from './FigureRow.js';
 import LineRow from './LineRow.js';
 import LotMarker from './LotMarker.js';
 import Note from './Note.js';
+import Wrap from './Wrap.js';
 
 const EMPTY_LOT = { lines: [], subtotal: 0, sharePct: 0 };
 
@@ -28,19 +29,16 @@ const GroupHeading = ({ children }) => (
 
 const LotLines = ({ lines, excludedLines, onEditLine }) => {
   const { project, context, t } = useEstimate();
+  const shownLines = useDeferredRows(lines);
   const presentLines = storedLines =>
     storedLines.map(line => presentLine(project, line, context));
   return (
     <>
-      {groupLines(presentLines(lines), context).map(group => (
+      {groupLines(presentLines(shownLines), context).map(group => (
         <Fragment key={group.kind}>
           <GroupHeading>{group.name}</GroupHeading>
           {group.lines.map(line => (
-            <LineRow
-              key={line.id}
-              line={line}
-              onPress={() => onEditLine(line.id)}
-            />
+            <LineRow key={line.id} line={line} t={t} onEdit={onEditLine} />
           ))}
         </Fragment>
       ))}
@@ -74,24 +72,22 @@ const LotCard = ({ lot, isOpen, onToggle, onEditLine }) => {
     <Card isFlush role="region" aria-label={name}>
       <Touchable
         aria-expanded={isOpen}
-        onPress={() => onToggle(!isOpen)}
+        onPress={() => onToggle(lot, !isOpen)}
         style={styles.header}
       >
         <LotMarker lot={lot} />
-        <FigureRow
-          style={styles.titles}
-          trailing={
-            <>
-              <Figure variant="subheading">
-                {formatter.formatMoney(subtotal)}
-              </Figure>
-              <Note>{formatter.formatPercent(sharePct)}</Note>
-            </>
-          }
-        >
-          <AppText variant="subheading">{name}</AppText>
-          <Note>{counts.join(' · ')}</Note>
-        </FigureRow>
+        <View style={styles.titles}>
+          <Wrap>
+            <AppText variant="subheading">{name}</AppText>
+            <Figure variant="subheading">
+              {formatter.formatMoney(subtotal)}
+            </Figure>
+          </Wrap>
+          <View style={styles.details}>
+            <Note style={styles.counts}>{counts.join(' · ')}</Note>
+            <Note>{formatter.formatPercent(sharePct)}</Note>
+          </View>
+        </View>
         <Icon
           name={isOpen ? 'chevron-up' : 'chevron-down'}
           size={sizes.iconSmall}
@@ -118,6 +114,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   titles: { flex: 1, marginLeft: spacing.xs },
+  details: { flexDirection: 'row', gap: spacing.sm },
+  counts: { flex: 1 },
   groupHeading: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
@@ -127,4 +125,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default LotCard;
+export default memo(LotCard);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme.js';
@@ -24,9 +24,19 @@ const LotList = () => {
   );
   const areAllOpen = lots.every(lot => openLots.includes(lot));
 
-  const setLotOpen = (lot, isOpen) => {
-    const otherLots = openLots.filter(openLot => openLot !== lot);
-    setOpenLots(isOpen ? [...otherLots, lot] : otherLots);
+  const setLotOpen = useCallback(
+    (lot, isOpen) =>
+      setOpenLots(currentLots => {
+        const otherLots = currentLots.filter(openLot => openLot !== lot);
+        return isOpen ? [...otherLots, lot] : otherLots;
+      }),
+    [],
+  );
+
+  // The first lot fills the screen, so the others can render without blocking the tap.
+  const openAllLots = () => {
+    setLotOpen(lots[0], true);
+    startTransition(() => setOpenLots(lots));
   };
 
   return (
@@ -41,7 +51,7 @@ const LotList = () => {
               ? 'estimate:lots.collapseAll'
               : 'estimate:lots.expandAll',
           )}
-          onPress={() => setOpenLots(areAllOpen ? [] : lots)}
+          onPress={areAllOpen ? () => setOpenLots([]) : openAllLots}
         />
       </Wrap>
       {lots.map(lot => (
@@ -49,7 +59,7 @@ const LotList = () => {
           key={lot}
           lot={lot}
           isOpen={openLots.includes(lot)}
-          onToggle={isOpen => setLotOpen(lot, isOpen)}
+          onToggle={setLotOpen}
           onEditLine={setEditedLineId}
         />
       ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -5,41 +6,47 @@ import { spacing } from '../../constants/theme.js';
 import { Banner, CheckboxRow } from '../Common/index.js';
 import Figure from '../Estimate/Figure.js';
 
-/** `row` is a presented material. */
-const MaterialRow = ({ row, onChange }) => {
+const ShortfallBanner = props => {
   const { t } = useTranslation();
   return (
-    <>
-      <CheckboxRow
-        title={row.name}
-        subtitle={row.detail}
-        value={row.purchased}
-        onChange={onChange}
-        trailing={
-          <Figure
-            variant="subheading"
-            color={row.purchased ? 'textHint' : 'brand'}
-          >
-            {`${row.quantityText} ${row.unit}`}
-          </Figure>
-        }
-      />
-      {row.missingText && (
-        <Banner
-          icon="cart-outline"
-          tone={row.purchased ? 'warning' : 'info'}
-          message={row.missingText}
-          actionLabel={t('estimate:materials.topUp')}
-          onAction={() => onChange(true)}
-          style={styles.missing}
-        />
-      )}
-    </>
+    <Banner
+      icon="cart-outline"
+      actionLabel={t('estimate:materials.topUp')}
+      style={styles.missing}
+      {...props}
+    />
   );
 };
+
+/** Takes the fields of a presented material, so that `memo` compares their values. */
+const MaterialRow = ({ onChange, ...row }) => (
+  <>
+    <CheckboxRow
+      title={row.name}
+      subtitle={row.detail}
+      value={row.purchased}
+      onChange={purchased => onChange(row.id, purchased)}
+      trailing={
+        <Figure
+          variant="subheading"
+          color={row.purchased ? 'textHint' : 'brand'}
+        >
+          {`${row.quantityText} ${row.unit}`}
+        </Figure>
+      }
+    />
+    {row.missingText && (
+      <ShortfallBanner
+        tone={row.purchased ? 'warning' : 'info'}
+        message={row.missingText}
+        onAction={() => onChange(row.id, true)}
+      />
+    )}
+  </>
+);
 
 const styles = StyleSheet.create({
   missing: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });
 
-export default MaterialRow;
+export default memo(MaterialRow);

@@ -5,7 +5,6 @@ import {
   CALIBRATION_PRICE_RANGE,
   getCalibrationFactor,
   getEstimateSettings,
-  getItemName,
   getPriceItem,
   previewGrandTotal,
 } from '../../domain/estimate/index.js';
@@ -21,11 +20,11 @@ import {
   PinnedBar,
   ScreenScroll,
   SectionTitle,
-  SelectField,
 } from '../Common/index.js';
 import AmountRow from '../Estimate/AmountRow.js';
 import { BagWeightField } from '../Estimate/MethodChoices.js';
 import TintBox from '../Estimate/TintBox.js';
+import ItemField from './ItemField.js';
 import LeaveGuard from './LeaveGuard.js';
 import ProjectCurrencyField from './ProjectCurrencyField.js';
 import QuoteFields from './QuoteFields.js';
@@ -64,7 +63,7 @@ const CalibrationPreview = ({ form }) => {
 };
 
 const CalibrationForm = () => {
-  const { project, context, t } = useEstimate();
+  const { project, t } = useEstimate();
   const submitEdit = useSubmitEdit();
   const showTotal = useTotalToast('estimate:calibration.done');
   const [code, setCode] = useState(
@@ -101,12 +100,8 @@ const CalibrationForm = () => {
         </AppText>
         <Card>
           <ProjectCurrencyField />
-          <SelectField
+          <ItemField
             label={t('estimate:calibration.item')}
-            options={project.priceItems.map(item => ({
-              value: item.code,
-              label: getItemName(project, item.code, context),
-            }))}
             value={code}
             onChange={handleSelectItem}
           />

@@ -12,7 +12,6 @@ import { useEstimate } from '../../hooks/useEstimate.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useSubmitEdit } from '../../hooks/useSubmitEdit.js';
 import { AppText, Button, Card, TextField } from '../Common/index.js';
-import FieldRow from '../Estimate/FieldRow.js';
 import TextLink from '../Estimate/TextLink.js';
 import ProjectCurrencyField from './ProjectCurrencyField.js';
 
@@ -47,14 +46,11 @@ const FirstPriceCard = () => {
           {t('estimate:firstPrice.reason')}
         </AppText>
       </View>
-      <FieldRow>
-        <TextField
-          label={t('estimate:firstPrice.label')}
-          {...form.getFieldProps('price')}
-          suffix={null}
-        />
-        <ProjectCurrencyField />
-      </FieldRow>
+      <ProjectCurrencyField />
+      <TextField
+        label={t('estimate:firstPrice.label')}
+        {...form.getFieldProps('price')}
+      />
       <Button label={t('estimate:firstPrice.submit')} onPress={form.submit} />
       <TextLink
         label={t('estimate:firstPrice.other')}

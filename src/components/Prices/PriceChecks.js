@@ -50,7 +50,8 @@ const PriceChecks = () => {
         {weights.map(({ item }) => (
           <PriceRow
             key={item.code}
-            price={presentPriceItem(project, item, context)}
+            {...presentPriceItem(project, item, context)}
+            t={t}
             onEdit={setEditedCode}
           />
         ))}

@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import {
   listPricesToCheck,
   presentPriceItem,
 } from '../../domain/estimate/index.js';
 import { groupBy } from '../../domain/geometry/collections.js';
+import { useDeferredRows } from '../../hooks/useDeferredRows.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { matchesSearch } from '../../utils/matchesSearch.js';
 import { AppText, RowGroup } from '../Common/index.js';
@@ -31,7 +32,7 @@ const PriceGroups = ({ filter, query }) => {
     [filter, project, context],
   );
   const groups = groupBy(
-    prices.filter(price => matchesSearch(price.name, query)),
+    useDeferredRows(prices.filter(price => matchesSearch(price.name, query))),
     price =>
       filter === 'toCheck' ? t('estimate:checks.title') : price.groupName,
   );
@@ -41,7 +42,12 @@ const PriceGroups = ({ filter, query }) => {
       {Array.from(groups, ([title, groupPrices]) => (
         <RowGroup key={title} title={title}>
           {groupPrices.map(price => (
-            <PriceRow key={price.code} price={price} onEdit={setEditedCode} />
+            <PriceRow
+              key={price.code}
+              {...price}
+              t={t}
+              onEdit={setEditedCode}
+            />
           ))}
         </RowGroup>
       ))}
@@ -57,4 +63,4 @@ const PriceGroups = ({ filter, query }) => {
   );
 };
 
-export default PriceGroups;
+export default memo(PriceGroups);

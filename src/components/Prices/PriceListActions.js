@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
@@ -41,4 +41,4 @@ const styles = StyleSheet.create({
   currency: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
 
-export default PriceListActions;
+export default memo(PriceListActions);

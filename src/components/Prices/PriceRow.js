@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme.js';
 import { AppText, Badge, Touchable } from '../Common/index.js';
@@ -15,30 +14,27 @@ const SOURCE_BADGES = {
   user: { tone: 'success', icon: 'checkmark' },
 };
 
-/** `price` is a presented price item. */
-const PriceRow = ({ price, onEdit }) => {
-  const { t } = useTranslation();
-  return (
-    <Touchable onPress={() => onEdit(price.code)} style={styles.row}>
-      <FigureRow trailing={<Figure color="brand">{price.priceText}</Figure>}>
-        <AppText variant="label">{price.name}</AppText>
-      </FigureRow>
-      <FigureRow
-        trailing={
-          <Note>{t('estimate:prices.perUnit', { unit: price.unit })}</Note>
-        }
-      >
-        <Wrap>
-          <Badge
-            label={t(`estimate:prices.sources.${price.source}`)}
-            {...SOURCE_BADGES[price.source]}
-          />
-          {price.weightText && <Note>{price.weightText}</Note>}
-        </Wrap>
-      </FigureRow>
-    </Touchable>
-  );
-};
+/** Takes the fields of a presented price item, so that `memo` compares their values. */
+const PriceRow = ({ t, onEdit, ...price }) => (
+  <Touchable onPress={() => onEdit(price.code)} style={styles.row}>
+    <FigureRow trailing={<Figure color="brand">{price.priceText}</Figure>}>
+      <AppText variant="label">{price.name}</AppText>
+    </FigureRow>
+    <FigureRow
+      trailing={
+        <Note>{t('estimate:prices.perUnit', { unit: price.unit })}</Note>
+      }
+    >
+      <Wrap>
+        <Badge
+          label={t(`estimate:prices.sources.${price.source}`)}
+          {...SOURCE_BADGES[price.source]}
+        />
+        {price.weightText && <Note>{price.weightText}</Note>}
+      </Wrap>
+    </FigureRow>
+  </Touchable>
+);
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import {
   changeCurrency,
@@ -63,4 +63,4 @@ const ProjectCurrencyField = () => {
   );
 };
 
-export default ProjectCurrencyField;
+export default memo(ProjectCurrencyField);

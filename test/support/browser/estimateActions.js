@@ -29,6 +29,21 @@ export const findLot = (page, name) =>
 export const toggleLot = (page, name) =>
   findRow(findLot(page, name), name).click();
 
+export const findLines = scope =>
+  scope.getByRole('button').filter({ hasText: '×' });
+
+/** Waits for the last line, since long lists render in steps. */
+export const openAllLots = async page => {
+  await pressButton(page, 'Open all');
+  const heading = await page
+    .getByText(/^\d+ lines$/)
+    .first()
+    .innerText();
+  await findLines(page)
+    .nth(parseInt(heading, 10) - 1)
+    .waitFor();
+};
+
 /** Reads a row of figures, such as "Grand total" or a lot in the legend, without its label. */
 export const readFigures = async (page, label) => {
   const row = page.getByRole('group', { name: startsWith(`${label},`) });
