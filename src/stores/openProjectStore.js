@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { finalizeEdit } from '../domain/editing/finalizeEdit.js';
+import { isUndoableEdit, restoreVersion } from '../domain/editing/undoScope.js';
 import { checkDocumentSize } from '../domain/project/checkDocumentSize.js';
 import { isNewerFormat } from '../domain/project/entities.js';
 import { createSaveQueue } from '../services/storage/saveQueue.js';
@@ -103,8 +104,8 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       },
 
       /**
-       * Applies `edit(project)` as one undo step and saves it. Returns the new
-       * project, or the Refusal that left the project unchanged.
+       * Applies and saves `edit(project)`, as one undo step if it changes the house.
+       * Returns the new project, or the Refusal that left the project unchanged.
        */
       applyEdit: (edit, { clearsHistory = false } = {}) => {
         const { project, undoStack } = get();
@@ -113,14 +114,16 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
           return editedProject;
         }
         const result = checkDocumentSize(finalizeEdit(project, editedProject));
-        if (!isRefusal(result)) {
-          commitProject(result, {
-            undoStack: clearsHistory
-              ? []
-              : [...undoStack, project].slice(-MAX_UNDO_STEPS),
-            redoStack: [],
-          });
+        if (isRefusal(result)) {
+          return result;
         }
+        const history = isUndoableEdit(project, editedProject)
+          ? {
+              undoStack: [...undoStack, project].slice(-MAX_UNDO_STEPS),
+              redoStack: [],
+            }
+          : {};
+        commitProject(result, clearsHistory ? EMPTY_HISTORY : history);
         return result;
       },
 
@@ -137,7 +140,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       undo: () => {
         const { project, undoStack, redoStack } = get();
         if (undoStack.length > 0) {
-          commitProject(undoStack.at(-1), {
+          commitProject(restoreVersion(project, undoStack.at(-1)), {
             undoStack: undoStack.slice(0, -1),
             redoStack: [...redoStack, project],
           });
@@ -147,7 +150,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       redo: () => {
         const { project, undoStack, redoStack } = get();
         if (redoStack.length > 0) {
-          commitProject(redoStack.at(-1), {
+          commitProject(restoreVersion(project, redoStack.at(-1)), {
             undoStack: [...undoStack, project],
             redoStack: redoStack.slice(0, -1),
           });

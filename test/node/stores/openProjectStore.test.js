@@ -3,8 +3,16 @@ import { setImmediate as flushTasks } from 'node:timers/promises';
 import { expect } from 'expect';
 
 import { MAX_DOCUMENT_BYTES } from '../../../src/constants/limits.js';
+import {
+  calibratePrices,
+  getEstimateSettings,
+  summarizeEstimate,
+  updateEstimateSettings,
+} from '../../../src/domain/estimate/index.js';
+import { buildTemplateFields } from '../../../src/domain/templates/index.js';
 import { createAppContext } from '../../../src/stores/createAppContext.js';
 import { Refusal } from '../../../src/utils/refusal.js';
+import { createCalibratedHouse } from '../../support/estimates.js';
 import { createMemoryServices } from '../../support/memoryServices.js';
 
 const setContingency = contingencyPct => project => ({
@@ -12,13 +20,22 @@ const setContingency = contingencyPct => project => ({
   contingencyPct,
 });
 
-const openNewProject = async () => {
+const setPitch = pitchDeg => project => ({
+  ...project,
+  roof: { ...project.roof, pitchDeg },
+});
+
+const calibrateCement = project =>
+  calibratePrices(project, 'cement', { price: 12 });
+
+const openNewProject = async fields => {
   const { services, stores } = createAppContext(createMemoryServices());
   const projects = stores.projects.getState();
   const getEditor = stores.openProject.getState;
   const projectId = await projects.addProject({
     name: 'First',
     currency: 'USD',
+    ...fields,
   });
   const otherProjectId = await projects.addProject({
     name: 'Second',
@@ -55,7 +72,7 @@ test('saves the last of many rapid edits, with no conflict copy', async () => {
 test('undo restores and saves the previous document', async () => {
   const { getEditor, readStoredProject } = await openNewProject();
   const originalProject = getEditor().project;
-  getEditor().applyEdit(setContingency(5));
+  getEditor().applyEdit(setPitch(35));
   await getEditor().flushSaves();
   getEditor().undo();
   await getEditor().flushSaves();
@@ -64,20 +81,20 @@ test('undo restores and saves the previous document', async () => {
 
 test('redo applies an undone edit again', async () => {
   const { getEditor } = await openNewProject();
-  getEditor().applyEdit(setContingency(5));
+  getEditor().applyEdit(setPitch(35));
   getEditor().undo();
   getEditor().redo();
-  expect(getEditor().project.contingencyPct).toBe(5);
+  expect(getEditor().project.roof.pitchDeg).toBe(35);
 });
 
 test('undo keeps a change made without history', async () => {
   const { getEditor } = await openNewProject();
-  getEditor().applyEdit(setContingency(5));
+  getEditor().applyEdit(setPitch(35));
   getEditor().updateWithoutHistory({ name: 'Renamed' });
   getEditor().undo();
   expect(getEditor().project).toMatchObject({
     name: 'Renamed',
-    contingencyPct: 10,
+    roof: { pitchDeg: 25 },
   });
 });
 
@@ -133,12 +150,12 @@ test('leaving during a load changes nothing in storage', async () => {
 
 test('a version stored from elsewhere replaces the project and clears its history', async () => {
   const { projects, getEditor, projectId } = await openNewProject();
-  getEditor().applyEdit(setContingency(5));
+  getEditor().applyEdit(setPitch(35));
   await getEditor().flushSaves();
   await projects.updateProject(projectId, { name: 'Renamed' });
   await flushTasks();
   expect(getEditor()).toMatchObject({
-    project: { name: 'Renamed', contingencyPct: 5 },
+    project: { name: 'Renamed', roof: { pitchDeg: 35 } },
     undoStack: [],
   });
 });
@@ -154,7 +171,41 @@ test('does not open a document of a newer format', async () => {
 
 test('an edit can clear the history', async () => {
   const { getEditor } = await openNewProject();
-  getEditor().applyEdit(setContingency(5));
-  getEditor().applyEdit(setContingency(6), { clearsHistory: true });
+  getEditor().applyEdit(setPitch(35));
+  getEditor().applyEdit(setPitch(40), { clearsHistory: true });
   expect(getEditor().undoStack).toEqual([]);
+});
+
+test('undo reverts the house and keeps a price that was typed since', async () => {
+  const { getEditor } = await openNewProject(buildTemplateFields('bedroom3'));
+  getEditor().applyEdit(setPitch(35));
+  getEditor().applyEdit(calibrateCement);
+  getEditor().undo();
+  expect(summarizeEstimate(getEditor().project).grandTotal).toBe(
+    summarizeEstimate(createCalibratedHouse(12)).grandTotal,
+  );
+});
+
+test('redo keeps an estimate edit that was made after the undo', async () => {
+  const { getEditor } = await openNewProject();
+  getEditor().applyEdit(setPitch(35));
+  getEditor().undo();
+  getEditor().applyEdit(setContingency(5));
+  getEditor().redo();
+  expect(getEditor().project).toMatchObject({
+    roof: { pitchDeg: 35 },
+    contingencyPct: 5,
+  });
+});
+
+test('undo reverts a roof covering, but no other estimate setting', async () => {
+  const { getEditor } = await openNewProject();
+  for (const changes of [{ roofCovering: 'clayTile' }, { marginPct: 15 }]) {
+    getEditor().applyEdit(project => updateEstimateSettings(project, changes));
+  }
+  getEditor().undo();
+  expect(getEstimateSettings(getEditor().project)).toMatchObject({
+    roofCovering: 'metalSheet',
+    marginPct: 15,
+  });
 });

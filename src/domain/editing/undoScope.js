@@ -1,0 +1,37 @@
+/** Undo steps through the house. Its buttons are on screens that would not show a lost price. */
+import { refreshEstimate } from '../estimate/refreshEstimate.js';
+import { getEstimateSettings } from '../estimate/settings.js';
+
+const ESTIMATE_FIELDS = [
+  'currency',
+  'contingencyPct',
+  'priceItems',
+  'estimateLines',
+  'materialRows',
+  'estimateSettings',
+];
+
+// The one estimate setting that is seen, and chosen, in the 3D viewer.
+const getRoofCovering = project => getEstimateSettings(project).roofCovering;
+
+export const isUndoableEdit = (project, editedProject) =>
+  getRoofCovering(project) !== getRoofCovering(editedProject) ||
+  Object.keys(editedProject).some(
+    field =>
+      !ESTIMATE_FIELDS.includes(field) &&
+      editedProject[field] !== project[field],
+  );
+
+/** Returns the house of `version` with the prices, line edits and purchases of `project`. */
+export const restoreVersion = (project, version) => {
+  const roofCovering = getRoofCovering(version);
+  return refreshEstimate({
+    ...version,
+    ...Object.fromEntries(
+      ESTIMATE_FIELDS.map(field => [field, project[field]]),
+    ),
+    ...(roofCovering !== getRoofCovering(project) && {
+      estimateSettings: { ...project.estimateSettings, roofCovering },
+    }),
+  });
+};
