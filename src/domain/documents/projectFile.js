@@ -12,7 +12,7 @@ import { summarizeProject } from '../editing/summarizeProject.js';
 import { listMediaIds } from '../project/listMediaIds.js';
 import { validateProject } from '../project/validateProject.js';
 
-export const MAX_PROJECT_FILE_BYTES = 200 * 1024 * 1024;
+const MAX_PROJECT_FILE_BYTES = 200 * 1024 * 1024;
 
 const FILE_VERSION = 1;
 const MANIFEST_PATH = 'lintel.json';

@@ -1,6 +1,6 @@
 /** Rewrites text so that it needs only the glyphs that the font has. */
 
-export const OMISSION_MARK = '[…]';
+const OMISSION_MARK = '[…]';
 
 // Currency signs that Inter lacks.
 const CURRENCY_CODES = {

@@ -1,4 +1,4 @@
-/** Names of items, works and units. `context` is `{ t, formatter }` throughout this folder. */
+/** Names of items, works and units. `context` is `{ t, formatter }` throughout this directory. */
 import { getDisplayUnit, METRES_PER_INCH } from '../../../utils/units.js';
 import { ITEMS } from '../catalog/items.js';
 import { GEOMETRIC_UNITS, roundHalfUp } from '../rounding.js';

@@ -29,7 +29,10 @@ export const addOverhangs = (building, measuredLevels) => {
     const [level, levelAbove] = building.levels.slice(index);
     const { postCount, columnPoints } = measuredLevels[index];
     const overhangArea = levelAbove ? getOverhangArea(level, levelAbove) : 0;
-    const postPoints = listUnsupportedPoints(level, loadPoints);
+    const postPoints =
+      overhangArea > 0 || level.footprint.area === 0
+        ? listUnsupportedPoints(level, loadPoints)
+        : [];
     levels[index] = {
       ...measuredLevels[index],
       overhangArea,
