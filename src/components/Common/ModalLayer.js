@@ -1,6 +1,5 @@
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   View,
@@ -9,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '../../constants/theme.js';
 import GestureRoot from './GestureRoot';
+import ModalWindow from './ModalWindow';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
@@ -19,7 +19,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <ModalWindow
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -28,7 +28,7 @@ const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
       onRequestClose={onRequestClose}
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
-      <GestureRoot style={styles.scrim}>
+      <GestureRoot onAccessibilityEscape={onRequestClose} style={styles.scrim}>
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -44,7 +44,7 @@ const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
           </View>
         </KeyboardAvoidingView>
       </GestureRoot>
-    </Modal>
+    </ModalWindow>
   );
 };
 
