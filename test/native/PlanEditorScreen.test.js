@@ -1,3 +1,6 @@
+// The editor loads together with the 3D viewer.
+import '../support/native/phoneGraphicsModules.js';
+
 import { BackHandler } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
