@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
@@ -5,21 +6,17 @@ import { useTranslation } from 'react-i18next';
 import CrashBoundary from '../components/App/CrashBoundary.js';
 import ProjectGate from '../components/App/ProjectGate.js';
 import { palette } from '../constants/theme.js';
+import { useStores } from '../hooks/useAppContext.js';
+import { createLinking } from './createLinking.js';
+import { formatPageTitle } from './formatPageTitle.js';
 import { ROUTES } from './routes.js';
+import { usePageLanguage } from './usePageLanguage';
 
 const Stack = createNativeStackNavigator();
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: palette.page },
-};
-
-const LINKING = {
-  prefixes: [],
-  config: {
-    initialRouteName: 'Projects',
-    screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])),
-  },
 };
 
 const renderScreenLayout = ({ route, navigation, children }) => (
@@ -40,13 +37,22 @@ const renderScreenLayout = ({ route, navigation, children }) => (
 );
 
 const RootStack = ({ initialState }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const stores = useStores();
+  const linking = useMemo(
+    () => createLinking(() => stores.projects.getState().rows),
+    [stores],
+  );
+  usePageLanguage(i18n.language);
+
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}
-      linking={LINKING}
+      linking={linking}
       initialState={initialState}
-      documentTitle={{ formatter: () => t('common:appName') }}
+      documentTitle={{
+        formatter: (options, route) => formatPageTitle(route, t),
+      }}
     >
       <Stack.Navigator
         screenLayout={renderScreenLayout}

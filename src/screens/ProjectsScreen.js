@@ -11,6 +11,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../components/Common/index.js';
+import { getProjectRouteName } from '../components/Projects/getProjectRouteName.js';
 import NewProjectSheet from '../components/Projects/NewProjectSheet.js';
 import ProjectList from '../components/Projects/ProjectList.js';
 import ProjectMenu from '../components/Projects/ProjectMenu.js';
@@ -48,11 +49,7 @@ const ProjectsScreen = ({ navigation }) => {
   );
 
   const openRow = useCallback(
-    row =>
-      showProject(
-        row.summary.kind === 'quick' ? 'QuickEstimate' : 'PlanEditor',
-        row.id,
-      ),
+    row => showProject(getProjectRouteName(row.summary), row.id),
     [showProject],
   );
 

@@ -7,6 +7,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../components/Common/index.js';
+import { getProjectRouteName } from '../components/Projects/getProjectRouteName.js';
 import HouseViewer from '../components/Viewer/HouseViewer.js';
 import { hasVisibleBuilding } from '../domain/scene/createSceneBuilder.js';
 import { useProject } from '../hooks/useProject.js';
@@ -51,7 +52,7 @@ const ViewerScreen = ({ navigation, route }) => {
         <Button
           label={t(isQuick ? 'viewer:openQuickEstimate' : 'viewer:openPlan')}
           onPress={() =>
-            navigation.popTo(isQuick ? 'QuickEstimate' : 'PlanEditor', {
+            navigation.popTo(getProjectRouteName(project), {
               projectId: project.id,
             })
           }

@@ -1,0 +1,3 @@
+/** Returns the route on which a project opens. */
+export const getProjectRouteName = ({ kind }) =>
+  kind === 'quick' ? 'QuickEstimate' : 'PlanEditor';
