@@ -8,6 +8,7 @@ export default {
     details: 'Height and roof',
   },
   stepCount: 'Step {{number}} of {{total}}',
+  keyboardHint: '{{label}}: move it with the arrow keys, faster with Shift',
   unfinished: {
     message: 'A plan import is not finished.',
     action: 'Resume',
@@ -45,6 +46,8 @@ export default {
     otherFile: 'Choose another file',
   },
   crop: {
+    topLeft: 'Top left corner',
+    bottomRight: 'Bottom right corner',
     image: 'Image to crop',
     hint: 'Drag the corners around one floor, without the title block.',
     upperHint: 'Crop to one floor, turned the same way as the level below.',
@@ -52,6 +55,8 @@ export default {
     reset: 'Reset the crop',
   },
   scale: {
+    firstPoint: 'First point',
+    secondPoint: 'Second point',
     image: 'Image on which to mark two points',
     hints: {
       first: 'Tap one end of a length that you know. The longer, the better.',

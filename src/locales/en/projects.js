@@ -55,7 +55,7 @@ export default {
     },
   },
   name: 'Project name',
-  namePlaceholder: 'Our family house',
+  namePlaceholder: 'e.g. Our family house',
   currency: 'Currency where you build',
   create: 'Create project',
   open: {

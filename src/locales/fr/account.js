@@ -40,9 +40,9 @@ export default {
   },
   sync: {
     title: 'Synchronisation',
-    on: 'Synchronisation activée',
+    on: 'Synchro activée',
     onHint: 'Les modifications sont enregistrées dans votre compte.',
-    off: 'Synchronisation désactivée',
+    off: 'Synchro désactivée',
     offHint: 'Les modifications restent sur cet appareil.',
     lastSync: 'Dernière synchronisation',
     never: 'Pas encore',

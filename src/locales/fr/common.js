@@ -12,10 +12,9 @@ export default {
     continue: 'Continuer',
     delete: 'Supprimer',
     discard: 'Abandonner',
+    dismiss: 'Masquer le message',
     done: 'Terminé',
-    edit: 'Modifier',
     keepEditing: 'Continuer la saisie',
-    more: 'Plus',
     redo: 'Rétablir',
     rename: 'Renommer',
     reset: 'Réinitialiser',
@@ -97,8 +96,8 @@ export default {
     tooLong: 'Utilisez au plus {{maxLength}} caractères.',
     storageFull:
       'Le stockage de cet appareil est plein. Libérez de l’espace, puis réessayez.',
-    projectTooLarge: 'Un projet ne peut pas dépasser 5 Mo.',
-    imageTooLarge: 'Une image enregistrée ne peut pas dépasser 10 Mo.',
+    projectTooLarge: 'Un projet ne peut pas dépasser 5 Mo.',
+    imageTooLarge: 'Une image enregistrée ne peut pas dépasser 10 Mo.',
     newerFormat:
       'Ce projet a été enregistré par une version plus récente de Lintel. Mettez l’application à jour pour l’ouvrir.',
     invalidProject:

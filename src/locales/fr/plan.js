@@ -113,7 +113,7 @@ export default {
     doesNotFit: 'Elle ne tient pas dans son mur. Déplacez-la ou réduisez-la.',
   },
   stair: {
-    summary: 'Hauteur {{rise}} · Giron {{going}}',
+    summary: 'Marches de {{rise}} · Giron {{going}}',
     reverse: 'Inverser',
     steep:
       'Cet escalier est raide. Allongez-le, ou changez le nombre de marches.',

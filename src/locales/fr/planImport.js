@@ -8,13 +8,14 @@ export default {
     details: 'Hauteur et toit',
   },
   stepCount: 'Étape {{number}} sur {{total}}',
+  keyboardHint: '{{label}} : déplacez-le avec les flèches, plus vite avec Maj',
   unfinished: {
     message: 'Un import de plan n’est pas terminé.',
     action: 'Reprendre',
   },
   leave: {
     action: 'Fermer l’import',
-    title: 'Fermer l’import ?',
+    title: 'Fermer l’import ?',
     later: 'Terminer plus tard',
     laterHint: 'Votre travail reste sur cet appareil',
     discard: 'Abandonner cet import',
@@ -23,7 +24,7 @@ export default {
   source: {
     choose: 'Choisir une image ou un PDF',
     drop: 'ou déposez ou collez le fichier ici',
-    formats: 'JPEG, PNG, WebP ou PDF, jusqu’à 50 Mo',
+    formats: 'JPEG, PNG, WebP ou PDF, jusqu’à 50 Mo',
     camera: 'Photo',
     gallery: 'Ouvrir la galerie',
     openSettings: 'Ouvrir les réglages',
@@ -31,20 +32,22 @@ export default {
     galleryShort: 'Galerie',
     replacesImage: 'Une nouvelle image recommence l’import.',
     keepImage: 'Garder l’actuelle',
-    privacy: 'Le plan est lu sur cet appareil, sans connexion.',
+    privacy: 'Le plan est lu sur cet appareil, même hors ligne.',
     tipsTitle: 'Pour un bon résultat',
     tips: {
       flat: 'Posez la feuille à plat, bien éclairée',
       above: 'Tenez le téléphone juste au-dessus',
-      length: 'Cadrez une longueur que vous connaissez',
+      length: 'Gardez une cote connue dans le cadre',
     },
   },
   pages: {
-    title: 'Sur quelle page est le plan ?',
+    title: 'Sur quelle page est le plan ?',
     page: 'Page {{number}}',
     otherFile: 'Choisir un autre fichier',
   },
   crop: {
+    topLeft: 'Coin supérieur gauche',
+    bottomRight: 'Coin inférieur droit',
     image: 'Image à recadrer',
     hint: 'Cadrez un seul niveau, sans le cartouche ni les autres dessins.',
     upperHint: 'Cadrez un seul niveau, orienté comme celui du dessous.',
@@ -52,19 +55,22 @@ export default {
     reset: 'Annuler le recadrage',
   },
   scale: {
+    firstPoint: 'Premier point',
+    secondPoint: 'Second point',
     image: 'Image sur laquelle placer deux points',
     hints: {
-      first: 'Touchez un bout d’une longueur connue, la plus grande possible.',
-      second: 'Touchez maintenant l’autre bout.',
+      first:
+        'Touchez une extrémité d’une cote connue, la plus longue possible.',
+      second: 'Touchez maintenant l’autre extrémité.',
       adjust: 'Amenez chaque point sur son repère, puis saisissez la longueur.',
     },
     length: 'Longueur réelle',
     units: { metric: 'm', imperial: 'pi' },
     cropSize: 'L’image recadrée couvre {{width}} × {{depth}}.',
-    millimetres: 'Les cotes sont souvent en millimètres : 3600 vaut 3,60 m.',
+    millimetres: 'Les cotes sont souvent en millimètres : 3600 vaut 3,60 m.',
     detect: 'Détecter les murs',
     corrections: {
-      title: 'Garder vos corrections ?',
+      title: 'Garder vos corrections ?',
       keep: 'Garder mes corrections',
       keepHint: 'L’ébauche est mise à la nouvelle échelle',
       detect: 'Relancer la détection',
@@ -104,7 +110,7 @@ export default {
     guide: {
       walls: {
         title: 'Murs',
-        hint: 'Tracez ceux qui ne sont pas bleus, supprimez les faux.',
+        hint: 'Tracez ceux qui ne sont pas bleus, supprimez ceux en trop.',
       },
       doors: {
         title: 'Portes',
@@ -116,7 +122,7 @@ export default {
       },
       rooms: {
         title: 'Pièces',
-        hint: 'Une pièce sans teinte a un vide dans ses murs.',
+        hint: 'Une pièce non colorée n’est pas entièrement fermée.',
       },
     },
     moves: {
@@ -125,7 +131,7 @@ export default {
       down: 'Déplacer vers le bas',
       right: 'Déplacer à droite',
     },
-    moveStep: 'Déplacer de {{distance}} ; appuyer pour changer',
+    moveStep: 'Déplacer de {{distance}} ; appuyer pour changer',
   },
   rooms: {
     image: 'Pièces du plan',
@@ -133,20 +139,20 @@ export default {
     previous: 'Pièce précédente',
     next: 'Suivante',
     acceptRest: 'Tout accepter',
-    type: 'Quelle est cette pièce ?',
+    type: 'Quelle est cette pièce ?',
     name: 'Nom (facultatif)',
     empty: {
       title: 'Aucune pièce fermée',
       message:
-        'Une pièce apparaît quand des murs l’entourent. Fermez les vides maintenant, ou plus tard dans l’éditeur.',
-      action: 'Fermer les vides',
+        'Une pièce apparaît quand des murs l’entourent. Raccordez-les maintenant, ou plus tard dans l’éditeur.',
+      action: 'Raccorder les murs',
     },
   },
   details: {
     intro: 'Un plan ne montre pas ces deux éléments, et le devis en a besoin.',
     wallHeight: 'Hauteur des murs',
     wallHeightHint: 'Du sol au sommet du mur.',
-    roofType: 'Type de toit',
+    roofType: 'Type de toiture',
     keepImage: 'Garder l’image sous le plan',
     keepImageHint: 'Pour tracer ce qui manque encore',
     confirm: 'Confirmer et ouvrir le plan',
@@ -161,13 +167,13 @@ export default {
     galleryFailed:
       'La galerie n’a pas pu fournir cette photo. Téléchargez-la sur cet appareil, ou choisissez-la comme fichier.',
     fileTooLarge:
-      'Ce fichier dépasse 50 Mo. Enregistrez seulement la page du plan, ou faites-en une capture d’écran.',
+      'Ce fichier dépasse 50 Mo. Enregistrez seulement la page du plan, ou faites-en une capture d’écran.',
     emptyFile: 'Ce fichier est vide. Téléchargez-le à nouveau.',
     unknownFormat:
       'Ce fichier n’est ni une image ni un PDF. Choisissez un fichier JPEG, PNG, WebP ou PDF.',
     cadFile: 'C’est un dessin de CAO (DWG ou DXF). Demandez-le en PDF.',
     unsupportedFormat:
-      'Cet appareil ne lit pas les images {{format}}. Enregistrez-la en JPEG ou en PNG, ou faites-en une capture d’écran.',
+      'Cet appareil ne lit pas les images {{format}}. Enregistrez la vôtre en JPEG ou en PNG, ou faites-en une capture d’écran.',
     damagedImage:
       'Cette image est endommagée ou incomplète. Téléchargez-la à nouveau, ou reprenez la photo.',
     damagedPdf:
@@ -181,9 +187,10 @@ export default {
     blankImage: 'Cette image est vide. Choisissez-en une autre.',
     blankPage:
       'Cette page est vide, ou son scan est endommagé. Choisissez une autre page ou un autre fichier.',
-    pointsMissing: 'Touchez d’abord les deux bouts de la longueur sur l’image.',
+    pointsMissing:
+      'Touchez d’abord les deux extrémités de la cote sur l’image.',
     pointsTooClose:
-      'Les deux points doivent être distants d’au moins {{limit}} px sur l’image. Choisissez une longueur plus grande.',
+      'Les deux points doivent être distants d’au moins {{limit}} px sur l’image. Choisissez une longueur plus grande.',
     noWalls: 'Dessinez au moins un mur pour continuer.',
     openingDoesNotFit:
       'Une porte ou une fenêtre en rouge ne tient pas dans son mur. Redimensionnez-la ou supprimez-la.',

@@ -1,5 +1,5 @@
 export default {
-  tagline: 'Dessinez, visitez, chiffrez',
+  tagline: 'Plan, 3D et devis',
   count_one: '{{count}} projet',
   count_other: '{{count}} projets',
   account: 'Compte',
@@ -8,7 +8,7 @@ export default {
   empty: {
     title: 'Aucun projet pour l’instant',
     message:
-      'Dessinez une maison ou importez son plan, visitez-la en 3D et découvrez son coût de construction. Sans connexion.',
+      'Dessinez une maison ou importez son plan, visitez-la en 3D et découvrez son coût de construction. Même hors ligne.',
     action: 'Commencer',
   },
   loadFailed: {
@@ -24,7 +24,7 @@ export default {
     conflict: 'conflit',
   },
   edited: 'Modifié le {{date}}',
-  menu: 'Options de {{name}}',
+  menu: 'Options du projet {{name}}',
   renameTitle: 'Renommer le projet',
   duplicate: 'Dupliquer',
   export: 'Exporter',
@@ -33,7 +33,7 @@ export default {
     imperial: 'Afficher en pieds et pouces',
   },
   copySuffix: '(copie)',
-  deleted: '« {{name}} » supprimé',
+  deleted: 'Projet « {{name}} » supprimé',
   newProject: 'Nouveau projet',
   starts: {
     template: {
@@ -58,13 +58,13 @@ export default {
     },
   },
   name: 'Nom du projet',
-  namePlaceholder: 'Notre maison familiale',
+  namePlaceholder: 'Ex. : Maison familiale',
   currency: 'Devise du lieu de construction',
   create: 'Créer le projet',
   open: {
     showProjects: 'Retour aux projets',
     missing: {
-      title: 'Ce projet n’est pas ici',
+      title: 'Projet introuvable',
       message:
         'Il a été supprimé, ou il se trouve sur un autre appareil. Connectez-vous pour récupérer vos projets synchronisés.',
     },

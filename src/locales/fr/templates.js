@@ -1,7 +1,7 @@
 export default {
   studio: {
     name: 'Studio',
-    description: 'Une pièce avec cuisine, salle de bain et véranda.',
+    description: 'Une pièce avec cuisine, salle de bains et véranda.',
   },
   bedroom2: {
     name: 'Maison 2 chambres',

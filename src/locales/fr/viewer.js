@@ -25,7 +25,7 @@ export default {
   walk: {
     joystick: 'Joystick : maintenez et glissez pour marcher',
     outside: 'Dehors',
-    blocked: 'On ne passe pas. Tournez ou reculez.',
+    blocked: 'Passage bloqué. Tournez ou reculez.',
   },
   empty: {
     title: 'Rien à montrer en 3D pour l’instant',
@@ -34,7 +34,7 @@ export default {
   unsupported: {
     title: 'La 3D n’est pas disponible sur cet appareil',
     message:
-      'Elle demande WebGL 2. Dans un navigateur, activez l’accélération graphique ou essayez une version à jour. Le plan, le devis et le PDF restent utilisables.',
+      'Elle nécessite WebGL 2. Dans un navigateur, activez l’accélération graphique ou essayez une version à jour. Le plan, le devis et le PDF restent utilisables.',
   },
   openPlan: 'Aller au plan',
   openQuickEstimate: 'Aller à l’estimation rapide',

@@ -22,3 +22,11 @@ const mapKeysToPlaceholders = resources =>
 test('French has every English message, with the same placeholders', () => {
   expect(mapKeysToPlaceholders(fr)).toEqual(mapKeysToPlaceholders(en));
 });
+
+test('French punctuation cannot wrap away from its word', () => {
+  const breakableMessages = listMessages(fr).filter(([, message]) =>
+    / [:;?!»]|« /.test(message),
+  );
+
+  expect(breakableMessages).toEqual([]);
+});
