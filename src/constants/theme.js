@@ -16,7 +16,7 @@ export const palette = {
   text: '#1F2937',
   textLabel: '#374151',
   textSecondary: '#4B5563',
-  textHint: '#6B7280',
+  textHint: '#636A77',
   textInverse: '#FFFFFF',
   success: '#047857',
   successTint: '#D1FAE5',
@@ -123,6 +123,9 @@ export const typography = {
   captionStrong: createTextStyle(fontFamilies.semibold, 12, 18),
   badge: createTextStyle(fontFamilies.semibold, 11, 16),
 };
+
+/** How far text follows the system's size. Bars share the height with a canvas or a list, and captions share one row. */
+export const maxFontScales = { content: 2, bar: 1.3, caption: 1.15 };
 
 export const shadows = {
   card: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.05)' },

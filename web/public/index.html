@@ -33,6 +33,15 @@
       #root:empty {
         background: url('/icons/logo.svg') center / 128px no-repeat;
       }
+      /* The ring is inset, since cards clip their rows, and two-tone to show on any fill. */
+      :is(button, [tabindex='0']:not(input, select)):focus-visible {
+        outline: 2px solid #1f2937;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #ffffff;
+      }
+      [role='heading']:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme.js';
+import { maxFontScales, radii, spacing } from '../../constants/theme.js';
 import { AppText, Card } from '../Common/index.js';
 import IconDisc from './IconDisc.js';
 
@@ -13,6 +13,7 @@ const SignInCard = ({ icon, title, message, children }) => (
         role="heading"
         aria-level={2}
         variant="title"
+        maxFontSizeMultiplier={maxFontScales.bar}
         style={styles.title}
       >
         {title}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -10,9 +11,10 @@ import {
   spacing,
 } from '../../constants/theme.js';
 import { useToastStore } from '../../hooks/useAppContext.js';
-import { AppText, Icon, Touchable } from '../Common/index.js';
+import { AppText, Icon, IconButton, Touchable } from '../Common/index.js';
 
 const Toast = ({ toast }) => {
+  const { t } = useTranslation();
   const dismissToast = useToastStore(state => state.dismissToast);
   const isDanger = toast.tone === 'danger';
 
@@ -36,13 +38,15 @@ const Toast = ({ toast }) => {
         !toast.onAction && styles.passive,
       ]}
     >
-      <Icon
-        name={isDanger ? 'alert-circle' : 'checkmark-circle'}
-        color="textInverse"
-      />
-      <AppText variant="label" color="textInverse" style={styles.message}>
-        {toast.message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon
+          name={isDanger ? 'alert-circle' : 'checkmark-circle'}
+          color="textInverse"
+        />
+        <AppText variant="label" color="textInverse" style={styles.message}>
+          {toast.message}
+        </AppText>
+      </View>
       {toast.onAction && (
         <Touchable onPress={handleAction} style={styles.action}>
           <AppText
@@ -53,6 +57,12 @@ const Toast = ({ toast }) => {
           </AppText>
         </Touchable>
       )}
+      <IconButton
+        icon="close"
+        variant="inverse"
+        label={t('common:actions.dismiss')}
+        onPress={() => dismissToast(toast.id)}
+      />
     </View>
   );
 };
@@ -63,6 +73,7 @@ const ToastHost = () => {
   const insets = useSafeAreaInsets();
   return (
     <View
+      role="log"
       style={[styles.host, { top: insets.top + sizes.header + spacing.sm }]}
     >
       {toasts.map(toast => (
@@ -87,14 +98,21 @@ const styles = StyleSheet.create({
     maxWidth: sizes.dialogWidth,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
     borderRadius: radii.lg,
     backgroundColor: palette.text,
   },
   danger: { backgroundColor: palette.danger },
-  passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  passive: { pointerEvents: 'box-none' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -1,8 +1,8 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
 
 import { palette, typography } from '../../constants/theme.js';
-
-const MAX_FONT_SCALE = 2;
+import { MaxFontScaleContext } from './FontScaleLimit.js';
 
 /** `variant` is a key of `typography`, and `color` a key of `palette`. */
 const AppText = ({
@@ -11,16 +11,19 @@ const AppText = ({
   align,
   style,
   ...textProps
-}) => (
-  <Text
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
-    style={[
-      typography[variant],
-      { color: palette[color], textAlign: align },
-      style,
-    ]}
-    {...textProps}
-  />
-);
+}) => {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      style={[
+        typography[variant],
+        { color: palette[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
 
 export default AppText;

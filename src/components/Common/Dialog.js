@@ -5,7 +5,9 @@ import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import ButtonRow from './ButtonRow.js';
+import FontScaleLimit from './FontScaleLimit.js';
 import ModalLayer from './ModalLayer.js';
+import { useHeadingFocus } from './useHeadingFocus';
 
 /** A question with a cancel and a confirm button. It shows while it is mounted. */
 const Dialog = ({
@@ -20,34 +22,42 @@ const Dialog = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const headingRef = useHeadingFocus(title);
   return (
     <ModalLayer label={title} onRequestClose={onCancel} style={styles.layer}>
       <View style={styles.dialog}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" aria-level={2} variant="heading">
-            {title}
-          </AppText>
-          {Boolean(message) && (
-            <AppText color="textSecondary">{message}</AppText>
-          )}
-          {children}
-          <ButtonRow>
-            <Button
-              variant="neutral"
-              label={cancelLabel ?? t('common:actions.cancel')}
-              onPress={onCancel}
-            />
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-          </ButtonRow>
-        </ScrollView>
+        <FontScaleLimit>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <AppText
+              ref={headingRef}
+              role="heading"
+              aria-level={2}
+              variant="heading"
+            >
+              {title}
+            </AppText>
+            {Boolean(message) && (
+              <AppText color="textSecondary">{message}</AppText>
+            )}
+            {children}
+            <ButtonRow>
+              <Button
+                variant="neutral"
+                label={cancelLabel ?? t('common:actions.cancel')}
+                onPress={onCancel}
+              />
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isBusy={isBusy}
+                onPress={onConfirm}
+              />
+            </ButtonRow>
+          </ScrollView>
+        </FontScaleLimit>
       </View>
     </ModalLayer>
   );

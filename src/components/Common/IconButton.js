@@ -6,6 +6,7 @@ import Touchable from './Touchable.js';
 
 const VARIANTS = {
   plain: { background: 'transparent', foreground: 'textLabel' },
+  inverse: { background: 'transparent', foreground: 'textInverse' },
   surface: { background: 'surface', foreground: 'textLabel' },
   tint: { background: 'brandTint', foreground: 'brandOnTint' },
   primary: { background: 'brand', foreground: 'textInverse' },

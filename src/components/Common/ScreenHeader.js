@@ -3,9 +3,17 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
 import AppText from './AppText.js';
+import FontScaleLimit from './FontScaleLimit.js';
 import IconButton from './IconButton.js';
+import { useHeadingFocus } from './useHeadingFocus';
 
 /**
  * The blue header, or with `isPlain` the white one of the working screens.
@@ -26,6 +34,7 @@ const ScreenHeader = ({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const headingRef = useHeadingFocus(title, isFocused);
   const buttonVariant = isPlain ? 'plain' : 'header';
 
   return (
@@ -48,45 +57,48 @@ const ScreenHeader = ({
           isPlain ? styles.plainContent : [styles.brandContent, { maxWidth }]
         }
       >
-        <View style={[styles.titleRow, !isPlain && styles.brandTitleRow]}>
-          {leading ?? (
-            <IconButton
-              icon="arrow-back"
-              label={t('common:actions.back')}
-              variant={buttonVariant}
-              onPress={onBack ?? navigation.goBack}
-            />
-          )}
-          <View style={styles.titles}>
-            <AppText
-              role="heading"
-              aria-level={1}
-              variant={isPlain ? 'heading' : 'title'}
-              color={isPlain ? 'text' : 'textInverse'}
-              numberOfLines={isPlain ? 1 : 2}
-            >
-              {title}
-            </AppText>
-            {Boolean(subtitle) && (
-              <AppText
-                variant="caption"
-                color={isPlain ? 'textSecondary' : 'textInverse'}
-                numberOfLines={1}
-              >
-                {subtitle}
-              </AppText>
+        <FontScaleLimit max={maxFontScales.bar}>
+          <View style={[styles.titleRow, !isPlain && styles.brandTitleRow]}>
+            {leading ?? (
+              <IconButton
+                icon="arrow-back"
+                label={t('common:actions.back')}
+                variant={buttonVariant}
+                onPress={onBack ?? navigation.goBack}
+              />
             )}
+            <View style={styles.titles}>
+              <AppText
+                ref={headingRef}
+                role="heading"
+                aria-level={1}
+                variant={isPlain ? 'heading' : 'title'}
+                color={isPlain ? 'text' : 'textInverse'}
+                numberOfLines={isPlain ? 1 : 2}
+              >
+                {title}
+              </AppText>
+              {Boolean(subtitle) && (
+                <AppText
+                  variant="caption"
+                  color={isPlain ? 'textSecondary' : 'textInverse'}
+                  numberOfLines={1}
+                >
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            {trailing}
+            {actions.map(action => (
+              <IconButton
+                key={action.label}
+                variant={buttonVariant}
+                {...action}
+              />
+            ))}
           </View>
-          {trailing}
-          {actions.map(action => (
-            <IconButton
-              key={action.label}
-              variant={buttonVariant}
-              {...action}
-            />
-          ))}
-        </View>
-        {children}
+          {children}
+        </FontScaleLimit>
       </View>
     </View>
   );

@@ -1,6 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
 import AppText from './AppText.js';
 import FieldLabel from './FieldLabel.js';
 import Touchable from './Touchable.js';
@@ -31,12 +37,17 @@ const Segments = ({
           <Touchable
             key={option.value}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              option.label.includes(' ') && styles.shrinkable,
+              isSelected && styles.selected,
+            ]}
             {...roleProps}
           >
             <AppText
               variant="strong"
               align="center"
+              maxFontSizeMultiplier={maxFontScales.bar}
               color={isSelected ? 'textInverse' : 'brandOnTint'}
             >
               {option.label}
@@ -58,13 +69,15 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.md - spacing.xxs,
   },
+  // A label of one word cannot wrap, so only the others give up width.
+  shrinkable: { flexShrink: 1 },
   selected: { backgroundColor: palette.brand },
 });
 

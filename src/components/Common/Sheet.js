@@ -13,8 +13,10 @@ import { useIsWide } from '../../hooks/useIsWide.js';
 import AppText from './AppText.js';
 import BottomPanel from './BottomPanel';
 import Dialog from './Dialog.js';
+import FontScaleLimit from './FontScaleLimit.js';
 import IconButton from './IconButton.js';
 import ModalLayer from './ModalLayer.js';
+import { useHeadingFocus } from './useHeadingFocus';
 
 const TOP_GAP = spacing.xxl;
 
@@ -34,6 +36,7 @@ const Sheet = ({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const headingRef = useHeadingFocus(title);
   const [availableHeight, setAvailableHeight] = useState(
     useWindowDimensions().height,
   );
@@ -58,6 +61,7 @@ const Sheet = ({
           />
         )}
         <AppText
+          ref={headingRef}
           role="heading"
           aria-level={2}
           variant="heading"
@@ -89,13 +93,15 @@ const Sheet = ({
       onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
       style={styles.layer}
     >
-      {isWide ? (
-        <View style={styles.centeredPanel}>{content}</View>
-      ) : (
-        <BottomPanel isDismissible={!isDirty} onClose={onClose}>
-          {content}
-        </BottomPanel>
-      )}
+      <FontScaleLimit>
+        {isWide ? (
+          <View style={styles.centeredPanel}>{content}</View>
+        ) : (
+          <BottomPanel isDismissible={!isDirty} onClose={onClose}>
+            {content}
+          </BottomPanel>
+        )}
+      </FontScaleLimit>
       {isConfirmingDiscard && (
         <Dialog
           isDestructive

@@ -28,8 +28,14 @@ import ShapeLayer from '../Plan/Canvas/ShapeLayer.js';
 import { useViewport } from '../Plan/Canvas/useViewport.js';
 import ImportCanvas from './ImportCanvas.js';
 import JobImage from './JobImage.js';
+import KeyboardHandles from './KeyboardHandles';
 import StepLayout from './StepLayout.js';
 import { usePlanImport } from './usePlanImport.js';
+
+const CORNER_HANDLES = [
+  [-1, -1],
+  [1, 1],
+];
 
 const CropCanvas = ({ job, onChange }) => {
   const { t } = useTranslation();
@@ -77,34 +83,60 @@ const CropCanvas = ({ job, onChange }) => {
     endStroke();
   };
 
+  const { minX, minY, maxX, maxY } = getCropBounds(crop);
+  const corners = [
+    [minX, minY],
+    [maxX, maxY],
+  ];
+  const moveCorner = (index, point) =>
+    onChange(
+      dragCropHandle(
+        crop,
+        CORNER_HANDLES[index],
+        subtract(point, corners[index]),
+        size,
+      ),
+    );
+
   return (
-    <ImportCanvas
-      viewport={viewport}
-      bounds={getCropBounds(fullCrop)}
-      fitKey={job.quarterTurns}
-      label={t('planImport:crop.image')}
-      style={styles.canvas}
-      onPress={handlePress}
-      onDrag={handleDrag}
-      onRelease={handleRelease}
-      onCancel={endStroke}
-    >
-      <JobImage
-        image={job.image}
-        quarterTurns={job.quarterTurns}
-        scale={viewport.scale}
-      />
-      {viewport.scale && (
-        <ShapeLayer
-          shapes={[
-            drawCropShade('cropShade', crop, size),
-            ...drawCropFrame(crop, 1 / viewport.scale),
-          ]}
-          paints={overlayStyles}
-          viewport={viewport}
+    <>
+      <ImportCanvas
+        viewport={viewport}
+        bounds={getCropBounds(fullCrop)}
+        fitKey={job.quarterTurns}
+        label={t('planImport:crop.image')}
+        style={styles.canvas}
+        onPress={handlePress}
+        onDrag={handleDrag}
+        onRelease={handleRelease}
+        onCancel={endStroke}
+      >
+        <JobImage
+          image={job.image}
+          quarterTurns={job.quarterTurns}
+          scale={viewport.scale}
         />
-      )}
-    </ImportCanvas>
+        {viewport.scale && (
+          <ShapeLayer
+            shapes={[
+              drawCropShade('cropShade', crop, size),
+              ...drawCropFrame(crop, 1 / viewport.scale),
+            ]}
+            paints={overlayStyles}
+            viewport={viewport}
+          />
+        )}
+      </ImportCanvas>
+      <KeyboardHandles
+        points={corners}
+        labels={[
+          t('planImport:crop.topLeft'),
+          t('planImport:crop.bottomRight'),
+        ]}
+        viewport={viewport}
+        onMove={moveCorner}
+      />
+    </>
   );
 };
 

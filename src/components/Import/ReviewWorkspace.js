@@ -6,7 +6,12 @@ import {
   REVIEW_UNDERLAY_OPACITY,
   reviewStyles,
 } from '../../constants/importTheme.js';
-import { palette, sizes, spacing } from '../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
 import { TOOL_NAMES } from '../../domain/plan/tools/index.js';
 import { findDraftProblem } from '../../domain/planImport/draft.js';
 import { findDraftWarning } from '../../domain/planImport/findDraftWarning.js';
@@ -14,7 +19,7 @@ import { startNaming } from '../../domain/planImport/nameRooms.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useProject } from '../../hooks/useProject.js';
 import { useToast } from '../../hooks/useToast.js';
-import { AppText, Banner, Button } from '../Common/index.js';
+import { AppText, Banner, Button, FontScaleLimit } from '../Common/index.js';
 import PlanWorkspace from '../Plan/PlanWorkspace.js';
 import { useEditorActions, useEditorContext } from '../Plan/usePlanEditor.js';
 import { ReviewGuidePanel } from './ReviewGuide.js';
@@ -78,7 +83,7 @@ const ReviewWorkspace = () => {
   const hasBottomBar = !isSummaryOnTop && !selection;
 
   return (
-    <>
+    <FontScaleLimit max={maxFontScales.bar}>
       <View style={styles.top}>
         <Banner message={t('planImport:review.banner')} style={styles.banner} />
         {isSummaryOnTop && <ReviewSummary style={styles.topSummary} />}
@@ -110,7 +115,7 @@ const ReviewWorkspace = () => {
           ]}
         />
       )}
-    </>
+    </FontScaleLimit>
   );
 };
 

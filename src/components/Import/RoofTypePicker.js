@@ -2,7 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
-import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
 import { ROOF_TYPES } from '../../domain/project/enums.js';
 import { AppText, FieldLabel, Touchable } from '../Common/index.js';
 
@@ -59,6 +65,7 @@ const RoofTypePicker = ({ value, onChange }) => {
             <AppText
               variant="strong"
               align="center"
+              maxFontSizeMultiplier={maxFontScales.bar}
               color={type === value ? 'brandOnTint' : 'text'}
             >
               {t(`common:roofTypes.${type}`)}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 
 import { scale } from '../../domain/geometry/point.js';
+import { DIRECTIONS_BY_KEY } from './arrowKeys.js';
 import { TYPED_INPUT_ID } from './Tools/InlineField.js';
 import { ZOOM_FACTOR } from './Tools/ViewControls.js';
 import { useEditorContext, useEditorStore } from './usePlanEditor.js';
@@ -14,13 +15,6 @@ const TOOL_NAMES_BY_KEY = {
   n: 'window',
   s: 'stair',
   m: 'measure',
-};
-
-const DIRECTIONS_BY_KEY = {
-  arrowleft: [-1, 0],
-  arrowright: [1, 0],
-  arrowup: [0, -1],
-  arrowdown: [0, 1],
 };
 
 const NUDGE_METRES = 0.01;

@@ -6,7 +6,8 @@ import { spacing } from '../../constants/theme.js';
 import { getBuilding } from '../../domain/building/index.js';
 import { summarizeEstimate } from '../../domain/estimate/summarizeEstimate.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { AppText, Badge } from '../Common/index.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { AppText } from '../Common/index.js';
 import { useEditorContext, useEditorState } from './usePlanEditor.js';
 
 const getTotal = project => summarizeEstimate(project).grandTotal;
@@ -34,6 +35,8 @@ const LiveTotals = () => {
   );
   const { grandTotal, isReferencePriced } = summarizeEstimate(project);
   const isMarked = isReferencePriced && grandTotal > 0;
+  const isNarrow = useIsNarrow();
+  const figureVariant = isNarrow ? 'strong' : 'subheading';
   const costChange = useCostChange(project);
   const changeText = `${costChange > 0 ? '+' : '−'}${formatMoney(Math.abs(costChange))}`;
 
@@ -43,30 +46,39 @@ const LiveTotals = () => {
         <AppText variant="caption" color="textSecondary">
           {t('plan:live.floorArea')}
         </AppText>
-        <AppText testID="live-floor-area" variant="subheading">
+        <AppText testID="live-floor-area" variant={figureVariant}>
           {formatArea(floorArea)}
         </AppText>
       </View>
       <View accessible aria-live="polite" style={styles.cost}>
-        <AppText
-          variant="caption"
-          color={isMarked ? 'warning' : 'textSecondary'}
-        >
-          {t(isMarked ? 'plan:live.referenceTotal' : 'plan:live.total')}
-        </AppText>
-        <View style={styles.amounts}>
-          <AppText testID="live-total" variant="subheading" color="brand">
-            {formatMoney(grandTotal)}
+        <View style={[styles.captions, isNarrow && styles.wrapped]}>
+          <AppText
+            variant="caption"
+            color={isMarked ? 'warning' : 'textSecondary'}
+            numberOfLines={1}
+            style={styles.caption}
+          >
+            {t(isMarked ? 'plan:live.referenceTotal' : 'plan:live.total')}
           </AppText>
           {costChange !== 0 && (
-            <View testID="live-change">
-              <Badge
-                label={changeText}
-                tone={costChange > 0 ? 'neutral' : 'success'}
-              />
-            </View>
+            <AppText
+              testID="live-change"
+              variant="badge"
+              color={costChange > 0 ? 'textLabel' : 'success'}
+            >
+              {changeText}
+            </AppText>
           )}
         </View>
+        <AppText
+          adjustsFontSizeToFit
+          testID="live-total"
+          variant={figureVariant}
+          color="brand"
+          numberOfLines={1}
+        >
+          {formatMoney(grandTotal)}
+        </AppText>
       </View>
     </View>
   );
@@ -77,13 +89,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
-    gap: spacing.lg,
+    gap: spacing.md,
     paddingLeft: spacing.md,
   },
   cost: { flexShrink: 1 },
-  amounts: {
+  caption: { flexShrink: 1 },
+  wrapped: { flexWrap: 'wrap' },
+  captions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
   },

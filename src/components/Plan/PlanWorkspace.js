@@ -2,9 +2,15 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, sizes, spacing } from '../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
 import { TOOL_NAMES } from '../../domain/plan/tools/index.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
+import { FontScaleLimit } from '../Common/index.js';
 import PlanCanvas from './Canvas/PlanCanvas.js';
 import { usePlanViewport } from './Canvas/usePlanViewport.js';
 import KeyboardShortcuts from './KeyboardShortcuts';
@@ -50,71 +56,77 @@ const PlanWorkspace = ({
   const isPanelAtSide = isWide || (width > height && width > sizes.sheetWidth);
   const hasSheet = Boolean(selection) && !isPanelAtSide;
   const sideContent = selection ? <SelectionPanel /> : isWide && overview;
-  // On a phone held sideways, the plan also gets the space between the chips in the corners.
-  const cornerHeight =
-    isPanelAtSide && height < sizes.sheetWidth ? sizes.control : 0;
+  const isLandscapePhone = isPanelAtSide && height < sizes.sheetWidth;
+  // On a phone, the dock and the selection panel together would hide the plan.
+  const hasDock = !selection || (isPanelAtSide && !isLandscapePhone);
+  // The plan also gets the space between the chips in the corners.
+  const cornerHeight = isLandscapePhone ? sizes.control : 0;
+  const dockInset = hasDock ? dockHeight - cornerHeight : bottomInset;
   const { viewport, fitPlan } = usePlanViewport({
     top: Math.max(topBarHeight - cornerHeight, 0),
-    bottom: hasSheet ? sheetHeight + spacing.xl : dockHeight - cornerHeight,
+    bottom: hasSheet ? sheetHeight + spacing.xl : dockInset,
   });
 
   return (
-    <View style={styles.workspace}>
-      <View style={styles.stage}>
-        <PlanCanvas
-          viewport={viewport}
-          underlayOpacity={underlayOpacity}
-          tracingPaints={tracingPaints}
-        />
-        <View
-          onLayout={handleTopBarLayout}
-          style={[styles.floating, styles.top]}
-        >
-          {topBar}
-          <RefusalNotice />
-        </View>
-        {hasSheet ? (
-          <SelectionSheet
-            availableHeight={viewport.size?.height ?? height}
-            bottomInset={bottomInset}
-            onLayout={handleSheetLayout}
+    <FontScaleLimit max={maxFontScales.bar}>
+      <View style={styles.workspace}>
+        <View style={styles.stage}>
+          <PlanCanvas
+            viewport={viewport}
+            underlayOpacity={underlayOpacity}
+            tracingPaints={tracingPaints}
           />
-        ) : (
           <View
-            testID="plan-dock"
-            onLayout={handleDockLayout}
-            style={[
-              styles.floating,
-              styles.bottom,
-              { paddingBottom: bottomInset + spacing.sm },
-            ]}
+            onLayout={handleTopBarLayout}
+            style={[styles.floating, styles.top]}
           >
-            <ToolDock
-              toolNames={toolNames}
-              canvasSize={viewport.size ?? { width, height }}
+            {topBar}
+            <RefusalNotice />
+          </View>
+          {hasSheet && (
+            <SelectionSheet
+              availableHeight={viewport.size?.height ?? height}
+              bottomInset={bottomInset}
+              onLayout={handleSheetLayout}
+            />
+          )}
+          {hasDock && (
+            <View
+              testID="plan-dock"
+              onLayout={handleDockLayout}
+              style={[
+                styles.floating,
+                styles.bottom,
+                { paddingBottom: bottomInset + spacing.sm },
+              ]}
             >
-              <ViewControls
-                controls={viewport.controls}
-                hasFurniture={hasFurniture}
-                onFit={fitPlan}
-              />
-            </ToolDock>
+              <ToolDock
+                toolNames={toolNames}
+                canvasSize={viewport.size ?? { width, height }}
+              >
+                <ViewControls
+                  controls={viewport.controls}
+                  hasFurniture={hasFurniture}
+                  onFit={fitPlan}
+                />
+              </ToolDock>
+            </View>
+          )}
+        </View>
+        {isPanelAtSide && sideContent && (
+          <View style={[styles.sidePanel, { paddingBottom: bottomInset }]}>
+            {sideContent}
           </View>
         )}
+        {viewport.scale !== null && (
+          <KeyboardShortcuts
+            toolNames={toolNames}
+            controls={viewport.controls}
+            onFit={fitPlan}
+          />
+        )}
       </View>
-      {isPanelAtSide && sideContent && (
-        <View style={[styles.sidePanel, { paddingBottom: bottomInset }]}>
-          {sideContent}
-        </View>
-      )}
-      {viewport.scale !== null && (
-        <KeyboardShortcuts
-          toolNames={toolNames}
-          controls={viewport.controls}
-          onFit={fitPlan}
-        />
-      )}
-    </View>
+    </FontScaleLimit>
   );
 };
 

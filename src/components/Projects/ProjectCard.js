@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import SyncBadge from '../Account/SyncBadge.js';
 import {
   AppText,
@@ -19,7 +20,7 @@ const ProjectCard = ({ row, onOpen, onShowMenu }) => {
   const { t } = useTranslation();
   const { summary } = row;
   const { formatArea, formatDateTime, formatMoney } = useFormatter(summary);
-  const isNarrow = useWindowDimensions().width < sizes.narrowBreakpoint;
+  const isNarrow = useIsNarrow();
   const typeName = summary.templateId
     ? t(`templates:${summary.templateId}.name`)
     : t(`projects:kinds.${summary.kind}`);
@@ -42,7 +43,7 @@ const ProjectCard = ({ row, onOpen, onShowMenu }) => {
         </View>
         <View style={styles.details}>
           <View style={styles.besideMenu}>
-            <AppText variant="subheading" numberOfLines={2}>
+            <AppText variant="subheading" numberOfLines={isNarrow ? 3 : 2}>
               {summary.name}
             </AppText>
             <AppText variant="caption" color="textSecondary">
@@ -55,7 +56,12 @@ const ProjectCard = ({ row, onOpen, onShowMenu }) => {
             {t('projects:edited', { date: formatDateTime(row.updatedAt) })}
           </AppText>
           {!summary.isNewerFormat && (
-            <AppText variant="subheading" color="brand">
+            <AppText
+              adjustsFontSizeToFit
+              variant="subheading"
+              color="brand"
+              numberOfLines={1}
+            >
               {formatMoney(summary.grandTotal)}
             </AppText>
           )}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { DELETE_UNDO_MS } from '../../constants/limits.js';
 import { useProjectsStore } from '../../hooks/useAppContext.js';
 import { useToast } from '../../hooks/useToast.js';
-import { ListRow, RowGroup, Sheet } from '../Common/index.js';
-import RenameProjectSheet from './RenameProjectSheet.js';
+import { FormSheet, ListRow, RowGroup, TextField } from '../Common/index.js';
+import { useRenameForm } from './useRenameForm.js';
 
 const ProjectMenu = ({ row, onExport, onClose }) => {
   const { t } = useTranslation();
@@ -13,6 +13,7 @@ const ProjectMenu = ({ row, onExport, onClose }) => {
   const { deleteProject, duplicateProject, restoreProject, updateProject } =
     useProjectsStore();
   const [isRenaming, setIsRenaming] = useState(false);
+  const form = useRenameForm(row, onClose);
   const { name, unitSystem } = row.summary;
   const otherUnitSystem = unitSystem === 'metric' ? 'imperial' : 'metric';
 
@@ -31,11 +32,24 @@ const ProjectMenu = ({ row, onExport, onClose }) => {
     });
   };
 
+  // Both steps share one modal: closing a first one would take the focus from the name field.
   if (isRenaming) {
-    return <RenameProjectSheet row={row} onClose={onClose} />;
+    return (
+      <FormSheet
+        form={form}
+        title={t('projects:renameTitle')}
+        onClose={onClose}
+      >
+        <TextField
+          autoFocus
+          label={t('projects:name')}
+          {...form.getFieldProps('name')}
+        />
+      </FormSheet>
+    );
   }
   return (
-    <Sheet title={name} onClose={onClose}>
+    <FormSheet form={form} title={name} footer={null} onClose={onClose}>
       <RowGroup>
         <ListRow
           icon="pencil-outline"
@@ -71,7 +85,7 @@ const ProjectMenu = ({ row, onExport, onClose }) => {
           onPress={closeAndRun(deleteWithUndo)}
         />
       </RowGroup>
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -5,20 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import { getTemplatePreview } from '../../domain/editing/getTemplatePreview.js';
 import { TEMPLATES } from '../../domain/templates/index.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { AppText, FieldLabel, Icon, Touchable } from '../Common/index.js';
 import Thumbnail from '../Drawing/Thumbnail.js';
+
+// Two columns on the smallest phone, and three in a full-width sheet.
+const MIN_OPTION_WIDTH = 136;
 
 const TemplateOption = memo(
   ({ templateId, preview, unitSystem, isSelected, onSelect }) => {
     const { t } = useTranslation();
     const { formatArea } = useFormatter({ unitSystem });
+    const flexBasis = MIN_OPTION_WIDTH * useFontScale();
     return (
       <Touchable
         role="radio"
         aria-checked={isSelected}
         onPress={() => onSelect(templateId)}
-        style={[styles.option, isSelected && styles.selected]}
+        style={[styles.option, { flexBasis }, isSelected && styles.selected]}
       >
         <View style={styles.picture}>
           {preview && <Thumbnail drawing={preview.thumbnail} />}
@@ -83,11 +88,10 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.md,
+    gap: spacing.md,
   },
   option: {
-    width: '48.5%',
+    flexGrow: 1,
     padding: spacing.sm,
     borderWidth: sizes.borderStrong,
     borderColor: palette.border,

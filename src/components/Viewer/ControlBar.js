@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { viewerSizes } from '../../constants/sceneTheme.js';
 import {
+  maxFontScales,
   palette,
   radii,
   shadows,
@@ -17,9 +18,6 @@ import { useProject } from '../../hooks/useProject.js';
 import { useToast } from '../../hooks/useToast.js';
 import { AppText, Badge, Icon, Segments, Touchable } from '../Common/index.js';
 
-// Five captions share a phone's width.
-const MAX_CAPTION_SCALE = 1.2;
-
 const ToolButton = ({ icon, label, badge, ...touchableProps }) => (
   <Touchable aria-label={label} style={styles.tool} {...touchableProps}>
     <View>
@@ -30,7 +28,7 @@ const ToolButton = ({ icon, label, badge, ...touchableProps }) => (
       variant="badge"
       color="textInverse"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+      maxFontSizeMultiplier={maxFontScales.caption}
     >
       {label}
     </AppText>

@@ -16,13 +16,14 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme.js';
-import { AppText, IconButton } from '../Common/index.js';
+import { AppText, IconButton, useHeadingFocus } from '../Common/index.js';
 import TotalChange from './TotalChange.js';
 
 /** A panel under or beside the house. It is not modal, so that the house can be turned while it changes. */
 const OptionsPanel = ({ title, isBeside, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const headingRef = useHeadingFocus(title);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -52,7 +53,12 @@ const OptionsPanel = ({ title, isBeside, onClose, children }) => {
   return (
     <View role="region" aria-label={title} style={[styles.panel, placement]}>
       <View style={styles.header}>
-        <AppText role="heading" aria-level={2} variant="heading">
+        <AppText
+          ref={headingRef}
+          role="heading"
+          aria-level={2}
+          variant="heading"
+        >
           {title}
         </AppText>
         <IconButton

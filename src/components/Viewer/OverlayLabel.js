@@ -1,6 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  radii,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
 import { AppText, Icon } from '../Common/index.js';
 
 /** Text on a dark pill, which stays readable over any part of the scene. */
@@ -11,6 +17,7 @@ const OverlayLabel = ({ icon, variant = 'captionStrong', ...textProps }) => (
       variant={variant}
       color="textInverse"
       align="center"
+      maxFontSizeMultiplier={maxFontScales.bar}
       style={styles.text}
       {...textProps}
     />

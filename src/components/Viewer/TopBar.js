@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme.js';
 import { useProject } from '../../hooks/useProject.js';
-import { IconButton } from '../Common/index.js';
+import { IconButton, useHeadingFocus } from '../Common/index.js';
 import OverlayLabel from './OverlayLabel.js';
 import { useViewerHistory } from './useViewerHistory.js';
 
@@ -13,6 +13,7 @@ const TopBar = ({ onResetView }) => {
   const navigation = useNavigation();
   const project = useProject();
   const { canUndo, canRedo, undo, redo } = useViewerHistory();
+  const headingRef = useHeadingFocus(project.name, useIsFocused());
 
   return (
     <View style={styles.bar}>
@@ -24,6 +25,7 @@ const TopBar = ({ onResetView }) => {
       />
       <View style={styles.title}>
         <OverlayLabel
+          ref={headingRef}
           role="heading"
           aria-level={1}
           variant="strong"

@@ -43,15 +43,17 @@ const AddLevelSheet = ({ onImport, onClose }) => {
             onPress={() => add(content)}
           />
         ))}
-        <ListRow
-          icon="image-outline"
-          title={t('plan:levels.contents.image.title')}
-          subtitle={t('plan:levels.contents.image.hint')}
-          onPress={() => {
-            onClose();
-            onImport();
-          }}
-        />
+        {onImport && (
+          <ListRow
+            icon="image-outline"
+            title={t('plan:levels.contents.image.title')}
+            subtitle={t('plan:levels.contents.image.hint')}
+            onPress={() => {
+              onClose();
+              onImport();
+            }}
+          />
+        )}
       </RowGroup>
     </Sheet>
   );

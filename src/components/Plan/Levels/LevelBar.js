@@ -1,15 +1,11 @@
 import { useRef, useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import LayersPlus from 'lucide-react-native/icons/layers-plus';
 import { useTranslation } from 'react-i18next';
 
 import { sizes, spacing } from '../../../constants/theme.js';
 import { getLevelName } from '../../../domain/project/names.js';
+import { useIsNarrow } from '../../../hooks/useIsNarrow.js';
 import { Chip, IconButton } from '../../Common/index.js';
 import ChecksButton from '../ChecksButton.js';
 import { useEditorActions, useEditorContext } from '../usePlanEditor.js';
@@ -65,8 +61,7 @@ const LevelBar = ({ onImport }) => {
   const [sheetName, setSheetName] = useState(null);
   const isBlank = project.levels.every(level => level.walls.length === 0);
 
-  const ImportButton =
-    useWindowDimensions().width < sizes.narrowBreakpoint ? IconButton : Chip;
+  const ImportButton = useIsNarrow() ? IconButton : Chip;
 
   const openSheet = name => {
     savePendingEdit();

@@ -2,18 +2,27 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { palette, sizes, spacing } from '../../../constants/theme.js';
-import { AppText, Button, ButtonRow, IconButton } from '../../Common/index.js';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  FontScaleLimit,
+  IconButton,
+  useHeadingFocus,
+} from '../../Common/index.js';
 import { useEditorActions } from '../usePlanEditor.js';
 
 /** A panel's title and `summary`, its scrolling fields, and Save while `form` holds typed changes. */
 const PanelFrame = ({ title, summary, form, children }) => {
   const { t } = useTranslation();
   const { deleteSelection, select } = useEditorActions();
+  const headingRef = useHeadingFocus(title);
   return (
     <View role="region" aria-label={t('plan:selection')} style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText
+            ref={headingRef}
             role="heading"
             aria-level={2}
             variant="heading"
@@ -39,7 +48,7 @@ const PanelFrame = ({ title, summary, form, children }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}
       >
-        {children}
+        <FontScaleLimit>{children}</FontScaleLimit>
       </ScrollView>
       {form.isDirty && (
         <View style={styles.footer}>

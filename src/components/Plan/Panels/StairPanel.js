@@ -1,7 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createLevelEdit } from '../../../domain/plan/edits/document.js';
-import { updateItem } from '../../../domain/plan/edits/document.js';
+import {
+  createLevelEdit,
+  updateItem,
+} from '../../../domain/plan/edits/document.js';
 import { isStairSteep } from '../../../domain/plan/edits/stairs.js';
 import {
   ROTATION_RANGE,
@@ -12,10 +15,34 @@ import {
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { Banner, Chip } from '../../Common/index.js';
 import FieldRow from '../FieldRow.js';
+import AddLevelSheet from '../Levels/AddLevelSheet.js';
 import { createCoordinateFields, createLengthField } from '../sizeFields.js';
+import { useEditorActions } from '../usePlanEditor.js';
 import ChipRow from './ChipRow.js';
 import PanelFrame from './PanelFrame.js';
 import { usePanelForm } from './usePanelForm.js';
+
+const MissingLevelBanner = () => {
+  const { t } = useTranslation();
+  const { savePendingEdit } = useEditorActions();
+  const [isAdding, setIsAdding] = useState(false);
+
+  const openSheet = () => {
+    savePendingEdit();
+    setIsAdding(true);
+  };
+
+  return (
+    <>
+      <Banner
+        message={t('plan:stair.noLevelAbove')}
+        actionLabel={t('common:actions.add')}
+        onAction={openSheet}
+      />
+      {isAdding && <AddLevelSheet onClose={() => setIsAdding(false)} />}
+    </>
+  );
+};
 
 const StairPanel = ({ element: stair }) => {
   const { t } = useTranslation();
@@ -64,7 +91,7 @@ const StairPanel = ({ element: stair }) => {
         />
       </ChipRow>
       {isStairSteep(stair) && <Banner message={t('plan:stair.steep')} />}
-      {!stair.toLevelId && <Banner message={t('plan:stair.noLevelAbove')} />}
+      {!stair.toLevelId && <MissingLevelBanner />}
       <FieldRow form={form} names={['x', 'y', 'rotation']} />
     </PanelFrame>
   );

@@ -1,10 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { palette, radii, sizes, spacing } from '../../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  radii,
+  sizes,
+  spacing,
+} from '../../../constants/theme.js';
 import { AppText, Icon, Touchable } from '../../Common/index.js';
-
-// Seven captions share a phone's width, so they follow the system's text size only a little.
-const MAX_FONT_SCALE = 1.15;
 
 const VARIANTS = {
   plain: { background: 'transparent', foreground: 'textLabel' },
@@ -32,7 +35,7 @@ const CaptionedButton = ({
         variant="badge"
         color={foreground}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.caption}
       >
         {label}
       </AppText>

@@ -44,6 +44,9 @@ const ToolChips = ({ toolName }) => {
   const { settingName, sizeNames, variant } = OPTIONS_BY_TOOL[toolName];
   const values = useEditorContext().settings[settingName];
   const size = `${formatDimension(values[sizeNames[0]])} × ${formatLength(values[sizeNames[1]])}`;
+  // Beside the Room tool, a bare size would read as the room's.
+  const sizeLabel =
+    toolName === 'room' ? `${t('plan:tools.wall')} ${size}` : size;
   const isVariantOn = variant?.isOn(values);
 
   return (
@@ -51,7 +54,7 @@ const ToolChips = ({ toolName }) => {
       <View style={styles.size}>
         <Chip
           icon="options-outline"
-          label={size}
+          label={sizeLabel}
           aria-label={`${t(`plan:settings.${settingName}`)}, ${size}`}
           onPress={() => setIsEditing(true)}
         />

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     backgroundColor: palette.surface,
   },
-  narrow: { paddingHorizontal: spacing.xxs, borderRadius: radii.md },
+  narrowCard: { paddingHorizontal: spacing.xxs, borderRadius: radii.md },
   row: { flexDirection: 'row-reverse', alignItems: 'center' },
   controls: { gap: spacing.sm },
   cell: { flex: 1 },

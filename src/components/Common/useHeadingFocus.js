@@ -1,0 +1,2 @@
+/** Phones move the focus themselves; useHeadingFocus.web.js moves it in browsers. */
+export const useHeadingFocus = () => null;
