@@ -10,6 +10,7 @@ import {
   submitScale,
   waitForStep,
 } from '../support/browser/importActions.js';
+import { chooseTool } from '../support/browser/planActions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
 import { DESKTOP } from '../support/browser/webApp.js';
 import { drawHouseImage } from '../support/importFixtures.js';
@@ -19,6 +20,7 @@ import { createFinalizedProject } from '../support/storedProjects.js';
 const webApp = await setUpWebApp();
 
 const MAX_TAB_STOP_COUNT = 25;
+const KEY_INTERVAL_MS = 100;
 const MENU_NAME = 'Options for Test house';
 // 930 x 680 px.
 const IMAGE_BYTES = encodePng(drawHouseImage());
@@ -142,6 +144,16 @@ test('Rename focuses the name field', async () => {
   await pressKeysOn(page, 'Rename', 'Enter');
 
   expect(await readFocusedName(page)).toBe('Project name');
+});
+
+test('a length typed over the plan keeps its first digit', async () => {
+  const page = await openProjects();
+  await pressKeysOn(page, 'Test house', 'Enter');
+  await chooseTool(page, 'Wall');
+
+  await page.keyboard.type('12.5', { delay: KEY_INTERVAL_MS });
+
+  expect(await page.getByLabel('Length').inputValue()).toBe('12.5');
 });
 
 test('the arrow keys move the corners of the crop', async () => {

@@ -201,6 +201,29 @@ test('a stair with too few steps is flagged as steep', async () => {
   expect(screen.getByText(/These steps are steep/)).toBeOnTheScreen();
 });
 
+test('a stair with no level above offers to add one', async () => {
+  const { readProject } = await openPlan();
+  await chooseTool('Stair');
+  await dragOnPlan([0.5, 2], [3, 2]);
+  await pressButton('Add');
+  await pressButton(/outer walls/);
+  const { levels } = await readProject();
+  expect(levels[0].stairs[0].toLevelId).toBe(levels[1].id);
+});
+
+test('large text is limited around the canvas, but not in a sheet opened from there', async () => {
+  await openPlan();
+  expect(screen.getByText('Ground floor')).toHaveProp(
+    'maxFontSizeMultiplier',
+    1.3,
+  );
+  await pressButton('Add a level');
+  expect(screen.getByText(/outer walls/)).toHaveProp(
+    'maxFontSizeMultiplier',
+    2,
+  );
+});
+
 test('a plan check leads to its room', async () => {
   await openPlan();
   await pressButton(/^Plan checks/);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, renderApp } from '../support/native/renderApp.js';
 import { createFinalizedProject } from '../support/storedProjects.js';
@@ -35,6 +35,27 @@ test('Undo restores a deleted project', async () => {
   await screen.findByText('No projects yet');
   await pressButton('Undo');
   expect(await screen.findByText('Our house')).toBeOnTheScreen();
+});
+
+test('a toast can be dismissed', async () => {
+  await openProjectMenu();
+  await pressButton(/Delete/);
+  await pressButton('Dismiss');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test('a double tap on Create project creates one project', async () => {
+  await renderApp({ preloadedRouteNames: ['QuickEstimate'] });
+  await pressButton('New project');
+  await pressButton(/Quick estimate/);
+  fireEvent.changeText(screen.getByLabelText('Project name'), 'Annex');
+  const button = screen.getByRole('button', { name: 'Create project' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await pressButton('Back');
+  expect(await screen.findByText('1 project')).toBeOnTheScreen();
 });
 
 test('unreadable storage shows an error instead of an empty list', async () => {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../constants/theme.js';
+import { maxFontScales, sizes, spacing } from '../../constants/theme.js';
+import FontScaleLimit from './FontScaleLimit.js';
 import { panelStyles } from './panelStyles.js';
 
 /** The bar under a screen's content that holds its total or main action. */
@@ -15,7 +16,7 @@ const PinnedBar = ({ children }) => {
         { paddingBottom: spacing.md + insets.bottom },
       ]}
     >
-      {children}
+      <FontScaleLimit max={maxFontScales.bar}>{children}</FontScaleLimit>
     </View>
   );
 };

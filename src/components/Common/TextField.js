@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { palette } from '../../constants/theme.js';
 import AppText from './AppText.js';
@@ -18,6 +19,7 @@ const TextField = ({
   style,
   ...inputProps
 }) => {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
   const handleFocus = event => {
@@ -47,6 +49,7 @@ const TextField = ({
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="done"
+          inputAccessoryViewButtonLabel={t('common:actions.done')}
           placeholderTextColor={palette.textHint}
           onFocus={handleFocus}
           onBlur={handleBlur}

@@ -6,7 +6,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { palette, sizes, spacing } from '../../constants/theme.js';
+import {
+  maxFontScales,
+  palette,
+  sizes,
+  spacing,
+} from '../../constants/theme.js';
+import { FontScaleLimit } from '../Common/index.js';
 
 /** A `canvas` with a panel under it, or beside it in landscape. `footer` stays visible under the scrolling `children`. */
 const StepLayout = ({ canvas, footer, children }) => {
@@ -25,13 +31,15 @@ const StepLayout = ({ canvas, footer, children }) => {
           { paddingBottom: spacing.md + insets.bottom },
         ]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <FontScaleLimit max={maxFontScales.bar}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>{footer}</View>
+        </FontScaleLimit>
       </View>
     </View>
   );

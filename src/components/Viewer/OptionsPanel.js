@@ -10,13 +10,19 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  maxFontScales,
   palette,
   radii,
   shadows,
   sizes,
   spacing,
 } from '../../constants/theme.js';
-import { AppText, IconButton, useHeadingFocus } from '../Common/index.js';
+import {
+  AppText,
+  FontScaleLimit,
+  IconButton,
+  useHeadingFocus,
+} from '../Common/index.js';
 import TotalChange from './TotalChange.js';
 
 /** A panel under or beside the house. It is not modal, so that the house can be turned while it changes. */
@@ -70,7 +76,9 @@ const OptionsPanel = ({ title, isBeside, onClose, children }) => {
       <ScrollView persistentScrollbar contentContainerStyle={styles.body}>
         {children}
       </ScrollView>
-      <TotalChange />
+      <FontScaleLimit max={maxFontScales.bar}>
+        <TotalChange />
+      </FontScaleLimit>
     </View>
   );
 };

@@ -35,6 +35,7 @@ export default {
     },
   },
   settings: { wall: 'New walls', door: 'New doors', window: 'New windows' },
+  roomWalls: '{{thickness}} walls',
   variants: { wall: 'Open side', room: 'Veranda', door: 'Passage' },
   drawTowards: {
     left: 'Draw left',
@@ -133,6 +134,7 @@ export default {
   },
   levels: {
     title: 'Levels',
+    groundShort: 'Ground',
     options: 'Level options',
     add: 'Add a level',
     summary: '{{area}} · {{height}} floor to floor',

@@ -39,6 +39,7 @@ export default {
     door: 'Nouvelles portes',
     window: 'Nouvelles fenêtres',
   },
+  roomWalls: 'Murs de {{thickness}}',
   variants: { wall: 'Sans mur', room: 'Véranda', door: 'Passage' },
   drawTowards: {
     left: 'Tracer vers la gauche',
@@ -137,6 +138,7 @@ export default {
   },
   levels: {
     title: 'Niveaux',
+    groundShort: 'RDC',
     options: 'Options du niveau',
     add: 'Ajouter un niveau',
     summary: '{{area}} · {{height}} de sol à sol',

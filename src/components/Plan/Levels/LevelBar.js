@@ -1,5 +1,10 @@
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import LayersPlus from 'lucide-react-native/icons/layers-plus';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +22,13 @@ const LevelChips = () => {
   const { project, level: openLevel } = useEditorContext();
   const { setLevel } = useEditorActions();
   const scrollRef = useRef(null);
+  // On a phone, the ground floor's full name would push the other levels out of view.
+  const isCrowded =
+    useWindowDimensions().width < sizes.sheetWidth && project.levels.length > 1;
+  const getChipLabel = (level, index) =>
+    isCrowded && index === 0 && !level.name
+      ? t('plan:levels.groundShort')
+      : getLevelName(level, index, t);
 
   // A level that has just been added is at the far end.
   const scrollToChip = ({ nativeEvent }) =>
@@ -42,7 +54,8 @@ const LevelChips = () => {
             key={level.id}
             role="radio"
             aria-checked={level.id === openLevel.id}
-            label={getLevelName(level, index, t)}
+            aria-label={getLevelName(level, index, t)}
+            label={getChipLabel(level, index)}
             isSelected={level.id === openLevel.id}
             onLayout={event => level.id === openLevel.id && scrollToChip(event)}
             onPress={() => setLevel(level.id)}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { palette, sizes, spacing } from '../../../constants/theme.js';
 import { fieldStyles } from '../../Common/fieldStyles.js';
@@ -17,6 +18,7 @@ const InlineField = ({
   onBlur,
   ...inputProps
 }) => {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
   const handleBlur = () => {
@@ -50,10 +52,13 @@ const InlineField = ({
         autoCorrect={false}
         blurOnSubmit={false}
         enterKeyHint="next"
+        inputAccessoryViewButtonLabel={t('common:actions.continue')}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[fieldStyles.text, fieldStyles.input, styles.input]}
         {...inputProps}
+        // Browsers select after a delay, which would include the digit that brought the focus here.
+        selectTextOnFocus={false}
       />
     </View>
   );

@@ -46,7 +46,9 @@ const ToolChips = ({ toolName }) => {
   const size = `${formatDimension(values[sizeNames[0]])} × ${formatLength(values[sizeNames[1]])}`;
   // Beside the Room tool, a bare size would read as the room's.
   const sizeLabel =
-    toolName === 'room' ? `${t('plan:tools.wall')} ${size}` : size;
+    toolName === 'room'
+      ? t('plan:roomWalls', { thickness: formatLength(values.thickness) })
+      : size;
   const isVariantOn = variant?.isOn(values);
 
   return (
