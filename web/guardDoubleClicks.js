@@ -1,34 +1,27 @@
-const describeClick = ({ target, clientX, clientY }) => ({
-  control: target.closest('button, [tabindex]'),
-  point: [clientX, clientY],
-});
-
-const isControlGone = ({ control, point }) =>
-  !control.contains(document.elementFromPoint(...point));
-
-// Pressing Back twice in a row, on two screens, is deliberate.
-const haveSameLabel = (first, second) =>
-  Boolean(first.control.ariaLabel) &&
-  first.control.ariaLabel === second.control?.ariaLabel;
+// Labels are compared too, since pressing Back on two screens in a row is deliberate.
+const isSameControl = (first, second) =>
+  first === second ||
+  (first.ariaLabel && first.ariaLabel === second?.ariaLabel);
 
 /**
- * Drops the second click of a double click when the first one has replaced or
- * covered its control. It would otherwise act on the new screen or sheet.
+ * Drops the second click of a mouse's double click when the first one has replaced
+ * or covered its control. It would otherwise act on the new screen or sheet.
  */
 export const guardDoubleClicks = () => {
-  let previousClick = null;
+  let previousControl = null;
 
   const handleClick = event => {
-    const click = describeClick(event);
+    const control = event.target.closest('button, [tabindex]');
+    // Two quick taps count as a double click even on neighbouring controls.
+    const isSecondClick = event.detail === 2 && event.pointerType !== 'touch';
     if (
-      event.detail === 2 &&
-      previousClick?.control &&
-      isControlGone(previousClick) &&
-      !haveSameLabel(previousClick, click)
+      isSecondClick &&
+      previousControl &&
+      !isSameControl(previousControl, control)
     ) {
       event.stopPropagation();
     }
-    previousClick = click;
+    previousControl = control;
   };
 
   document.addEventListener('click', handleClick, { capture: true });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import { TONES } from './tones.js';
@@ -15,26 +16,36 @@ const Banner = ({
   style,
 }) => {
   const { background, foreground, icon: toneIcon } = TONES[tone];
+  const isNarrow = useIsNarrow();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: palette[background] }, style]}
     >
       <Icon name={icon ?? toneIcon} color={foreground} />
-      <AppText variant="label" color={foreground} style={styles.message}>
-        {message}
-      </AppText>
-      {onAction && (
-        <Touchable onPress={onAction} style={styles.action}>
-          <AppText
-            variant="strong"
-            color={foreground}
-            style={styles.actionLabel}
+      <View style={[styles.content, !isNarrow && styles.row]}>
+        <AppText
+          variant="label"
+          color={foreground}
+          style={[styles.message, !isNarrow && styles.content]}
+        >
+          {message}
+        </AppText>
+        {onAction && (
+          <Touchable
+            onPress={onAction}
+            style={[styles.action, !isNarrow && styles.actionBeside]}
           >
-            {actionLabel}
-          </AppText>
-        </Touchable>
-      )}
+            <AppText
+              variant="strong"
+              color={foreground}
+              style={styles.actionLabel}
+            >
+              {actionLabel}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 };
@@ -47,13 +58,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  content: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { paddingVertical: spacing.md },
   action: {
-    maxWidth: '40%',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
+  actionBeside: { maxWidth: '40%' },
   actionLabel: { textDecorationLine: 'underline' },
 });
 

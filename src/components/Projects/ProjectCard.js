@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.md,
+    borderRadius: radii.md,
   },
   picture: {
     width: sizes.thumbnailWidth,
