@@ -1,4 +1,5 @@
 /** What each work consumes, once the user's changes to its line are applied. */
+import { createDependencyCache } from '../building/memoize.js';
 import { groupBy, indexById, sumBy } from '../geometry/collections.js';
 import { ITEM_CODES, ITEMS } from './catalog/items.js';
 import { listWorkMaterials } from './catalog/works.js';
@@ -22,8 +23,7 @@ const getSuppliedQuantity = (work, overrides = {}) => {
   );
 };
 
-/** Returns `{ lineId, code, work, workQuantity, amount, quantity }` for each material of each work. */
-export const listMaterialUses = project => {
+const computeMaterialUses = project => {
   const settings = getEstimateSettings(project);
   const linesById = indexById(project.estimateLines);
   return getWorks(project).flatMap(work => {
@@ -43,6 +43,14 @@ export const listMaterialUses = project => {
     }));
   });
 };
+
+const getCachedUses = createDependencyCache();
+
+/** Returns `{ lineId, code, work, workQuantity, amount, quantity }` for each material of each work. */
+export const listMaterialUses = project =>
+  getCachedUses(project.estimateLines, [getWorks(project)], () =>
+    computeMaterialUses(project),
+  );
 
 /** Things that are counted, such as blocks, come whole. */
 export const roundItemQuantity = (quantity, code) => {
