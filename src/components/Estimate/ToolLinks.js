@@ -1,9 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 
-import { spacing } from '../../constants/theme.js';
+import { maxFontScales, spacing } from '../../constants/theme.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
-import { AppText, Card, Icon, Touchable } from '../Common/index.js';
+import {
+  AppText,
+  Card,
+  FontScaleLimit,
+  Icon,
+  Touchable,
+} from '../Common/index.js';
 
 const ICONS_BY_ROUTE_NAME = {
   Materials: 'cart-outline',
@@ -16,22 +22,24 @@ const ToolLinks = () => {
   const { project, t } = useEstimate();
   const navigation = useNavigation();
   return (
-    <Card isFlush style={styles.row}>
-      {Object.entries(ICONS_BY_ROUTE_NAME).map(([routeName, icon]) => (
-        <Touchable
-          key={routeName}
-          onPress={() =>
-            navigation.navigate(routeName, { projectId: project.id })
-          }
-          style={styles.link}
-        >
-          <Icon name={icon} color="brand" />
-          <AppText variant="badge" color="textLabel" align="center">
-            {t(`estimate:links.${routeName}`)}
-          </AppText>
-        </Touchable>
-      ))}
-    </Card>
+    <FontScaleLimit max={maxFontScales.caption}>
+      <Card isFlush style={styles.row}>
+        {Object.entries(ICONS_BY_ROUTE_NAME).map(([routeName, icon]) => (
+          <Touchable
+            key={routeName}
+            onPress={() =>
+              navigation.navigate(routeName, { projectId: project.id })
+            }
+            style={styles.link}
+          >
+            <Icon name={icon} color="brand" />
+            <AppText variant="badge" color="textLabel" align="center">
+              {t(`estimate:links.${routeName}`)}
+            </AppText>
+          </Touchable>
+        ))}
+      </Card>
+    </FontScaleLimit>
   );
 };
 

@@ -38,9 +38,9 @@ export default {
     range: 'Roughly {{low}} to {{high}}',
     referenceHint: 'Not real money until you give one local price.',
     directCost:
-      'Direct cost only. It leaves out a builder’s margin, delivery, the boundary wall, land and fees.',
+      'Direct cost only. It leaves out a builder’s margin, delivery, land, fees and any boundary wall that is not drawn.',
     withMargin:
-      'Margin included. It leaves out delivery, the boundary wall, land and fees.',
+      'Margin included. It leaves out delivery, land, fees and any boundary wall that is not drawn.',
     showBasis: 'What this total covers',
     floorArea: 'Floor area',
     costPerArea: 'Average cost',
@@ -311,7 +311,7 @@ export default {
     margin: 'A contractor’s overheads and margin',
     tax: 'Taxes',
     delivery: 'Delivery of materials',
-    outsideWorks: 'Boundary wall, gate and paving',
+    outsideWorks: 'Paving; a boundary wall and gate, unless they are drawn',
     land: 'Land, survey and soil test',
     fees: 'Design fees, permits, supervision and a watchman',
     connections: 'Water, sewer and power connections; a borehole',

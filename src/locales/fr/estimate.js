@@ -39,9 +39,9 @@ export default {
     range: 'Entre {{low}} et {{high}} environ',
     referenceHint: 'Ce montant ne sera réel qu’avec un prix local.',
     directCost:
-      'Coût direct seulement, hors marge d’entreprise, livraison, clôture, terrain et honoraires.',
+      'Coût direct seulement, hors marge d’entreprise, livraison, terrain, honoraires et clôture non dessinée.',
     withMargin:
-      'Marge comprise, hors livraison, clôture, terrain et honoraires.',
+      'Marge comprise, hors livraison, terrain, honoraires et clôture non dessinée.',
     showBasis: 'Ce que couvre ce total',
     floorArea: 'Surface',
     costPerArea: 'Coût moyen',
@@ -228,7 +228,7 @@ export default {
     },
     fields: {
       wallSystem: 'Type de mur',
-      roofType: 'Forme du toit',
+      roofType: 'Type de toiture',
       roofCovering: 'Couverture',
       trenchWidth: 'Largeur des fouilles',
       trenchDepth: 'Profondeur des fouilles',
@@ -315,7 +315,7 @@ export default {
     margin: 'Frais généraux et marge d’une entreprise',
     tax: 'Taxes',
     delivery: 'Livraison des matériaux',
-    outsideWorks: 'Clôture, portail et pavage',
+    outsideWorks: 'Pavage ; clôture et portail, sauf s’ils sont dessinés',
     land: 'Terrain, bornage et étude de sol',
     fees: 'Honoraires, permis, suivi de chantier et gardiennage',
     connections: 'Raccordements à l’eau, à l’égout et à l’électricité ; forage',
