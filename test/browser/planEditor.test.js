@@ -273,3 +273,11 @@ test('all seven tools are 44 px targets on a 320 px screen', async () => {
     ),
   ).toHaveLength(7);
 });
+
+test('the first tap after a quick stroke is not lost', async () => {
+  const page = await openPlan();
+  await chooseTool(page, 'Room');
+  await dragOnPlan(page, [0, 0], [5, 4]);
+  await findPanel(page).getByRole('radio', { name: 'Kitchen' }).tap();
+  expect(await readPlanTexts(page)).toContain('Kitchen');
+});

@@ -94,5 +94,11 @@ export const useDesktopInput = (surfaceRef, controller) =>
     const abortController = new AbortController();
     listenToKeys(controller, abortController.signal);
     listenToMouse(surfaceRef.current, controller, abortController.signal);
+    // A quick drag would start an invisible fling in Chromium, which swallows the next tap.
+    surfaceRef.current.addEventListener(
+      'touchmove',
+      event => event.cancelable && event.preventDefault(),
+      { passive: false, signal: abortController.signal },
+    );
     return () => abortController.abort();
   }, [surfaceRef, controller]);

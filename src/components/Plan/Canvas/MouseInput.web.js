@@ -63,6 +63,8 @@ const MouseInput = ({ viewport: { live, controls }, emit, children }) => {
     listen('contextmenu', event => event.preventDefault());
     // The click that follows a tap would land on the sheet that the tap opened.
     listen('touchend', event => event.cancelable && event.preventDefault());
+    // A quick stroke would start an invisible fling in Chromium, which swallows the next tap.
+    listen('touchmove', event => event.cancelable && event.preventDefault());
     listen('pointerdown', event => {
       if (event.button !== 0) {
         event.stopPropagation();
