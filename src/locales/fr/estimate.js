@@ -36,7 +36,7 @@ export default {
     other: 'Autre article ou autre sac',
   },
   summary: {
-    range: 'Entre {{low}} et {{high}} environ',
+    range: 'Environ {{low}} à {{high}}',
     referenceHint: 'Ce montant ne sera réel qu’avec un prix local.',
     directCost:
       'Coût direct seulement, hors marge d’entreprise, livraison, terrain, honoraires et clôture non dessinée.',
