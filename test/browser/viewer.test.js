@@ -246,3 +246,16 @@ test('the viewer and its panels have no accessibility violations', async () => {
     await pressButton(page, 'Close');
   }
 });
+
+test('a tap just after a flick still reaches its control', async () => {
+  const page = await openViewer(webApp, createFinalizedTemplate('studio'));
+  const touchscreen = await createTouchscreen(page);
+  const furnitureSwitch = page.getByRole('switch', { name: 'Furniture' });
+  const { x, y, width, height } = await furnitureSwitch.boundingBox();
+
+  await touchscreen.flick([60, 400], [260, 400]);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await waitForScene(page);
+
+  expect(await furnitureSwitch.isChecked()).toBe(false);
+});

@@ -1,3 +1,5 @@
+const FRAME_SECONDS = 1 / 60;
+
 const interpolatePoint = ([x1, y1], [x2, y2], fraction) => [
   x1 + (x2 - x1) * fraction,
   y1 + (y2 - y1) * fraction,
@@ -6,9 +8,10 @@ const interpolatePoint = ([x1, y1], [x2, y2], fraction) => [
 /** Sends real touch events. Points are `[x, y]` in page pixels, one per finger. */
 export const createTouchscreen = async page => {
   const session = await page.context().newCDPSession(page);
-  const dispatchTouches = (type, points) =>
+  const dispatchTouches = (type, points, timestamp) =>
     session.send('Input.dispatchTouchEvent', {
       type,
+      timestamp,
       touchPoints: points.map(([x, y], id) => ({ x, y, id })),
     });
 
@@ -29,7 +32,31 @@ export const createTouchscreen = async page => {
     await release();
   };
 
+  /** Lifts the finger at speed. The timestamps keep that speed on a slow machine. */
+  const flick = async (start, end) => {
+    const types = [
+      'touchStart',
+      'touchMove',
+      'touchMove',
+      'touchMove',
+      'touchEnd',
+    ];
+    const startTime = Date.now() / 1000 - types.length * FRAME_SECONDS;
+    await Promise.all(
+      types.map((type, index) =>
+        dispatchTouches(
+          type,
+          type === 'touchEnd'
+            ? []
+            : [interpolatePoint(start, end, index / (types.length - 2))],
+          startTime + index * FRAME_SECONDS,
+        ),
+      ),
+    );
+  };
+
   return {
+    flick,
     press,
     move,
     release,
