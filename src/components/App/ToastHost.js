@@ -67,19 +67,32 @@ const Toast = ({ toast }) => {
   );
 };
 
-/** Toasts sit under the header, clear of the keyboard and of the bars at the bottom. */
+const ToastStack = ({ toasts, style }) => (
+  <View role="log" style={[styles.host, style]}>
+    {toasts.map(toast => (
+      <Toast key={toast.id} toast={toast} />
+    ))}
+  </View>
+);
+
+/**
+ * Messages sit under the header, clear of the keyboard and of the bars at the bottom. A toast with
+ * an action blocks taps, so it sits above the floating button, clear of a list's first row.
+ */
 const ToastHost = () => {
   const toasts = useToastStore(state => state.toasts);
   const insets = useSafeAreaInsets();
   return (
-    <View
-      role="log"
-      style={[styles.host, { top: insets.top + sizes.header + spacing.sm }]}
-    >
-      {toasts.map(toast => (
-        <Toast key={toast.id} toast={toast} />
-      ))}
-    </View>
+    <>
+      <ToastStack
+        toasts={toasts.filter(toast => !toast.onAction)}
+        style={{ top: insets.top + sizes.header + spacing.sm }}
+      />
+      <ToastStack
+        toasts={toasts.filter(toast => toast.onAction)}
+        style={{ bottom: insets.bottom + sizes.floatingButton + spacing.xxxl }}
+      />
+    </>
   );
 };
 

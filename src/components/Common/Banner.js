@@ -16,25 +16,28 @@ const Banner = ({
   style,
 }) => {
   const { background, foreground, icon: toneIcon } = TONES[tone];
-  const isNarrow = useIsNarrow();
+  const isStacked = useIsNarrow() && Boolean(onAction);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: palette[background] }, style]}
     >
       <Icon name={icon ?? toneIcon} color={foreground} />
-      <View style={[styles.content, !isNarrow && styles.row]}>
+      <View style={[styles.content, !isStacked && styles.row]}>
         <AppText
           variant="label"
           color={foreground}
-          style={[styles.message, !isNarrow && styles.content]}
+          style={[
+            styles.message,
+            isStacked ? styles.messageAbove : styles.content,
+          ]}
         >
           {message}
         </AppText>
         {onAction && (
           <Touchable
             onPress={onAction}
-            style={[styles.action, !isNarrow && styles.actionBeside]}
+            style={[styles.action, !isStacked && styles.actionBeside]}
           >
             <AppText
               variant="strong"
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { paddingVertical: spacing.md },
+  messageAbove: { paddingBottom: 0 },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -5,7 +5,13 @@ import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
-const Chip = ({ label, icon, isSelected = false, ...touchableProps }) => {
+const Chip = ({
+  label,
+  icon,
+  isSelected = false,
+  numberOfLines = 1,
+  ...touchableProps
+}) => {
   const color = isSelected ? 'textInverse' : 'textLabel';
   return (
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>
@@ -14,7 +20,7 @@ const Chip = ({ label, icon, isSelected = false, ...touchableProps }) => {
         <AppText
           variant="label"
           color={color}
-          numberOfLines={1}
+          numberOfLines={numberOfLines}
           style={styles.label}
         >
           {label}
@@ -30,6 +36,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.chipWidth,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xxs,
   },
   chip: {
     flexDirection: 'row',

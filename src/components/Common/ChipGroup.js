@@ -26,6 +26,7 @@ const ChipGroup = ({
           aria-checked={option.value === value}
           label={option.label}
           icon={option.icon}
+          numberOfLines={isScrollable ? 1 : 2}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

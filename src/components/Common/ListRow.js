@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../constants/theme.js';
+import { maxFontScales, sizes, spacing } from '../../constants/theme.js';
 import AppText from './AppText.js';
+import FontScaleLimit from './FontScaleLimit.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
@@ -31,7 +32,7 @@ const ListRow = ({
       {trailing === undefined && onPress ? (
         <Icon name="chevron-forward" color="textHint" />
       ) : (
-        trailing
+        <FontScaleLimit max={maxFontScales.bar}>{trailing}</FontScaleLimit>
       )}
     </>
   );
