@@ -7,7 +7,7 @@ export const SNAPSHOT_ASPECT = SNAPSHOT_SIZE.width / SNAPSHOT_SIZE.height;
 export const SNAPSHOT_JPEG_QUALITY = 0.75;
 
 // A PDF with this many snapshots stays under 1 MB.
-export const MAX_SNAPSHOT_COUNT = 8;
+export const MAX_SNAPSHOT_COUNT = 6;
 
 /** Returns the largest rectangle of a snapshot's shape, centred in a surface. */
 export const getSnapshotFrame = surface => {
