@@ -14,9 +14,16 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 
 /**
  * The scrim behind a sheet or dialog. `children` get the area between the status
- * bar and the keyboard. The scrim, Android's back button and Esc call `onRequestClose`.
+ * bar and the keyboard. The scrim calls `onRequestClose`; Android's back button and Esc call `onBack`.
  */
-const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
+const ModalLayer = ({
+  label,
+  onRequestClose,
+  onBack = onRequestClose,
+  onLayout,
+  style,
+  children,
+}) => {
   const insets = useSafeAreaInsets();
   return (
     <ModalWindow
@@ -25,7 +32,7 @@ const ModalLayer = ({ label, onRequestClose, onLayout, style, children }) => {
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       aria-label={label}
-      onRequestClose={onRequestClose}
+      onRequestClose={onBack}
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureRoot onAccessibilityEscape={onRequestClose} style={styles.scrim}>

@@ -90,6 +90,7 @@ const Sheet = ({
     <ModalLayer
       label={title}
       onRequestClose={requestClose}
+      onBack={onBack}
       onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
       style={styles.layer}
     >

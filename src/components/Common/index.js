@@ -11,6 +11,7 @@ export { default as ChipGroup } from './ChipGroup.js';
 export { default as CurrencyField } from './CurrencyField.js';
 export { default as Dialog } from './Dialog.js';
 export { default as FieldLabel } from './FieldLabel.js';
+export { default as FieldRow } from './FieldRow.js';
 export { default as FloatingButton } from './FloatingButton.js';
 export { default as FontScaleLimit } from './FontScaleLimit.js';
 export { default as FormSheet } from './FormSheet.js';

@@ -2,9 +2,8 @@
 import { getUnitLabel, LINE_KINDS } from '../../domain/estimate/index.js';
 import { LOTS, PRICE_UNITS } from '../../domain/project/enums.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
-import { Segments, SelectField, TextField } from '../Common/index.js';
+import { FieldRow, Segments, SelectField, TextField } from '../Common/index.js';
 import AmountRow from './AmountRow.js';
-import FieldRow from './FieldRow.js';
 import TintBox from './TintBox.js';
 
 export const FigureFields = ({ form, unit, priceCode, hasPrice = true }) => {

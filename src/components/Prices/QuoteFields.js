@@ -4,8 +4,7 @@ import {
 } from '../../domain/estimate/index.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
-import { Banner, ChipGroup, TextField } from '../Common/index.js';
-import FieldRow from '../Estimate/FieldRow.js';
+import { FieldRow, Banner, ChipGroup, TextField } from '../Common/index.js';
 import Note from '../Estimate/Note.js';
 
 /** The fields of a `useQuoteForm` form. */

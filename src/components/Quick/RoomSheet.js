@@ -13,13 +13,13 @@ import { useEstimate } from '../../hooks/useEstimate.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useRunEdit, useSubmitEdit } from '../../hooks/useSubmitEdit.js';
 import {
+  FieldRow,
   Button,
   ChipGroup,
   FormSheet,
   Segments,
   TextField,
 } from '../Common/index.js';
-import FieldRow from '../Estimate/FieldRow.js';
 import Note from '../Estimate/Note.js';
 
 const COUNT_RANGE = { min: 1, max: 20 };

@@ -10,7 +10,7 @@ import { chainEdits } from '../../../domain/plan/edits/document.js';
 import { ROTATION_RANGE } from '../../../domain/plan/ranges.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { Chip } from '../../Common/index.js';
-import FieldRow from '../FieldRow.js';
+import PlanFields from '../PlanFields.js';
 import { createCoordinateFields } from '../sizeFields.js';
 import ChipRow from './ChipRow.js';
 import PanelFrame from './PanelFrame.js';
@@ -56,7 +56,7 @@ const FurniturePanel = ({ element: piece }) => {
           onPress={() => form.applyChanges({ rotation: rotation + 90 })}
         />
       </ChipRow>
-      <FieldRow form={form} names={['x', 'y', 'rotation']} />
+      <PlanFields form={form} names={['x', 'y', 'rotation']} />
     </PanelFrame>
   );
 };

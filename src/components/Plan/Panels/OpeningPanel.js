@@ -10,7 +10,7 @@ import { getStartSideName } from '../../../domain/plan/wallGeometry.js';
 import { OPENING_TYPES } from '../../../domain/project/enums.js';
 import { getRoomName } from '../../../domain/project/names.js';
 import { Banner, Chip, Segments } from '../../Common/index.js';
-import FieldRow from '../FieldRow.js';
+import PlanFields from '../PlanFields.js';
 import {
   createLengthField,
   createOpeningFields,
@@ -51,7 +51,7 @@ const OpeningPanel = ({ element: opening }) => {
       {opening.problem && (
         <Banner tone="danger" message={t('plan:opening.doesNotFit')} />
       )}
-      <FieldRow
+      <PlanFields
         form={form}
         names={['width', 'height', 'clearOffset']}
         labels={{
@@ -76,7 +76,7 @@ const OpeningPanel = ({ element: opening }) => {
           />
         </ChipRow>
       )}
-      {type === 'window' && <FieldRow form={form} names={['sillHeight']} />}
+      {type === 'window' && <PlanFields form={form} names={['sillHeight']} />}
       <Segments
         isLabelHidden
         label={t('plan:fields.type')}
@@ -87,7 +87,7 @@ const OpeningPanel = ({ element: opening }) => {
         }
       />
       {type !== 'window' && (
-        <FieldRow
+        <PlanFields
           form={form}
           names={['sillHeight']}
           labels={{ sillHeight: t('plan:opening.threshold') }}

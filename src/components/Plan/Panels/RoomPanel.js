@@ -22,7 +22,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../Common/index.js';
-import FieldRow from '../FieldRow.js';
+import PlanFields from '../PlanFields.js';
 import { createLengthField, createOptions } from '../sizeFields.js';
 import { useEditorActions, useEditorContext } from '../usePlanEditor.js';
 import PanelFrame from './PanelFrame.js';
@@ -60,7 +60,7 @@ const RoomPanel = ({ element: room }) => {
         perimeter: formatLength(room.perimeter),
       })}
     >
-      <FieldRow
+      <PlanFields
         form={form}
         names={['width', 'depth']}
         labels={

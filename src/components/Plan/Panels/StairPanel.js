@@ -14,7 +14,7 @@ import {
 } from '../../../domain/plan/ranges.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { Banner, Chip } from '../../Common/index.js';
-import FieldRow from '../FieldRow.js';
+import PlanFields from '../PlanFields.js';
 import AddLevelSheet from '../Levels/AddLevelSheet.js';
 import { createCoordinateFields, createLengthField } from '../sizeFields.js';
 import { useEditorActions } from '../usePlanEditor.js';
@@ -77,7 +77,7 @@ const StairPanel = ({ element: stair }) => {
         going: formatLength(stair.going),
       })}
     >
-      <FieldRow form={form} names={['width', 'length', 'steps']} />
+      <PlanFields form={form} names={['width', 'length', 'steps']} />
       <ChipRow>
         <Chip
           icon="refresh"
@@ -92,7 +92,7 @@ const StairPanel = ({ element: stair }) => {
       </ChipRow>
       {isStairSteep(stair) && <Banner message={t('plan:stair.steep')} />}
       {!stair.toLevelId && <MissingLevelBanner />}
-      <FieldRow form={form} names={['x', 'y', 'rotation']} />
+      <PlanFields form={form} names={['x', 'y', 'rotation']} />
     </PanelFrame>
   );
 };

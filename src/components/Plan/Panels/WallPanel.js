@@ -17,7 +17,7 @@ import { getStartSideName } from '../../../domain/plan/wallGeometry.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { isRefusal } from '../../../utils/refusal.js';
 import { Chip, SectionTitle, SelectField } from '../../Common/index.js';
-import FieldRow from '../FieldRow.js';
+import PlanFields from '../PlanFields.js';
 import LengthSheet from '../LengthSheet.js';
 import {
   createCoordinateFields,
@@ -69,7 +69,7 @@ const WallPanel = ({ element: wall }) => {
           : t('plan:wall.summary', { area: formatArea(masonry.netArea) })
       }
     >
-      <FieldRow
+      <PlanFields
         form={form}
         names={isOpen ? ['length'] : ['length', 'thickness', 'height']}
       />
@@ -97,8 +97,8 @@ const WallPanel = ({ element: wall }) => {
         onChange={material => form.applyChanges({ material })}
       />
       <SectionTitle>{t('plan:wall.centreLine')}</SectionTitle>
-      <FieldRow form={form} names={['x1', 'y1']} />
-      <FieldRow form={form} names={['x2', 'y2']} />
+      <PlanFields form={form} names={['x1', 'y1']} />
+      <PlanFields form={form} names={['x2', 'y2']} />
       {isSplitting && (
         <LengthSheet
           title={t('plan:wall.splitTitle')}

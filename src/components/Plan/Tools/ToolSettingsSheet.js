@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useForm } from '../../../hooks/useForm.js';
 import { FormSheet, SelectField } from '../../Common/index.js';
-import FieldRow from '../FieldRow.js';
+import PlanFields from '../PlanFields.js';
 import {
   createMaterialOptions,
   createOpeningFields,
@@ -37,7 +37,7 @@ const ToolSettingsSheet = ({ name, onClose }) => {
 
   return (
     <FormSheet form={form} title={t(`plan:settings.${name}`)} onClose={onClose}>
-      <FieldRow form={form} names={FIELD_NAMES[name]} />
+      <PlanFields form={form} names={FIELD_NAMES[name]} />
       {name === 'wall' && (
         <SelectField
           label={t('plan:fields.material')}
