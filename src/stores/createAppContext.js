@@ -9,6 +9,9 @@ import { createProjectsStore } from './projectsStore.js';
 import { createSettingsStore } from './settingsStore.js';
 import { createToastStore } from './toastStore.js';
 
+// Garbage collection reads every row, so it waits until the launch is over.
+const COLLECTION_DELAY_MS = 5000;
+
 /** Builds the repositories and stores from the services that an entry point hands in. */
 export const createAppContext = platformServices => {
   const services = {
@@ -32,23 +35,25 @@ export const createAppContext = platformServices => {
     }
   });
 
+  let collectionTimer;
+
   /** Resolves when the first screen can render. The projects list reports a storage failure. */
   const start = async () => {
     await Promise.allSettled([
       stores.settings.getState().loadSettings(),
       stores.projects.getState().loadRows(),
     ]);
-    Promise.allSettled([
-      stores.account.getState().start(),
-      collectGarbage(services),
-    ]);
+    Promise.allSettled([stores.account.getState().start()]);
+    collectionTimer = setTimeout(
+      () => Promise.allSettled([collectGarbage(services)]),
+      COLLECTION_DELAY_MS,
+    );
   };
 
-  return {
-    services,
-    stores,
-    i18n,
-    start,
-    stop: stores.account.getState().stop,
+  const stop = () => {
+    clearTimeout(collectionTimer);
+    return stores.account.getState().stop();
   };
+
+  return { services, stores, i18n, start, stop };
 };
