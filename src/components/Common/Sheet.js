@@ -12,7 +12,7 @@ import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import AppText from './AppText.js';
 import BottomPanel from './BottomPanel';
-import Dialog from './Dialog.js';
+import DiscardDialog from './DiscardDialog.js';
 import FontScaleLimit from './FontScaleLimit.js';
 import IconButton from './IconButton.js';
 import ModalLayer from './ModalLayer.js';
@@ -104,12 +104,7 @@ const Sheet = ({
         )}
       </FontScaleLimit>
       {isConfirmingDiscard && (
-        <Dialog
-          isDestructive
-          title={t('common:discard.title')}
-          message={t('common:discard.message')}
-          cancelLabel={t('common:actions.keepEditing')}
-          confirmLabel={t('common:actions.discard')}
+        <DiscardDialog
           onCancel={() => setIsConfirmingDiscard(false)}
           onConfirm={onClose}
         />

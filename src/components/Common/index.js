@@ -10,6 +10,7 @@ export { default as Chip } from './Chip.js';
 export { default as ChipGroup } from './ChipGroup.js';
 export { default as CurrencyField } from './CurrencyField.js';
 export { default as Dialog } from './Dialog.js';
+export { default as DiscardDialog } from './DiscardDialog.js';
 export { default as FieldLabel } from './FieldLabel.js';
 export { default as FieldRow } from './FieldRow.js';
 export { default as FloatingButton } from './FloatingButton.js';
