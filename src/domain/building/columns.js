@@ -9,6 +9,7 @@ import {
   getSegmentDistance,
 } from '../geometry/segment.js';
 import { memoizeByObject } from './memoize.js';
+import { getWallDistance } from './getWallDistance.js';
 
 export const DEFAULT_COLUMN_SPACING = 4.5;
 
@@ -40,9 +41,6 @@ const groupIntoRuns = (walls, wallsById) => {
   });
   return runs;
 };
-
-const getWallDistance = (point, wall) =>
-  getSegmentDistance(point, wall.startJoin.point, wall.endJoin.point);
 
 const placeRunColumns = (run, maxSpacing) => {
   const [axis] = run;

@@ -6,6 +6,7 @@ export {
   getPosts,
 } from './columns.js';
 export { findRoomAt, getBuilding, getLevelPlan } from './getBuilding.js';
+export { getWallDistance } from './getWallDistance.js';
 export { MAX_JOIN_GAP, MIN_CROSSING_SINE } from './joins.js';
 export { getMasonry, getRoomWallArea } from './masonry.js';
 export { MAX_LEAF_WIDTH } from './openings.js';

@@ -2,7 +2,7 @@
  * The elements that can be selected. A selection is `{ type, id, point? }`, where
  * `type` is 'wall', 'opening', 'stair', 'room' or 'furniture'.
  */
-import { findRoomAt } from '../building/index.js';
+import { getWallDistance, findRoomAt } from '../building/index.js';
 import {
   getFurnitureOutline,
   getLevelFurniture,
@@ -20,7 +20,7 @@ import {
 } from './edits/document.js';
 import { deleteRoom } from './edits/rooms.js';
 import { moveWalls } from './edits/walls.js';
-import { getWallDistance, roundMetres } from './wallGeometry.js';
+import { roundMetres } from './wallGeometry.js';
 
 const findById = (items, id) => items.find(item => item.id === id);
 

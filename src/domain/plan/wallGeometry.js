@@ -5,7 +5,6 @@ import {
   createAxis,
   getAxisPoint,
   getLateralOffset,
-  getSegmentDistance,
   projectSegment,
 } from '../geometry/segment.js';
 
@@ -38,10 +37,6 @@ export const isParallel = (axis, otherAxis) =>
 /** True when `point` is on the infinite line of `axis`. */
 export const isOnLine = (point, axis, tolerance = TOLERANCE) =>
   Math.abs(getLateralOffset(axis, point)) <= tolerance;
-
-/** Returns the distance from `point` to the centre line of a building `wall`. */
-export const getWallDistance = (point, wall) =>
-  getSegmentDistance(point, wall.startJoin.point, wall.endJoin.point);
 
 export const listJoins = wall => [wall.startJoin, wall.endJoin];
 

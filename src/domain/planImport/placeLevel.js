@@ -1,7 +1,7 @@
 /** Decides which level an import becomes, and where it lies on the plan. */
 import { getBuilding } from '../building/index.js';
 import { getMidpoint, subtract } from '../geometry/point.js';
-import { linkStairs } from '../plan/edits/levels.js';
+import { linkStairs } from '../project/linkStairs.js';
 import { findAlignment } from './findAlignment.js';
 import { translateLevel } from './transformLevel.js';
 

@@ -1,4 +1,5 @@
 import { createProject } from '../project/entities.js';
+import { linkStairs } from '../project/linkStairs.js';
 import { buildLevel } from './buildLevel.js';
 import { bedroom5, bedroom6 } from './largeHouses.js';
 import { apartmentBlock, duplex, villa } from './multiStorey.js';
@@ -36,15 +37,6 @@ const numberBedrooms = (levels, dwellingCount) => {
       : room;
   return levels.map(level => ({ ...level, rooms: level.rooms.map(addNumber) }));
 };
-
-const linkStairs = levels =>
-  levels.map((level, index) => ({
-    ...level,
-    stairs: level.stairs.map(stair => ({
-      ...stair,
-      toLevelId: levels[index + 1].id,
-    })),
-  }));
 
 /** Returns the fields to pass to `createProject`, with new element ids on each call. */
 export const buildTemplateFields = templateId => {

@@ -2,6 +2,7 @@
 import { MAX_LEVEL_COUNT } from '../../../constants/limits.js';
 import { TOLERANCE } from '../../geometry/point.js';
 import { createLevel } from '../../project/entities.js';
+import { linkStairs } from '../../project/linkStairs.js';
 import { copyOuterWalls, copyWholeLevel } from './copyLevel.js';
 import { createRefusal } from './document.js';
 import { refitStair } from './stairs.js';
@@ -11,18 +12,6 @@ const CONTENT_GETTERS = {
   outerWalls: (project, level) => ({ fields: copyOuterWalls(level) }),
   copy: copyWholeLevel,
 };
-
-/** Points each stair at the level above it. */
-export const linkStairs = levels =>
-  levels.map((level, index) => {
-    const toLevelId = levels[index + 1]?.id ?? null;
-    return level.stairs.every(stair => stair.toLevelId === toLevelId)
-      ? level
-      : {
-          ...level,
-          stairs: level.stairs.map(stair => ({ ...stair, toLevelId })),
-        };
-  });
 
 /** Adds a top level from the document `sourceLevel`. `content` is 'empty', 'outerWalls' or 'copy'. */
 export const addLevel = (project, sourceLevel, content) => {

@@ -1,5 +1,6 @@
 /** Edits of one room. */
 import {
+  getWallDistance,
   findRoomAt,
   getLevelPlan,
   reconcileLevelRooms,
@@ -9,11 +10,7 @@ import { dot, getNormal, scale, TOLERANCE } from '../../geometry/point.js';
 import { getPolygonEdges, orientPolygon } from '../../geometry/polygon.js';
 import { getAxisPoint, getLateralOffset } from '../../geometry/segment.js';
 import { ROOM_SIZE_RANGE } from '../ranges.js';
-import {
-  getHalfThickness,
-  getWallDistance,
-  isParallel,
-} from '../wallGeometry.js';
+import { getHalfThickness, isParallel } from '../wallGeometry.js';
 import { addWalls } from './addWalls.js';
 import { hasNewCrossing } from './checkEdit.js';
 import {

@@ -1,8 +1,8 @@
+import { getWallDistance } from '../../building/index.js';
 import { doBoundsOverlap, getBounds } from '../../geometry/bounds.js';
 import { getDistance } from '../../geometry/point.js';
 import { measureDimension } from '../measures.js';
 import { findNearest } from '../snapping/tolerances.js';
-import { getWallDistance } from '../wallGeometry.js';
 
 const listDimensionTargets = dimensions =>
   dimensions.flatMap(dimension =>

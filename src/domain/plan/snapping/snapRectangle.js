@@ -5,13 +5,13 @@
  * A `line` is a wall across that coordinate: its centre `position`, its `half`
  * thickness, and the interval `from`, `to` that it covers on the other one.
  */
+import { getWallDistance } from '../../building/index.js';
 import { getMainDirection } from '../../drawing/getMainDirection.js';
 import { getBoundsCorners } from '../../geometry/bounds.js';
 import { maxBy } from '../../geometry/collections.js';
 import { fromFrame, toFrame } from '../../geometry/frame.js';
 import { TOLERANCE } from '../../geometry/point.js';
 import { getIntervalOverlap } from '../../geometry/segment.js';
-import { getWallDistance } from '../wallGeometry.js';
 import { findNearest, roundToStep } from './tolerances.js';
 
 const COORDINATE_INDEXES = [0, 1];

@@ -3,7 +3,11 @@
  * one that the Wall tool drew in the open and that bounds no room yet: once it
  * does, it moves out so that the drawn line is its inside face.
  */
-import { findRoomAt, getLevelPlan } from '../../building/index.js';
+import {
+  getWallDistance,
+  findRoomAt,
+  getLevelPlan,
+} from '../../building/index.js';
 import { TOLERANCE } from '../../geometry/point.js';
 import { getBoundaryDistance } from '../../geometry/polygon.js';
 import { getAxisPoint } from '../../geometry/segment.js';
@@ -12,7 +16,6 @@ import {
   getCosine,
   getHalfThickness,
   getSine,
-  getWallDistance,
   isOnLine,
   isParallel,
 } from '../wallGeometry.js';

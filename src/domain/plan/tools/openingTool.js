@@ -1,10 +1,10 @@
 /** The Door and Window tools. Each stroke adds one opening, so they are always 'idle'. */
+import { getWallDistance } from '../../building/index.js';
 import { getAxisOffset } from '../../geometry/segment.js';
 import { addItems, createRefusal, replaceLevel } from '../edits/document.js';
 import { createHungOpening } from '../edits/openings.js';
 import { snapOpeningOffset } from '../snapping/snapOpening.js';
 import { findNearest } from '../snapping/tolerances.js';
-import { getWallDistance } from '../wallGeometry.js';
 import { dragElement } from './dragElement.js';
 
 const findWallAt = ({ level, tolerances }, point) =>

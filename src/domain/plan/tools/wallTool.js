@@ -3,7 +3,11 @@
  * The chain ends when a wall lands on another.
  */
 import { WALL_LENGTH_RANGE } from '../../../constants/limits.js';
-import { getLevelPlan, MAX_JOIN_GAP } from '../../building/index.js';
+import {
+  getWallDistance,
+  getLevelPlan,
+  MAX_JOIN_GAP,
+} from '../../building/index.js';
 import { getBounds } from '../../geometry/bounds.js';
 import { add, getNormal, isSamePoint } from '../../geometry/point.js';
 import {
@@ -17,7 +21,7 @@ import { createRefusal, replaceLevel } from '../edits/document.js';
 import { moveCorner } from '../edits/moveCorner.js';
 import { measureAlongWall } from '../measures.js';
 import { snapPoint } from '../snapping/snapPoint.js';
-import { getWallDistance, isParallel, listCorners } from '../wallGeometry.js';
+import { isParallel, listCorners } from '../wallGeometry.js';
 import {
   classifyWalls,
   getEndInset,
