@@ -2,17 +2,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import AppText from './AppText.js';
+import { BUTTON_VARIANTS } from './buttonVariants.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
-
-const VARIANTS = {
-  primary: { background: 'brand', foreground: 'textInverse' },
-  secondary: { background: 'brandTint', foreground: 'brandOnTint' },
-  neutral: { background: 'surfaceMuted', foreground: 'textLabel' },
-  danger: { background: 'danger', foreground: 'textInverse' },
-  dangerTint: { background: 'dangerTint', foreground: 'danger' },
-  text: { background: 'transparent', foreground: 'brandOnTint' },
-};
 
 const Button = ({
   label,
@@ -23,7 +15,7 @@ const Button = ({
   style,
   ...touchableProps
 }) => {
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}

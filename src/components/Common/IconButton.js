@@ -1,19 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { palette, radii, sizes } from '../../constants/theme.js';
+import { BUTTON_VARIANTS } from './buttonVariants.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
-
-const VARIANTS = {
-  plain: { background: 'transparent', foreground: 'textLabel' },
-  inverse: { background: 'transparent', foreground: 'textInverse' },
-  surface: { background: 'surface', foreground: 'textLabel' },
-  tint: { background: 'brandTint', foreground: 'brandOnTint' },
-  primary: { background: 'brand', foreground: 'textInverse' },
-  header: { background: 'headerButton', foreground: 'textInverse' },
-  overlay: { background: 'overlayButton', foreground: 'textInverse' },
-  danger: { background: 'dangerTint', foreground: 'danger' },
-};
 
 /** A round button. `label` is its accessible name. */
 const IconButton = ({
@@ -23,7 +13,7 @@ const IconButton = ({
   style,
   ...touchableProps
 }) => {
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}

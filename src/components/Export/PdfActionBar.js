@@ -67,7 +67,7 @@ const PdfActionBar = ({ options, fileExport, hasPreviewButton }) => {
         )}
         {canShare && sharing.downloadFile && (
           <IconButton
-            variant="tint"
+            variant="secondary"
             icon="download-outline"
             label={t('documents:screen.downloadPdf')}
             disabled={isEmpty || isBuilding}

@@ -66,14 +66,14 @@ const Pager = ({ pages }) => {
           onPress={() => setIsZoomed(!isZoomed)}
         />
         <IconButton
-          variant="tint"
+          variant="secondary"
           icon="chevron-back"
           label={t('documents:preview.previous')}
           disabled={index === 0}
           onPress={() => setRequestedIndex(index - 1)}
         />
         <IconButton
-          variant="tint"
+          variant="secondary"
           icon="chevron-forward"
           label={t('documents:preview.next')}
           disabled={index === pages.length - 1}

@@ -171,7 +171,7 @@ const CropStep = () => {
           )}
         </AppText>
         <IconButton
-          variant="tint"
+          variant="secondary"
           icon="arrow-undo-outline"
           label={t('planImport:crop.reset')}
           disabled={isSameCrop(job.crop, fullCrop)}

@@ -11,7 +11,7 @@ import {
 } from '../../constants/theme.js';
 import { IconButton } from '../Common/index.js';
 import PanZoomView from '../Plan/Canvas/PanZoomView.js';
-import { ZOOM_FACTOR } from '../Plan/Tools/ViewControls.js';
+import ZoomButtons from '../Plan/Tools/ZoomButtons.js';
 
 // A drag that starts nearer to the side would be taken for Android's back gesture.
 const MARGIN = spacing.xxxl;
@@ -46,16 +46,7 @@ const ImportCanvas = ({ viewport, bounds, fitKey, ...panZoomProps }) => {
         {...panZoomProps}
       />
       <View style={styles.buttons}>
-        <IconButton
-          icon="remove"
-          label={t('plan:view.zoomOut')}
-          onPress={() => controls.moveBy(1 / ZOOM_FACTOR)}
-        />
-        <IconButton
-          icon="add"
-          label={t('plan:view.zoomIn')}
-          onPress={() => controls.moveBy(ZOOM_FACTOR)}
-        />
+        <ZoomButtons controls={controls} />
         <IconButton
           icon="scan-outline"
           label={t('plan:view.fit')}

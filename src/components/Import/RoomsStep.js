@@ -87,7 +87,7 @@ const RoomPrompt = ({ level }) => {
           </AppText>
         </View>
         <IconButton
-          variant="tint"
+          variant="secondary"
           icon="chevron-back"
           label={t('planImport:rooms.previous')}
           disabled={roomIndex === 0}

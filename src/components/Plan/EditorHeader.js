@@ -56,7 +56,7 @@ const EditorHeader = ({ onNavigate }) => {
               key={routeName}
               icon={icon}
               label={t(`plan:destinations.${routeName}`)}
-              variant="tint"
+              variant="secondary"
               onPress={() => onNavigate(routeName)}
               style={styles.destination}
             />

@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { scale } from '../../domain/geometry/point.js';
 import { DIRECTIONS_BY_KEY } from './arrowKeys.js';
 import { TYPED_INPUT_ID } from './Tools/InlineField.js';
-import { ZOOM_FACTOR } from './Tools/ViewControls.js';
+import { ZOOM_FACTOR } from './Tools/ZoomButtons.js';
 import { useEditorContext, useEditorStore } from './usePlanEditor.js';
 
 const TOOL_NAMES_BY_KEY = {

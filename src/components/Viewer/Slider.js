@@ -69,7 +69,7 @@ const Slider = ({
       </View>
       <View style={styles.row}>
         <IconButton
-          variant="tint"
+          variant="secondary"
           icon="remove"
           label={t('viewer:slider.decrease', { label })}
           disabled={value <= range.min}
@@ -94,7 +94,7 @@ const Slider = ({
           </View>
         </GestureDetector>
         <IconButton
-          variant="tint"
+          variant="secondary"
           icon="add"
           label={t('viewer:slider.increase', { label })}
           disabled={value >= range.max}

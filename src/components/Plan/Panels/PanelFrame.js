@@ -34,7 +34,7 @@ const PanelFrame = ({ title, summary, form, children }) => {
         </View>
         <IconButton
           icon="trash-outline"
-          variant="danger"
+          variant="dangerTint"
           label={t('common:actions.delete')}
           onPress={deleteSelection}
         />

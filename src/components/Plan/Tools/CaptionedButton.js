@@ -7,13 +7,8 @@ import {
   sizes,
   spacing,
 } from '../../../constants/theme.js';
+import { BUTTON_VARIANTS } from '../../Common/buttonVariants.js';
 import { AppText, Icon, Touchable } from '../../Common/index.js';
-
-const VARIANTS = {
-  plain: { background: 'transparent', foreground: 'textLabel' },
-  tint: { background: 'brandTint', foreground: 'brandOnTint' },
-  selected: { background: 'brand', foreground: 'textInverse' },
-};
 
 /** An icon over its name. */
 const CaptionedButton = ({
@@ -23,7 +18,7 @@ const CaptionedButton = ({
   style,
   ...touchableProps
 }) => {
-  const { background, foreground } = VARIANTS[variant];
+  const { background, foreground } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}

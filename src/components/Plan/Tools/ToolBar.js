@@ -38,7 +38,7 @@ const ToolBar = ({ toolNames, style }) => {
           aria-checked={name === activeName}
           icon={TOOL_ICONS[name]}
           label={t(`plan:tools.${name}`)}
-          variant={name === activeName ? 'selected' : 'plain'}
+          variant={name === activeName ? 'primary' : 'plain'}
           onPress={() => setTool(name)}
           style={styles.tool}
         />

@@ -6,8 +6,7 @@ import { palette, radii, shadows, sizes } from '../../../constants/theme.js';
 import { IconButton } from '../../Common/index.js';
 import { useEditorActions, useEditorState } from '../usePlanEditor.js';
 import { hasToolChips } from './ToolChips.js';
-
-export const ZOOM_FACTOR = 1.5;
+import ZoomButtons from './ZoomButtons.js';
 
 const ViewControls = ({ controls, hasFurniture, onFit }) => {
   const { t } = useTranslation();
@@ -29,20 +28,7 @@ const ViewControls = ({ controls, hasFurniture, onFit }) => {
           onPress={() => setFurnitureShown(!isFurnitureShown)}
         />
       )}
-      {hasSpace && (
-        <>
-          <IconButton
-            icon="remove"
-            label={t('plan:view.zoomOut')}
-            onPress={() => controls.moveBy(1 / ZOOM_FACTOR)}
-          />
-          <IconButton
-            icon="add"
-            label={t('plan:view.zoomIn')}
-            onPress={() => controls.moveBy(ZOOM_FACTOR)}
-          />
-        </>
-      )}
+      {hasSpace && <ZoomButtons controls={controls} />}
       <IconButton
         icon="scan-outline"
         label={t('plan:view.fit')}

@@ -64,7 +64,7 @@ const WallLengthInput = () => {
           variant={
             form.isValid && isSamePoint(direction, nextDirection)
               ? 'primary'
-              : 'tint'
+              : 'secondary'
           }
           onPress={() => drawTowards(direction)}
         />
