@@ -1,10 +1,12 @@
 /** Drives the plan editor's store with no screen, over the real undo history. Points are in metres. */
-import { findRoomAt } from '../../src/domain/building/index.js';
+import {
+  getWallDistance,
+  findRoomAt,
+} from '../../src/domain/building/index.js';
 import { maxBy } from '../../src/domain/geometry/collections.js';
 import { interpolate } from '../../src/domain/geometry/point.js';
 import { getEditorContext } from '../../src/domain/plan/editorContext.js';
 import { createLevelEdit } from '../../src/domain/plan/edits/document.js';
-import { getWallDistance } from '../../src/domain/plan/wallGeometry.js';
 import { createProjectRepository } from '../../src/services/storage/projectRepository.js';
 import { createOpenProjectStore } from '../../src/stores/openProjectStore.js';
 import { createPlanEditorStore } from '../../src/stores/planEditorStore.js';
