@@ -88,6 +88,7 @@ export const canvasSizes = {
   markerRadius: 5,
   highlightMargin: 2,
   fingerRadius: 48,
+  touchRingRadius: 36,
   dragThreshold: 8,
   overscan: 160,
 };

@@ -23,6 +23,8 @@ const Touchable = ({
       // On phones TouchableOpacity does not forward `role`.
       accessibilityRole={role}
       activeOpacity={opacities.pressed}
+      // As on phones. react-native-web would wait 50 ms, and then fade.
+      delayPressIn={0}
       disabled={disabled}
       onPress={() => onPress()}
       onKeyDownCapture={handleKeyDown}

@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import MouseInput from './MouseInput';
+import TouchRing from './TouchRing.js';
 import { useCanvasGesture } from './useCanvasGesture.js';
 import { getBaseScale } from './viewportMath.js';
 
@@ -18,7 +19,7 @@ const PanZoomSurface = ({ viewport, label, testID, handlers, children }) => {
     (handlerName, pointer) => handlersRef.current[handlerName]?.(pointer),
     [],
   );
-  const gesture = useCanvasGesture(viewport, emit, testID);
+  const { gesture, touchState } = useCanvasGesture(viewport, emit, testID);
 
   const liveStyle = useAnimatedStyle(() => ({
     transform: [
@@ -53,6 +54,7 @@ const PanZoomSurface = ({ viewport, label, testID, handlers, children }) => {
               {children}
             </View>
           </Animated.View>
+          <TouchRing touchState={touchState} />
         </View>
       </GestureDetector>
     </MouseInput>

@@ -42,7 +42,7 @@ export const useCanvasGesture = ({ live, controls }, emit, testId) => {
   const touchState = useSharedValue({ phase: 'idle', strokeId: 0 });
   const panStrokeId = useSharedValue(0);
 
-  return useMemo(() => {
+  const gesture = useMemo(() => {
     const { settle, repaint, scaleRange } = controls;
     const emitForStroke = (handlerName, pointer, strokeId) => {
       if (emit(handlerName, pointer) === true) {
@@ -112,7 +112,11 @@ export const useCanvasGesture = ({ live, controls }, emit, testId) => {
         'worklet';
         const { phase, strokeId } = touchState.get();
         if (event.allTouches.length === event.changedTouches.length) {
-          update({ strokeId: strokeId + 1, firstViewport: live.get() });
+          update({
+            strokeId: strokeId + 1,
+            firstViewport: live.get(),
+            isTouch: event.pointerType !== MOUSE,
+          });
           manager.activate();
         } else if (phase !== 'navigate') {
           send('onCancel', event);
@@ -159,4 +163,6 @@ export const useCanvasGesture = ({ live, controls }, emit, testId) => {
         finish('onCancel', event);
       });
   }, [live, controls, emit, testId, touchState, panStrokeId]);
+
+  return { gesture, touchState };
 };
