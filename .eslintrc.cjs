@@ -54,6 +54,9 @@ module.exports = {
     'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     'no-bitwise': 'off',
     'no-console': 'error',
+    // The React Compiler would cache what an impure render reads.
+    'react-hooks/globals': 'error',
+    'react-hooks/purity': 'error',
     'react-native/no-color-literals': 'error',
   },
   overrides: [

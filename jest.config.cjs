@@ -19,8 +19,14 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const APP_SCRIPT_PATTERN = '^(?!.*/node_modules/).*/(src/.*|App)\\.js$';
+
 const createPlatformProject = platform => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = transform[SCRIPT_PATTERN];
+  // Metro sets this from `experiments.reactCompiler` in app.json.
+  const caller = { ...options.caller, supportsReactCompiler: true };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -31,7 +37,10 @@ const createPlatformProject = platform => {
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native/setup.js'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      [APP_SCRIPT_PATTERN]: [transformer, { ...options, caller }],
+      '\\.mjs$': [transformer, options],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     ],
