@@ -19,7 +19,11 @@ const AccountScreen = () => {
   const { t } = useTranslation();
   const { backend } = useServices();
   const status = useAccountStore(state => state.status);
-  const header = <ScreenHeader title={t('account:title')} />;
+  const header = (
+    <ScreenHeader title={t('account:title')}>
+      {status === 'signedIn' && <AccountSummary />}
+    </ScreenHeader>
+  );
 
   if (!backend.serverUrl) {
     return (
@@ -39,7 +43,6 @@ const AccountScreen = () => {
         {(status === 'signedOut' || status === 'expired') && <SignInPanel />}
         {status === 'signedIn' && (
           <>
-            <AccountSummary />
             <OtherAccountProjects />
             <SyncPanel />
             <PageLinks />

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { spacing } from '../../constants/theme.js';
+import { sizes, spacing } from '../../constants/theme.js';
 import { useAccountStore } from '../../hooks/useAppContext.js';
-import { AppText, Badge, Card } from '../Common/index.js';
+import { AppText, Badge } from '../Common/index.js';
 import IconDisc from './IconDisc.js';
 import { getSyncSummaryKey } from './syncSummary.js';
 
@@ -17,16 +17,23 @@ const BADGES = {
   current: { tone: 'success', icon: 'cloud-done-outline' },
 };
 
+/** The hero of the blue header. It is one row on a short screen. */
 const AccountSummary = () => {
   const { t } = useTranslation();
   const { account, sync } = useAccountStore();
   const summaryKey = getSyncSummaryKey({ account, sync });
+  const isTall = useWindowDimensions().height > sizes.sheetWidth;
 
   return (
-    <Card style={styles.card}>
+    <View style={[styles.hero, !isTall && styles.row]}>
       <IconDisc icon="person" />
-      <View style={styles.details}>
-        <AppText variant="subheading" style={styles.email}>
+      <View style={[styles.details, isTall && styles.centered]}>
+        <AppText
+          variant="subheading"
+          color="textInverse"
+          align={isTall ? 'center' : 'left'}
+          style={styles.email}
+        >
           {account.email}
         </AppText>
         <Badge
@@ -34,13 +41,20 @@ const AccountSummary = () => {
           {...BADGES[summaryKey]}
         />
       </View>
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
-  details: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  hero: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', paddingBottom: 0 },
+  details: {
+    maxWidth: '100%',
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+  },
+  centered: { alignItems: 'center' },
   email: { maxWidth: '100%' },
 });
 
