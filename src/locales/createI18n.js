@@ -16,6 +16,9 @@ export const createI18n = language => {
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
+    // Naming the separators stops i18next from testing whether each key is a sentence.
+    nsSeparator: ':',
+    keySeparator: '.',
     resources: { en, fr },
     initAsync: false,
     // React, the PDF and the spreadsheet all treat strings as text.

@@ -1,8 +1,8 @@
 import { useContext } from 'react';
 import { Text } from 'react-native';
 
-import { palette, typography } from '../../constants/theme.js';
 import { MaxFontScaleContext } from './FontScaleLimit.js';
+import { colorStyles, variantStyles } from './textStyles.js';
 
 /** `variant` is a key of `typography`, and `color` a key of `palette`. */
 const AppText = ({
@@ -17,8 +17,9 @@ const AppText = ({
     <Text
       maxFontSizeMultiplier={maxFontScale}
       style={[
-        typography[variant],
-        { color: palette[color], textAlign: align },
+        variantStyles[variant],
+        colorStyles[color],
+        align && { textAlign: align },
         style,
       ]}
       {...textProps}
