@@ -1,4 +1,5 @@
 /** Horizontal regions of a building level. Each is computed on request, so a drag pays only for what it draws. */
+import { doBoundsOverlap, getBounds } from '../geometry/bounds.js';
 import {
   flattenRingTree,
   intersectRegions,
@@ -40,28 +41,32 @@ export const getWallSection = memoizeByObject(level => {
   return subtractRings(getWallRings(level), gaps);
 });
 
-const subtractVoids = (regions, voids) => {
-  const remainder =
-    voids.length > 0
-      ? subtractRegions(
-          regions,
-          voids.map(outline => createRegion(outline)),
-        )
-      : regions;
-  return measureRegions(remainder);
-};
+/** Clipping against the others would make a large level quadratic in its rooms. */
+const findNearbyRegions = (regions, bounds) =>
+  regions.filter(({ outer }) => doBoundsOverlap(getBounds(outer), bounds));
+
+const subtractVoids = (regions, voids) =>
+  measureRegions(voids.length > 0 ? subtractRegions(regions, voids) : regions);
+
+const toRegions = outlines => outlines.map(outline => createRegion(outline));
+
+const subtractFromRoom = (room, outlines) =>
+  subtractVoids(
+    [room.region],
+    findNearbyRegions(toRegions(outlines), room.bounds),
+  );
 
 /** Returns the slab that the level stands on: its footprint less the stairs from below. */
 export const getSlab = memoizeByObject(level =>
-  subtractVoids(level.footprint.regions, level.stairVoids),
+  subtractVoids(level.footprint.regions, toRegions(level.stairVoids)),
 );
 
 export const getRoomFloor = (level, room) =>
-  subtractVoids([room.region], level.stairVoids);
+  subtractFromRoom(room, level.stairVoids);
 
 export const getRoomCeiling = (level, room) =>
-  subtractVoids(
-    [room.region],
+  subtractFromRoom(
+    room,
     level.stairs.filter(stair => stair.toLevelId).map(stair => stair.outline),
   );
 
@@ -69,7 +74,12 @@ export const getRoomCeiling = (level, room) =>
 export const getSoffitArea = (building, level, room) => {
   const levelAbove = building.levels[level.index + 1];
   return levelAbove
-    ? getTotalArea(intersectRegions([room.region], getSlab(levelAbove).regions))
+    ? getTotalArea(
+        intersectRegions(
+          [room.region],
+          findNearbyRegions(getSlab(levelAbove).regions, room.bounds),
+        ),
+      )
     : 0;
 };
 

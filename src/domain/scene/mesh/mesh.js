@@ -41,15 +41,23 @@ export const createMatteSurfaces = hexColorsByName =>
     ]),
   );
 
+const INITIAL_VERTEX_CAPACITY = 1024;
+
+const growArray = array => {
+  const grownArray = new Float32Array(2 * array.length);
+  grownArray.set(array);
+  return grownArray;
+};
+
 export const getBatch = (mesh, material) => {
   if (!mesh.has(material)) {
     mesh.set(material, {
       material,
       textureSize: TEXTURES[material]?.size,
       vertexCount: 0,
-      positions: [],
-      normals: [],
-      colors: [],
+      positions: new Float32Array(3 * INITIAL_VERTEX_CAPACITY),
+      normals: new Float32Array(3 * INITIAL_VERTEX_CAPACITY),
+      colors: new Float32Array(4 * INITIAL_VERTEX_CAPACITY),
       uvs: [],
       indices: [],
     });
@@ -73,9 +81,24 @@ const addUv = ({ uvs, textureSize }, x, y, z, normal) => {
 };
 
 export const addVertex = (batch, x, y, z, normal, color) => {
-  batch.positions.push(x, z, y);
-  batch.normals.push(normal[0], normal[2], normal[1]);
-  batch.colors.push(color[0], color[1], color[2], color[3]);
+  const offset = 3 * batch.vertexCount;
+  const colorOffset = 4 * batch.vertexCount;
+  if (offset === batch.positions.length) {
+    batch.positions = growArray(batch.positions);
+    batch.normals = growArray(batch.normals);
+    batch.colors = growArray(batch.colors);
+  }
+  const { positions, normals, colors } = batch;
+  positions[offset] = x;
+  positions[offset + 1] = z;
+  positions[offset + 2] = y;
+  normals[offset] = normal[0];
+  normals[offset + 1] = normal[2];
+  normals[offset + 2] = normal[1];
+  colors[colorOffset] = color[0];
+  colors[colorOffset + 1] = color[1];
+  colors[colorOffset + 2] = color[2];
+  colors[colorOffset + 3] = color[3];
   if (batch.textureSize) {
     addUv(batch, x, y, z, normal);
   }
@@ -104,9 +127,9 @@ export const buildBatches = addShapes => {
   addShapes(mesh);
   return Array.from(mesh.values(), batch => ({
     material: batch.material,
-    positions: new Float32Array(batch.positions),
-    normals: new Float32Array(batch.normals),
-    colors: new Float32Array(batch.colors),
+    positions: batch.positions.slice(0, 3 * batch.vertexCount),
+    normals: batch.normals.slice(0, 3 * batch.vertexCount),
+    colors: batch.colors.slice(0, 4 * batch.vertexCount),
     uvs: new Float32Array(batch.uvs),
     indices: new Uint32Array(batch.indices),
   }));
