@@ -135,4 +135,4 @@ export const shadows = {
 
 export const opacities = { pressed: 0.7, disabled: 0.45 };
 
-export const durations = { sheet: 200 };
+export const durations = { sheet: 200, pressOut: 100 };

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 
 import { useOpenProjectStore } from './useAppContext.js';
 
@@ -8,3 +8,16 @@ export const ProjectContext = createContext(null);
 export const useProject = () => useContext(ProjectContext);
 
 export const useApplyEdit = () => useOpenProjectStore(state => state.applyEdit);
+
+/** The latest project whose estimate is up to date. It follows a plan edit or an Undo by one frame. */
+export const useEstimatedProject = () => {
+  const project = useProject();
+  const isEstimatePending = useOpenProjectStore(
+    state => state.isEstimatePending,
+  );
+  const [estimatedProject, setEstimatedProject] = useState(project);
+  if (!isEstimatePending && project !== estimatedProject) {
+    setEstimatedProject(project);
+  }
+  return estimatedProject;
+};

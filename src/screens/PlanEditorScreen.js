@@ -9,7 +9,7 @@ const PlanEditorScreen = () => {
   return (
     <PlanEditorProvider
       project={project}
-      applyEdit={applyEdit}
+      applyEdit={edit => applyEdit(edit, { defersEstimate: true })}
       undo={undo}
       redo={redo}
       initialToolName={project.levels[0].walls.length > 0 ? 'select' : 'room'}

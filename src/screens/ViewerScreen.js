@@ -1,9 +1,8 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  LoadingState,
   MessageState,
   Screen,
   ScreenHeader,
@@ -18,12 +17,7 @@ const ViewerScreen = ({ navigation, route }) => {
   const project = useProject();
   const [hasRendererFailed, setHasRendererFailed] = useState(false);
   const isEmpty = !hasVisibleBuilding(project);
-  // A large house takes seconds to build, so the screen opens before the scene does.
-  const hasOpened = useDeferredValue(true, false);
 
-  if (!hasOpened) {
-    return <LoadingState />;
-  }
   if (!isEmpty && !hasRendererFailed) {
     // The user may have gone back already while the snapshot was being saved.
     const returnToCaller = () => navigation.isFocused() && navigation.goBack();

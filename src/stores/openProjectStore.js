@@ -1,14 +1,28 @@
 import { createStore } from 'zustand/vanilla';
 
-import { finalizeEdit } from '../domain/editing/finalizeEdit.js';
+import { reconcileEdit } from '../domain/editing/finalizeEdit.js';
 import { isUndoableEdit, restoreVersion } from '../domain/editing/undoScope.js';
-import { checkDocumentSize } from '../domain/project/checkDocumentSize.js';
+import { refreshEstimate } from '../domain/estimate/refreshEstimate.js';
+import {
+  checkDocumentSize,
+  isFarBelowSizeLimit,
+} from '../domain/project/checkDocumentSize.js';
 import { isNewerFormat } from '../domain/project/entities.js';
 import { createSaveQueue } from '../services/storage/saveQueue.js';
+import { runAfterPaint } from '../utils/afterPaint.js';
 import { isRefusal } from '../utils/refusal.js';
 
 const MAX_UNDO_STEPS = 200;
 const EMPTY_HISTORY = { undoStack: [], redoStack: [] };
+
+/** Returns the changes that an edit makes to the history. */
+const recordEdit = (undoStack, project, editedProject) =>
+  isUndoableEdit(project, editedProject)
+    ? {
+        undoStack: [...undoStack, project].slice(-MAX_UNDO_STEPS),
+        redoStack: [],
+      }
+    : {};
 
 const getStoredStatus = storedProject => {
   if (!storedProject || storedProject.row.deleted) {
@@ -27,14 +41,32 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       projectRepository,
       onSettled: saveError => set({ saveError }),
     });
-    guardUnload?.(saveQueue.hasUnsavedDocuments);
 
     const commitProject = (project, history) => {
       saveQueue.enqueue(project);
-      set({ project, ...history });
+      set({ project, isEstimatePending: false, ...history });
     };
 
+    /** Must precede anything that replaces the project, or asks whether it is saved. */
+    const finishPendingEdit = () => {
+      if (get().isEstimatePending) {
+        commitProject(refreshEstimate(get().project));
+      }
+    };
+
+    /** The estimate takes most of an edit's time, so the house is painted first. */
+    const commitAfterPaint = (project, history) => {
+      set({ project, isEstimatePending: true, ...history });
+      runAfterPaint(finishPendingEdit);
+    };
+
+    guardUnload?.(() => {
+      finishPendingEdit();
+      return saveQueue.hasUnsavedDocuments();
+    });
+
     const loadStoredProject = async projectId => {
+      finishPendingEdit();
       const projectBeforeLoad = get().project;
       const storedProject = await projectRepository.loadProject(projectId);
       // The user has opened another project, or edited this one, during the load.
@@ -58,19 +90,24 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
     const queueLoad = projectId => {
       lastLoad = lastLoad
         .then(() => loadStoredProject(projectId))
-        .catch(
-          () =>
-            get().projectId === projectId &&
-            set({ status: 'failed', project: null }),
-        );
+        .catch(() => {
+          if (get().projectId === projectId) {
+            finishPendingEdit();
+            set({ status: 'failed', project: null });
+          }
+        });
       return lastLoad;
     };
 
     projectRepository.subscribe(changes => {
-      const { projectId, status } = get();
+      const { projectId, status, isEstimatePending } = get();
       const change = changes.findLast(({ id }) => id === projectId);
       // An unsaved edit is written over the change, which becomes a conflict copy.
-      if (!change || saveQueue.getUnsavedDocument(projectId)) {
+      if (
+        !change ||
+        isEstimatePending ||
+        saveQueue.getUnsavedDocument(projectId)
+      ) {
         return;
       }
       const isSameVersion =
@@ -84,10 +121,13 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       projectId: null,
       status: 'loading',
       project: null,
+      /** True for the frame in which `project` has a new house, but not yet its estimate. */
+      isEstimatePending: false,
       saveError: null,
       ...EMPTY_HISTORY,
 
       openProject: async projectId => {
+        finishPendingEdit();
         if (get().projectId === projectId && get().status === 'ready') {
           return;
         }
@@ -106,29 +146,35 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       /**
        * Applies and saves `edit(project)`, as one undo step if it changes the house.
        * Returns the new project, or the Refusal that left the project unchanged.
+       * With `defersEstimate`, that project's estimate may not be refreshed yet.
        */
-      applyEdit: (edit, { clearsHistory = false } = {}) => {
+      applyEdit: (
+        edit,
+        { clearsHistory = false, defersEstimate = false } = {},
+      ) => {
         const { project, undoStack } = get();
         const editedProject = edit(project);
         if (isRefusal(editedProject) || editedProject === project) {
           return editedProject;
         }
-        const result = checkDocumentSize(finalizeEdit(project, editedProject));
-        if (isRefusal(result)) {
-          return result;
+        const history = clearsHistory
+          ? EMPTY_HISTORY
+          : recordEdit(undoStack, project, editedProject);
+        const reconciledProject = reconcileEdit(project, editedProject);
+        if (defersEstimate && isFarBelowSizeLimit(reconciledProject)) {
+          commitAfterPaint(reconciledProject, history);
+          return reconciledProject;
         }
-        const history = isUndoableEdit(project, editedProject)
-          ? {
-              undoStack: [...undoStack, project].slice(-MAX_UNDO_STEPS),
-              redoStack: [],
-            }
-          : {};
-        commitProject(result, clearsHistory ? EMPTY_HISTORY : history);
+        const result = checkDocumentSize(refreshEstimate(reconciledProject));
+        if (!isRefusal(result)) {
+          commitProject(result, history);
+        }
         return result;
       },
 
       /** Saves top-level `changes` that undo must not revert, such as remembered export choices. */
       updateWithoutHistory: changes => {
+        finishPendingEdit();
         const { project, undoStack, redoStack } = get();
         const applyChanges = version => ({ ...version, ...changes });
         commitProject(applyChanges(project), {
@@ -140,7 +186,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       undo: () => {
         const { project, undoStack, redoStack } = get();
         if (undoStack.length > 0) {
-          commitProject(restoreVersion(project, undoStack.at(-1)), {
+          commitAfterPaint(restoreVersion(project, undoStack.at(-1)), {
             undoStack: undoStack.slice(0, -1),
             redoStack: [...redoStack, project],
           });
@@ -150,7 +196,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       redo: () => {
         const { project, undoStack, redoStack } = get();
         if (redoStack.length > 0) {
-          commitProject(restoreVersion(project, redoStack.at(-1)), {
+          commitAfterPaint(restoreVersion(project, redoStack.at(-1)), {
             undoStack: [...undoStack, project],
             redoStack: redoStack.slice(0, -1),
           });
@@ -158,6 +204,9 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       },
 
       /** Retries failed saves. Resolves to whether every edit is stored. */
-      flushSaves: saveQueue.flush,
+      flushSaves: () => {
+        finishPendingEdit();
+        return saveQueue.flush();
+      },
     };
   });

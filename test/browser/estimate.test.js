@@ -1,7 +1,11 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
-import { createProjectInApp, pressButton } from '../support/browser/actions.js';
+import {
+  createProjectInApp,
+  pressButton,
+  pressControl,
+} from '../support/browser/actions.js';
 import {
   addLineInApp,
   addQuickRoomInApp,
@@ -136,7 +140,7 @@ test('acceptance 6: lots of 1000 and 3000 with 10% contingency total 4400, share
     description: 'Roof',
     unitPrice: 3000,
   });
-  await page.getByRole('tab', { name: 'Where the money goes' }).click();
+  await pressControl(page.getByRole('tab', { name: 'Where the money goes' }));
   expect(await readFigures(page, 'Grand total')).toBe('$4,400.00');
   expect(await readFigures(page, 'Masonry')).toBe('25%, $1,000.00');
   expect(await readFigures(page, 'Roofing')).toBe('75%, $3,000.00');

@@ -1,7 +1,11 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
-import { pressButton, waitForText } from '../support/browser/actions.js';
+import {
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../support/browser/actions.js';
 import { readFigures } from '../support/browser/estimateActions.js';
 import {
   downloadFile,
@@ -128,16 +132,16 @@ test('the choice of content survives a reload', async () => {
 
 test('the preview on a wide screen follows the choices', async () => {
   const page = await openScreen('export', { device: DESKTOP });
-  await page.getByRole('switch', { name: 'Fold margin' }).click();
+  await pressControl(page.getByRole('switch', { name: 'Fold margin' }));
   await waitForText(page, 'Margin (15%)');
-  await page.getByRole('switch', { name: 'Show prices' }).click();
+  await pressControl(page.getByRole('switch', { name: 'Show prices' }));
   await waitForText(page, 'Request for quotation');
   expect(await page.getByText('Margin (15%)').count()).toBe(0);
 });
 
 test('a copy that shows the margin is named apart', async () => {
   const page = await openScreen('export');
-  await page.getByRole('switch', { name: 'Fold margin' }).click();
+  await pressControl(page.getByRole('switch', { name: 'Fold margin' }));
   expect((await downloadFile(page, /^Spreadsheet/)).name).toBe(
     'Plot 4 5 our house - Cost prices.xlsx',
   );

@@ -7,6 +7,7 @@ import {
   createProjectInApp,
   findText,
   pressButton,
+  pressControl,
 } from '../support/browser/actions.js';
 import {
   chooseAndCrop,
@@ -202,10 +203,10 @@ test('a confirmed import stores its room names, wall height, roof and underlay',
   await pressButton(page, 'Continue');
   await page.getByLabel('Name (optional)').fill('Parlour');
   await pressButton(page, 'Next room');
-  await page.getByRole('radio', { name: 'Kitchen' }).click();
+  await pressControl(page.getByRole('radio', { name: 'Kitchen' }));
   await pressButton(page, 'Continue');
   await page.getByLabel('Wall height').fill('2,7');
-  await page.getByRole('radio', { name: 'Gable' }).click();
+  await pressControl(page.getByRole('radio', { name: 'Gable' }));
   await pressButton(page, 'Confirm and open the plan');
   await page.waitForURL(/\/plan/);
   await page.getByTestId('plan-underlay').waitFor();
@@ -236,9 +237,9 @@ test('Back from the editor skips the finished import', async () => {
 test('a window can be switched to a door in the review', async () => {
   const page = await openReview();
   await selectOnPlan(page, WINDOW_POINT);
-  await findPanel(page)
-    .getByRole('radio', { name: 'Door', exact: true })
-    .click();
+  await pressControl(
+    findPanel(page).getByRole('radio', { name: 'Door', exact: true }),
+  );
   await closePanel(page);
   const [level] = await confirmAndBuild(page);
   expect(level.openings.map(({ type }) => type).sort()).toEqual([

@@ -1,7 +1,11 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
-import { pressButton, waitForText } from '../support/browser/actions.js';
+import {
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../support/browser/actions.js';
 import { waitForStep } from '../support/browser/importActions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
 import { DESKTOP } from '../support/browser/webApp.js';
@@ -99,7 +103,7 @@ test("the browser's Back button works after a reload", async () => {
 test("the page's language and title follow the app's language", async () => {
   const page = await openPath('/settings');
 
-  await page.getByRole('radio', { name: 'Français' }).click();
+  await pressControl(page.getByRole('radio', { name: 'Français' }));
   await page.locator('html[lang="fr"]').waitFor();
 
   expect(await page.title()).toBe('Réglages · Lintel');

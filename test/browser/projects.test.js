@@ -4,6 +4,7 @@ import { expect } from 'expect';
 import {
   createProjectInApp,
   pressButton,
+  pressControl,
   waitForText,
 } from '../support/browser/actions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
@@ -97,7 +98,7 @@ test('a second tab shows a change made in the first', async () => {
 
 test('the chosen language survives a reload', async () => {
   const page = await webApp.openPage({ path: '/settings' });
-  await page.getByRole('radio', { name: 'Français' }).click();
+  await pressControl(page.getByRole('radio', { name: 'Français' }));
   await pressButton(page, 'Retour');
   await waitForText(page, 'Aucun projet');
   await page.goto('/settings');

@@ -37,6 +37,18 @@ test('an empty plan says what to do next', async () => {
   expect(screen.getByRole('button', { name: 'Go to the plan' })).toBeVisible();
 });
 
+test('until its first frame the viewer says that it is building, and takes no snapshot', async () => {
+  await renderApp({
+    project: createFinalizedTemplate('studio'),
+    routeName: 'Viewer',
+  });
+
+  expect(await screen.findByText('Building your house…')).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: 'Take a snapshot' }),
+  ).toBeDisabled();
+});
+
 test('the house is drawn with the calls that expo-gl implements', async () => {
   await openViewer('villa');
 

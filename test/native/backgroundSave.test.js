@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getPriceItem } from '../../src/domain/estimate/index.js';
 import { typeInField } from '../support/native/estimateActions.js';
@@ -32,4 +32,21 @@ test('an edit whose save failed is stored on going to the background', async () 
   await enterBackground();
 
   expect(await readCementPrice()).toBe(12);
+});
+
+test('a choice that still waits for its frame is stored on going to the background', async () => {
+  const { readProject } = await renderApp({
+    project: createFinalizedTemplate('studio'),
+    routeName: 'BuildingMethod',
+  });
+  const option = await screen.findByRole('radio', { name: 'Flat' });
+  const requestFrame = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation(() => 0);
+  fireEvent.press(option);
+
+  await enterBackground();
+
+  requestFrame.mockRestore();
+  expect((await readProject()).roof.type).toBe('flat');
 });

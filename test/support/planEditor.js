@@ -10,8 +10,12 @@ import { createLevelEdit } from '../../src/domain/plan/edits/document.js';
 import { createProjectRepository } from '../../src/services/storage/projectRepository.js';
 import { createOpenProjectStore } from '../../src/stores/openProjectStore.js';
 import { createPlanEditorStore } from '../../src/stores/planEditorStore.js';
+import { flushAfterPaintTasks } from '../../src/utils/afterPaint.js';
+import { installAnimationFrames } from './animationFrames.js';
 import { createMemoryServices } from './memoryServices.js';
 import { createFinalizedProject } from './storedProjects.js';
+
+installAnimationFrames();
 
 export const MOUSE = { metresPerPixel: 0.01, isTouch: false };
 export const FINGER = { metresPerPixel: 1 / 30, isTouch: true };
@@ -23,6 +27,11 @@ export const UP = [0, -1];
 
 export const roundToMillimetre = value => Math.round(value * 1000) / 1000 + 0;
 
+const withFlush = action => () => {
+  action();
+  flushAfterPaintTasks();
+};
+
 export const openEditor = (
   project = createFinalizedProject(),
   device = MOUSE,
@@ -33,8 +42,11 @@ export const openEditor = (
   projectStore.setState({ projectId: project.id, project, status: 'ready' });
   const refusalKeys = [];
   const getProject = () => projectStore.getState().project;
+  const { applyEdit, undo, redo } = projectStore.getState();
   const store = createPlanEditorStore({
-    ...projectStore.getState(),
+    applyEdit,
+    undo: withFlush(undo),
+    redo: withFlush(redo),
     getProject,
   });
   store.subscribe(({ refusal }, previous) => {

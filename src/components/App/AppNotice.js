@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOpenProjectStore, useServices } from '../../hooks/useAppContext.js';
 import { useDescribeError } from '../../hooks/useDescribeError.js';
+import { flushAfterPaintTasks } from '../../utils/afterPaint.js';
 import { Banner } from '../Common/index.js';
 
 /** The strip under every screen that reports a failed save, or a waiting update of the web app. */
@@ -24,9 +25,10 @@ const AppNotice = () => {
 
   // The system may end a background app, and the user may have freed space while away.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () =>
-      flushSaves(),
-    );
+    const subscription = AppState.addEventListener('change', () => {
+      flushAfterPaintTasks();
+      flushSaves();
+    });
     return () => subscription.remove();
   }, [flushSaves]);
 

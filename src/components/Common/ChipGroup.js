@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme.js';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice.js';
 import Chip from './Chip.js';
 import FieldLabel from './FieldLabel.js';
 
@@ -13,6 +14,7 @@ const ChipGroup = ({
   value,
   onChange,
 }) => {
+  const [shownValue, choose] = useOptimisticChoice(value, onChange);
   const chips = (
     <View
       role="radiogroup"
@@ -23,12 +25,12 @@ const ChipGroup = ({
         <Chip
           key={option.value}
           role="radio"
-          aria-checked={option.value === value}
+          aria-checked={option.value === shownValue}
           label={option.label}
           icon={option.icon}
           numberOfLines={isScrollable ? 1 : 2}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          isSelected={option.value === shownValue}
+          onPress={() => choose(option.value)}
         />
       ))}
     </View>

@@ -7,6 +7,7 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme.js';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice.js';
 import AppText from './AppText.js';
 import FieldLabel from './FieldLabel.js';
 import Touchable from './Touchable.js';
@@ -20,44 +21,47 @@ const Segments = ({
   value,
   onChange,
   style,
-}) => (
-  <View style={[styles.field, style]}>
-    {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
-    <View
-      role={isTabs ? 'tablist' : 'radiogroup'}
-      aria-label={label}
-      style={styles.track}
-    >
-      {options.map(option => {
-        const isSelected = option.value === value;
-        const roleProps = isTabs
-          ? { role: 'tab', 'aria-selected': isSelected }
-          : { role: 'radio', 'aria-checked': isSelected };
-        return (
-          <Touchable
-            key={option.value}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              option.label.includes(' ') && styles.shrinkable,
-              isSelected && styles.selected,
-            ]}
-            {...roleProps}
-          >
-            <AppText
-              variant="strong"
-              align="center"
-              maxFontSizeMultiplier={maxFontScales.bar}
-              color={isSelected ? 'textInverse' : 'brandOnTint'}
+}) => {
+  const [shownValue, choose] = useOptimisticChoice(value, onChange);
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+      <View
+        role={isTabs ? 'tablist' : 'radiogroup'}
+        aria-label={label}
+        style={styles.track}
+      >
+        {options.map(option => {
+          const isSelected = option.value === shownValue;
+          const roleProps = isTabs
+            ? { role: 'tab', 'aria-selected': isSelected }
+            : { role: 'radio', 'aria-checked': isSelected };
+          return (
+            <Touchable
+              key={option.value}
+              onPress={() => choose(option.value)}
+              style={[
+                styles.segment,
+                option.label.includes(' ') && styles.shrinkable,
+                isSelected && styles.selected,
+              ]}
+              {...roleProps}
             >
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+              <AppText
+                variant="strong"
+                align="center"
+                maxFontSizeMultiplier={maxFontScales.bar}
+                color={isSelected ? 'textInverse' : 'brandOnTint'}
+              >
+                {option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },

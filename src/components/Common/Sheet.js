@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import AppText from './AppText.js';
 import BottomPanel from './BottomPanel';
@@ -24,11 +25,15 @@ const TOP_GAP = spacing.xxl;
  * A modal sheet, centred on wide screens. It shows while it is mounted.
  * `footer` stays visible under the scrolling `children`. With `isDirty`,
  * dismissing it asks first.
+ *
+ * The scrim is painted before the panel renders, except with `hasAutoFocus`:
+ * Safari opens the keyboard only for a field that is focused during the tap.
  */
 const Sheet = ({
   title,
   footer,
   isDirty = false,
+  hasAutoFocus = false,
   onBack,
   onClose,
   children,
@@ -36,7 +41,8 @@ const Sheet = ({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const headingRef = useHeadingFocus(title);
+  const isPanelShown = useValueAfterPaint(true, false) || hasAutoFocus;
+  const headingRef = useHeadingFocus(title, isPanelShown);
   const [availableHeight, setAvailableHeight] = useState(
     useWindowDimensions().height,
   );
@@ -94,15 +100,17 @@ const Sheet = ({
       onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
       style={styles.layer}
     >
-      <FontScaleLimit>
-        {isWide ? (
-          <View style={styles.centeredPanel}>{content}</View>
-        ) : (
-          <BottomPanel isDismissible={!isDirty} onClose={onClose}>
-            {content}
-          </BottomPanel>
-        )}
-      </FontScaleLimit>
+      {isPanelShown && (
+        <FontScaleLimit>
+          {isWide ? (
+            <View style={styles.centeredPanel}>{content}</View>
+          ) : (
+            <BottomPanel isDismissible={!isDirty} onClose={onClose}>
+              {content}
+            </BottomPanel>
+          )}
+        </FontScaleLimit>
+      )}
       {isConfirmingDiscard && (
         <DiscardDialog
           onCancel={() => setIsConfirmingDiscard(false)}

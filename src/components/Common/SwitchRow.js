@@ -1,22 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice.js';
 import ListRow from './ListRow.js';
 
 /** The whole row is the switch, so that its target is larger than a thumb. */
-const SwitchRow = ({ value, onChange, ...rowProps }) => (
-  <ListRow
-    role="switch"
-    aria-checked={value}
-    onPress={() => onChange(!value)}
-    trailing={
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
-    }
-    {...rowProps}
-  />
-);
+const SwitchRow = ({ value, onChange, ...rowProps }) => {
+  const [isOn, choose] = useOptimisticChoice(value, onChange);
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={isOn}
+      onPress={() => choose(!isOn)}
+      trailing={
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
+      }
+      {...rowProps}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   track: {

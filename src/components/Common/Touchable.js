@@ -1,6 +1,7 @@
 import { StyleSheet, TouchableOpacity } from 'react-native';
 
-import { opacities } from '../../constants/theme.js';
+import { durations, opacities } from '../../constants/theme.js';
+import { flushAfterPaintTasks } from '../../utils/afterPaint.js';
 
 /** The base of every pressable control. */
 const Touchable = ({
@@ -25,7 +26,11 @@ const Touchable = ({
       activeOpacity={opacities.pressed}
       // As on phones. react-native-web would wait 50 ms, and then fade.
       delayPressIn={0}
+      // The control stays dim while `onPress` runs, and the fade does not compete with it.
+      delayPressOut={durations.pressOut}
       disabled={disabled}
+      // The previous tap takes effect, and renders, before this one does.
+      onPressIn={flushAfterPaintTasks}
       onPress={() => onPress()}
       onKeyDownCapture={handleKeyDown}
       style={[style, disabled && styles.disabled]}

@@ -5,6 +5,7 @@ import { palette, sizes, spacing } from '../../constants/theme.js';
 import { groupLines, presentLine } from '../../domain/estimate/index.js';
 import { useDeferredRows } from '../../hooks/useDeferredRows.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice.js';
 import {
   AppText,
   Card,
@@ -54,6 +55,9 @@ const LotLines = ({ lines, excludedLines, onEditLine }) => {
 
 const LotCard = ({ lot, isOpen, onToggle, onEditLine }) => {
   const { project, summary, t, formatter } = useEstimate();
+  const [isShownOpen, chooseOpen] = useOptimisticChoice(isOpen, isChosenOpen =>
+    onToggle(lot, isChosenOpen),
+  );
   const name = t(`common:lots.${lot}`);
   const { lines, subtotal, sharePct } =
     summary.lots.find(entry => entry.lot === lot) ?? EMPTY_LOT;
@@ -71,8 +75,8 @@ const LotCard = ({ lot, isOpen, onToggle, onEditLine }) => {
   return (
     <Card isFlush role="region" aria-label={name}>
       <Touchable
-        aria-expanded={isOpen}
-        onPress={() => onToggle(lot, !isOpen)}
+        aria-expanded={isShownOpen}
+        onPress={() => chooseOpen(!isShownOpen)}
         style={styles.header}
       >
         <LotMarker lot={lot} />
@@ -89,7 +93,7 @@ const LotCard = ({ lot, isOpen, onToggle, onEditLine }) => {
           </View>
         </View>
         <Icon
-          name={isOpen ? 'chevron-up' : 'chevron-down'}
+          name={isShownOpen ? 'chevron-up' : 'chevron-down'}
           size={sizes.iconSmall}
           color="textHint"
         />

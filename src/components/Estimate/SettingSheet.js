@@ -23,6 +23,7 @@ const SettingSheet = ({
   });
   return (
     <FormSheet
+      hasAutoFocus
       form={form}
       title={label}
       onClose={onClose}

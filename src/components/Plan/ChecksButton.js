@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import { checkPlan } from '../../domain/plan/checks/index.js';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint.js';
 import { AppText, Icon, Sheet, Touchable } from '../Common/index.js';
 import { TONES } from '../Common/tones.js';
 import CheckList from './CheckList.js';
@@ -11,7 +12,9 @@ import { useEditorContext } from './usePlanEditor.js';
 
 const ChecksButton = () => {
   const { t } = useTranslation();
-  const count = checkPlan(useEditorContext().project).length;
+  // The checks follow an edit, so that the plan is painted first.
+  const project = useValueAfterPaint(useEditorContext().project);
+  const count = checkPlan(project).length;
   const [isOpen, setIsOpen] = useState(false);
   const { background, foreground, icon } =
     TONES[count > 0 ? 'warning' : 'success'];

@@ -29,6 +29,7 @@ const LengthSheet = ({
 
   return (
     <FormSheet
+      hasAutoFocus
       form={form}
       title={title}
       submitLabel={submitLabel}

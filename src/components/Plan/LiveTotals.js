@@ -7,6 +7,7 @@ import { getBuilding } from '../../domain/building/index.js';
 import { summarizeEstimate } from '../../domain/estimate/summarizeEstimate.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { useEstimatedProject } from '../../hooks/useProject.js';
 import { AppText } from '../Common/index.js';
 import { useEditorContext, useEditorState } from './usePlanEditor.js';
 
@@ -33,11 +34,12 @@ const LiveTotals = () => {
   const floorArea = useEditorState(
     ({ preview }) => getBuilding(preview?.project ?? project).floorArea,
   );
-  const { grandTotal, isReferencePriced } = summarizeEstimate(project);
+  const estimatedProject = useEstimatedProject();
+  const { grandTotal, isReferencePriced } = summarizeEstimate(estimatedProject);
   const isMarked = isReferencePriced && grandTotal > 0;
   const isNarrow = useIsNarrow();
   const figureVariant = isNarrow ? 'strong' : 'subheading';
-  const costChange = useCostChange(project);
+  const costChange = useCostChange(estimatedProject);
   const changeText = `${costChange > 0 ? '+' : '−'}${formatMoney(Math.abs(costChange))}`;
 
   return (

@@ -10,6 +10,7 @@ import {
 } from '../../constants/theme.js';
 import { TOOL_NAMES } from '../../domain/plan/tools/index.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint.js';
 import { FontScaleLimit } from '../Common/index.js';
 import PlanCanvas from './Canvas/PlanCanvas.js';
 import { usePlanViewport } from './Canvas/usePlanViewport.js';
@@ -19,7 +20,7 @@ import SelectionSheet from './Panels/SelectionSheet.js';
 import RefusalNotice from './RefusalNotice.js';
 import ToolDock from './Tools/ToolDock.js';
 import ViewControls from './Tools/ViewControls.js';
-import { useEditorContext } from './usePlanEditor.js';
+import { EditorContext, useEditorContext } from './usePlanEditor.js';
 
 const useMeasuredHeight = () => {
   const [height, setHeight] = useState(0);
@@ -27,6 +28,15 @@ const useMeasuredHeight = () => {
   const handleLayout = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setHeight(layout.height);
   return [height, handleLayout];
+};
+
+/** The editor's context, with a new selection one paint late, so that the canvas highlights it before its panel renders. */
+const usePanelContext = () => {
+  const context = useEditorContext();
+  const paintedContext = useValueAfterPaint(context);
+  return paintedContext.selection?.id === context.selection?.id
+    ? context
+    : paintedContext;
 };
 
 /**
@@ -44,7 +54,8 @@ const PlanWorkspace = ({
   topBar,
   overview,
 }) => {
-  const { selection } = useEditorContext();
+  const panelContext = usePanelContext();
+  const { selection } = panelContext;
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -55,7 +66,12 @@ const PlanWorkspace = ({
   const bottomInset = isAboveBar ? 0 : insets.bottom;
   const isPanelAtSide = isWide || (width > height && width > sizes.sheetWidth);
   const hasSheet = Boolean(selection) && !isPanelAtSide;
-  const sideContent = selection ? <SelectionPanel /> : isWide && overview;
+  const panel = (
+    <EditorContext value={panelContext}>
+      <SelectionPanel />
+    </EditorContext>
+  );
+  const sideContent = selection ? panel : isWide && overview;
   const isLandscapePhone = isPanelAtSide && height < sizes.sheetWidth;
   // On a phone, the dock and the selection panel together would hide the plan.
   const hasDock = !selection || (isPanelAtSide && !isLandscapePhone);
@@ -88,7 +104,9 @@ const PlanWorkspace = ({
               availableHeight={viewport.size?.height ?? height}
               bottomInset={bottomInset}
               onLayout={handleSheetLayout}
-            />
+            >
+              {panel}
+            </SelectionSheet>
           )}
           {hasDock && (
             <View

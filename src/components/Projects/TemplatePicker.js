@@ -7,6 +7,7 @@ import { getTemplatePreview } from '../../domain/editing/getTemplatePreview.js';
 import { TEMPLATES } from '../../domain/templates/index.js';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice.js';
 import { AppText, FieldLabel, Icon, Touchable } from '../Common/index.js';
 import Thumbnail from '../Drawing/Thumbnail.js';
 
@@ -47,6 +48,7 @@ const TemplateOption = memo(
 
 const TemplatePicker = ({ value, onChange, unitSystem }) => {
   const { t } = useTranslation();
+  const [shownValue, choose] = useOptimisticChoice(value, onChange);
   const [previews, setPreviews] = useState([]);
 
   // One template per task keeps the sheet responsive while the plans are built.
@@ -74,8 +76,8 @@ const TemplatePicker = ({ value, onChange, unitSystem }) => {
             templateId={id}
             preview={previews[index]}
             unitSystem={unitSystem}
-            isSelected={id === value}
-            onSelect={onChange}
+            isSelected={id === shownValue}
+            onSelect={choose}
           />
         ))}
       </View>

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { viewerSizes } from '../../constants/sceneTheme.js';
 import { palette, radii, sizes } from '../../constants/theme.js';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice.js';
 import { FieldLabel, Touchable } from '../Common/index.js';
 
 /** One choice among `colors`, an object from each colour's key to its value. */
 const ColorSwatches = ({ colors, value, onChange }) => {
   const { t } = useTranslation();
+  const [shownValue, choose] = useOptimisticChoice(value, onChange);
   return (
     <View>
       <FieldLabel>
         {t('viewer:finishes.chosenColor', {
-          name: t(`viewer:colors.${value}`),
+          name: t(`viewer:colors.${shownValue}`),
         })}
       </FieldLabel>
       <View
@@ -24,10 +26,10 @@ const ColorSwatches = ({ colors, value, onChange }) => {
           <Touchable
             key={key}
             role="radio"
-            aria-checked={key === value}
+            aria-checked={key === shownValue}
             aria-label={t(`viewer:colors.${key}`)}
-            onPress={() => onChange(key)}
-            style={[styles.ring, key === value && styles.selected]}
+            onPress={() => choose(key)}
+            style={[styles.ring, key === shownValue && styles.selected]}
           >
             <View style={[styles.swatch, { backgroundColor }]} />
           </Touchable>

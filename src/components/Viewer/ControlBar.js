@@ -14,12 +14,18 @@ import {
   spacing,
 } from '../../constants/theme.js';
 import { VIEWS } from '../../domain/scene/createSceneBuilder.js';
+import { useOptimisticChoice } from '../../hooks/useOptimisticChoice.js';
 import { useProject } from '../../hooks/useProject.js';
 import { useToast } from '../../hooks/useToast.js';
 import { AppText, Badge, Icon, Segments, Touchable } from '../Common/index.js';
 
-const ToolButton = ({ icon, label, badge, ...touchableProps }) => (
-  <Touchable aria-label={label} style={styles.tool} {...touchableProps}>
+const ToolButton = ({ icon, label, badge, isOpen, ...touchableProps }) => (
+  <Touchable
+    aria-label={label}
+    aria-expanded={isOpen}
+    style={[styles.tool, isOpen && styles.openTool]}
+    {...touchableProps}
+  >
     <View>
       <Icon name={icon} color="textInverse" />
       <View style={styles.badge}>{badge}</View>
@@ -35,13 +41,27 @@ const ToolButton = ({ icon, label, badge, ...touchableProps }) => (
   </Touchable>
 );
 
-const ControlBar = ({ viewer, isCapturing, onOpen, onTakeSnapshot }) => {
+const ControlBar = ({
+  viewer,
+  openTool,
+  isCapturing,
+  onOpen,
+  onTakeSnapshot,
+}) => {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { snapshots, furniture } = useProject();
   const snapshotCount = snapshots.length;
   const hasFurniture = viewer.hasFurniture && furniture.length > 0;
 
+  const [shownTool, chooseTool] = useOptimisticChoice(openTool, onOpen);
+
+  const getToolProps = tool => ({
+    label: t(`viewer:${tool}.title`),
+    isOpen: tool === shownTool,
+    disabled: !viewer.hasPicture,
+    onPress: () => chooseTool(tool === shownTool ? null : tool),
+  });
   const toggleFurniture = () =>
     furniture.length > 0
       ? viewer.setHasFurniture(!hasFurniture)
@@ -63,17 +83,17 @@ const ControlBar = ({ viewer, isCapturing, onOpen, onTakeSnapshot }) => {
       <View style={[styles.group, styles.tools]}>
         <ToolButton
           icon={House}
-          label={t('viewer:roof.title')}
-          onPress={() => onOpen('roof')}
+
+          {...getToolProps('roof')}
         />
         <ToolButton
           icon={PaintRoller}
-          label={t('viewer:finishes.title')}
-          onPress={() => onOpen('finishes')}
+
+          {...getToolProps('finishes')}
         />
         <Touchable
           aria-label={t('viewer:snapshots.take')}
-          disabled={isCapturing}
+          disabled={isCapturing || !viewer.hasPicture}
           onPress={onTakeSnapshot}
           style={styles.shutter}
         >
@@ -97,7 +117,7 @@ const ControlBar = ({ viewer, isCapturing, onOpen, onTakeSnapshot }) => {
         />
         <ToolButton
           icon="images-outline"
-          label={t('viewer:snapshots.title')}
+
           badge={
             snapshotCount > 0 && (
               <Badge
@@ -107,7 +127,7 @@ const ControlBar = ({ viewer, isCapturing, onOpen, onTakeSnapshot }) => {
               />
             )
           }
-          onPress={() => onOpen('snapshots')}
+          {...getToolProps('snapshots')}
         />
       </View>
     </View>
@@ -139,6 +159,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     backgroundColor: palette.overlayButton,
   },
+  openTool: { borderRadius: radii.md, backgroundColor: palette.brand },
   tool: {
     flex: 1,
     minHeight: sizes.floatingButton,

@@ -51,7 +51,7 @@ const FinishOptions = ({ viewer }) => {
   const { t } = useTranslation();
   const project = useProject();
   const runEdit = useRunEdit();
-  const { building } = viewer.scene;
+  const { building } = viewer;
   const [surface, setSurface] = useState(
     viewer.view === 'overview' ? 'facade' : 'wall',
   );

@@ -43,7 +43,7 @@ const HouseViewer = ({ onSnapshotSaved, onRendererError }) => {
 
   const closeTool = useCallback(() => setOpenTool(null), []);
   const showTool = tool => {
-    setOpenTool(tool === openTool ? null : tool);
+    setOpenTool(tool);
     if (tool === 'roof') {
       viewer.setView('overview');
     }
@@ -66,13 +66,14 @@ const HouseViewer = ({ onSnapshotSaved, onRendererError }) => {
   return (
     <View role="main" style={[styles.viewer, isLandscape && styles.landscape]}>
       <StatusBar barStyle="dark-content" />
-      {frame && (
+      {frame && viewer.scene && (
         <SceneSurface
           canvasRef={canvasRef}
           gestureRef={lookGestureRef}
           scene={viewer.scene}
           controller={viewer.controller}
           frame={frame}
+          onFirstFrame={viewer.handleFirstFrame}
           onError={onRendererError}
         />
       )}
@@ -88,6 +89,7 @@ const HouseViewer = ({ onSnapshotSaved, onRendererError }) => {
         {!isCompact && (
           <ControlBar
             viewer={viewer}
+            openTool={openTool}
             isCapturing={isCapturing}
             onOpen={showTool}
             onTakeSnapshot={takeSnapshot}

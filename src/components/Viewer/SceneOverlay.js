@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme.js';
 import { getLevelName, getRoomName } from '../../domain/project/names.js';
-import { ChipGroup } from '../Common/index.js';
+import { ChipGroup, LoadingState } from '../Common/index.js';
 import Joystick from './Joystick.js';
 import OverlayLabel from './OverlayLabel.js';
 import TopBar from './TopBar.js';
 import { getPointerKind } from './useDesktopInput';
 
-const WalkerLocation = ({ viewer: { controller, scene } }) => {
+const WalkerLocation = ({ viewer: { controller, building } }) => {
   const { t } = useTranslation();
   const location = useSyncExternalStore(
     controller.subscribe,
     controller.getLocation,
   );
-  const { levels } = scene.building;
+  const { levels } = building;
   const level = levels[location?.levelIndex];
   if (!level) {
     return null;
@@ -60,8 +60,16 @@ const SceneOverlay = ({
 }) => {
   const { t } = useTranslation();
   const { view, controller } = viewer;
-  const { levels } = viewer.scene.building;
+  const { levels } = viewer.building;
 
+  if (!viewer.hasPicture) {
+    return (
+      <View onLayout={onLayout} style={styles.overlay}>
+        <TopBar />
+        <LoadingState message={t('viewer:building')} />
+      </View>
+    );
+  }
   return (
     <View onLayout={onLayout} style={styles.overlay}>
       <TopBar onResetView={controller.reset} />

@@ -16,6 +16,7 @@ const SceneSurface = ({
   scene,
   controller,
   frame,
+  onFirstFrame,
   onError,
 }) => {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ const SceneSurface = ({
           scene={scene}
           controller={controller}
           frame={frame}
+          onFirstFrame={onFirstFrame}
         />
       </RendererBoundary>
       <GestureDetector gesture={gesture}>

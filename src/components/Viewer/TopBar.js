@@ -56,6 +56,7 @@ const TopBar = ({ onResetView }) => {
         variant="overlay"
         icon="scan"
         label={t('viewer:resetView')}
+        disabled={!onResetView}
         onPress={onResetView}
       />
     </View>

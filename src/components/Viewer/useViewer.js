@@ -1,46 +1,36 @@
-import { useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 
+import { getBuilding } from '../../domain/building/index.js';
 import { createCameraController } from '../../domain/scene/camera/createCameraController.js';
-import { createWalkSpace } from '../../domain/scene/camera/walk.js';
-import { createSceneBuilder } from '../../domain/scene/createSceneBuilder.js';
+import { useScene } from './useScene.js';
 
 /** What the viewer shows of `project`, and its camera. `frame` is the area clear of controls, or null before layout. */
 export const useViewer = (project, frame) => {
-  const [getScene] = useState(createSceneBuilder);
   const [controller] = useState(createCameraController);
   const [view, setView] = useState('overview');
   const [chosenLevelIndex, setLevelIndex] = useState(0);
   const [hasFurniture, setHasFurniture] = useState(true);
   const [roofPreview, setRoofPreview] = useState(null);
   const levelIndex = Math.min(chosenLevelIndex, project.levels.length - 1);
+  const [hasPicture, setHasPicture] = useState(false);
 
-  // The controls show a choice at once, and the scene follows in a later render.
+  // Furniture is half of the triangles and is hardly seen from outside, so it waits for the first picture.
+  const isFurnished = hasFurniture && hasPicture;
   const choices = useMemo(
-    () => ({ view, levelIndex, hasFurniture }),
-    [view, levelIndex, hasFurniture],
+    () => ({ view, levelIndex, hasFurniture: isFurnished }),
+    [view, levelIndex, isFurnished],
   );
-  const sceneOptions = useDeferredValue(choices);
-
-  const scene = useMemo(
+  const shownProject = useMemo(
     () =>
-      getScene(
-        roofPreview
-          ? { ...project, roof: { ...project.roof, ...roofPreview } }
-          : project,
-        sceneOptions,
-      ),
-    [getScene, project, roofPreview, sceneOptions],
+      roofPreview
+        ? { ...project, roof: { ...project.roof, ...roofPreview } }
+        : project,
+    [project, roofPreview],
   );
-  const walkSpace = useMemo(
-    () =>
-      sceneOptions.view === 'eyeLevel'
-        ? createWalkSpace(project, sceneOptions.hasFurniture)
-        : null,
-    [project, sceneOptions],
-  );
+  const { scene, walkSpace } = useScene(shownProject, choices);
 
   useLayoutEffect(() => {
-    if (frame) {
+    if (frame && scene) {
       controller.configure({ scene, walkSpace, frame });
     }
   }, [controller, scene, walkSpace, frame]);
@@ -61,7 +51,10 @@ export const useViewer = (project, frame) => {
   };
 
   return {
+    building: getBuilding(project),
     scene,
+    hasPicture,
+    handleFirstFrame: () => setHasPicture(true),
     controller,
     view,
     setView,

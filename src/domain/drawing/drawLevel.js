@@ -19,7 +19,11 @@ const drawFurniture = piece =>
 
 /** Returns the plan of a building `level`. docs/drawing.md lists the `options`. */
 export const drawLevel = (level, options) => {
-  const { hasDimensions = true, furniture = [] } = options;
+  const {
+    hasDimensions = true,
+    hasRoomLabels = true,
+    furniture = [],
+  } = options;
   const marks = drawOpeningMarks(level, options);
   return createDrawing([
     ...drawFloors(level),
@@ -27,10 +31,12 @@ export const drawLevel = (level, options) => {
     ...drawStructure(level),
     ...(hasDimensions ? drawDimensionChains(level, options) : []),
     ...marks,
-    ...drawRoomLabels(level, {
-      ...options,
-      markOutlines: marks.map(getLabelOutline),
-      furnitureOutlines: furniture.map(getFurnitureOutline),
-    }),
+    ...(hasRoomLabels
+      ? drawRoomLabels(level, {
+          ...options,
+          markOutlines: marks.map(getLabelOutline),
+          furnitureOutlines: furniture.map(getFurnitureOutline),
+        })
+      : []),
   ]);
 };

@@ -135,7 +135,13 @@ export const drawRoomLabels = (level, options) => {
   const findSwings = createOutlineSearch(getSwingOutlines(level.openings));
   const findFurniture = createOutlineSearch(furnitureOutlines);
 
-  return [...level.rooms, ...level.courtyards].flatMap(room => {
+  // Zoomed out on a large plan, most rooms are narrower than one line of text.
+  const minLineHeight = Math.min(...TEXT_SCALES) * LINE_HEIGHT * textSize;
+  const labelledRooms = [...level.rooms, ...level.courtyards].filter(
+    room => Math.min(room.width, room.depth) >= minLineHeight,
+  );
+
+  return labelledRooms.flatMap(room => {
     const { complete, names, truncated } = getBlocks(
       room,
       documentRoomsById.get(room.id),

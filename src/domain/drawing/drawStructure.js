@@ -1,5 +1,6 @@
 /** The parts of a plan that are the same at every scale. */
 import { getPosts, getWallSection } from '../building/index.js';
+import { memoizeByObject } from '../building/memoize.js';
 import { getNormal } from '../geometry/point.js';
 import { getAxisRectangle } from '../geometry/segment.js';
 import { drawOpening } from './drawOpening.js';
@@ -40,11 +41,11 @@ const drawPost = ({ point, direction }) =>
   );
 
 /** Draws everything that stands on the floors. */
-export const drawStructure = level => [
+export const drawStructure = memoizeByObject(level => [
   ...level.stairVoids.flatMap(drawStairVoid),
   ...level.stairs.flatMap(drawStair),
   ...level.walls.filter(wall => wall.isOpen).map(drawOpenWall),
   ...drawSolidWalls(level),
   ...getPosts(level).map(drawPost),
   ...level.openings.flatMap(drawOpening),
-];
+]);

@@ -1,5 +1,4 @@
 /** Undo steps through the house. Its buttons are on screens that would not show a lost price. */
-import { refreshEstimate } from '../estimate/refreshEstimate.js';
 import { getEstimateSettings } from '../estimate/settings.js';
 
 const ESTIMATE_FIELDS = [
@@ -22,10 +21,10 @@ export const isUndoableEdit = (project, editedProject) =>
       editedProject[field] !== project[field],
   );
 
-/** Returns the house of `version` with the prices, line edits and purchases of `project`. */
+/** Returns the house of `version` with the prices, line edits and purchases of `project`. Its estimate needs a refresh. */
 export const restoreVersion = (project, version) => {
   const roofCovering = getRoofCovering(version);
-  return refreshEstimate({
+  return {
     ...version,
     ...Object.fromEntries(
       ESTIMATE_FIELDS.map(field => [field, project[field]]),
@@ -33,5 +32,5 @@ export const restoreVersion = (project, version) => {
     ...(roofCovering !== getRoofCovering(project) && {
       estimateSettings: { ...project.estimateSettings, roofCovering },
     }),
-  });
+  };
 };

@@ -11,6 +11,7 @@ export default {
     openModel: 'The house in 3D, with its walls cut open',
     eyeLevel: 'The house in 3D, at eye level',
   },
+  building: 'Building your house…',
   level: 'Level',
   resetView: 'Reset the view',
   emptyLevel: 'This level has no walls yet',

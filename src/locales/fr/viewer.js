@@ -7,6 +7,7 @@ export default {
     openModel: 'La maison en 3D, murs coupés',
     eyeLevel: 'La maison en 3D, à hauteur des yeux',
   },
+  building: 'Construction de votre maison…',
   level: 'Niveau',
   resetView: 'Recentrer la vue',
   emptyLevel: 'Ce niveau n’a pas encore de murs',

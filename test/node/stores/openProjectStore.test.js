@@ -10,49 +10,20 @@ import {
   updateEstimateSettings,
 } from '../../../src/domain/estimate/index.js';
 import { buildTemplateFields } from '../../../src/domain/templates/index.js';
-import { createAppContext } from '../../../src/stores/createAppContext.js';
 import { Refusal } from '../../../src/utils/refusal.js';
+import { installAnimationFrames } from '../../support/animationFrames.js';
 import { createCalibratedHouse } from '../../support/estimates.js';
-import { createMemoryServices } from '../../support/memoryServices.js';
+import { openNewProject, setPitch } from '../../support/openProject.js';
+
+const paintFrame = installAnimationFrames();
 
 const setContingency = contingencyPct => project => ({
   ...project,
   contingencyPct,
 });
 
-const setPitch = pitchDeg => project => ({
-  ...project,
-  roof: { ...project.roof, pitchDeg },
-});
-
 const calibrateCement = project =>
   calibratePrices(project, 'cement', { price: 12 });
-
-const openNewProject = async fields => {
-  const { services, stores } = createAppContext(createMemoryServices());
-  const projects = stores.projects.getState();
-  const getEditor = stores.openProject.getState;
-  const projectId = await projects.addProject({
-    name: 'First',
-    currency: 'USD',
-    ...fields,
-  });
-  const otherProjectId = await projects.addProject({
-    name: 'Second',
-    currency: 'USD',
-  });
-  await getEditor().openProject(projectId);
-  const readStoredProject = async () =>
-    (await services.projectRepository.loadProject(projectId)).document;
-  return {
-    services,
-    projects,
-    getEditor,
-    projectId,
-    otherProjectId,
-    readStoredProject,
-  };
-};
 
 test('saves an edit without a timer', async () => {
   const { getEditor, readStoredProject } = await openNewProject();
@@ -181,6 +152,7 @@ test('undo reverts the house and keeps a price that was typed since', async () =
   getEditor().applyEdit(setPitch(35));
   getEditor().applyEdit(calibrateCement);
   getEditor().undo();
+  await paintFrame();
   expect(summarizeEstimate(getEditor().project).grandTotal).toBe(
     summarizeEstimate(createCalibratedHouse(12)).grandTotal,
   );

@@ -6,8 +6,23 @@ export const findText = (page, text) =>
 
 export const waitForText = (page, text) => findText(page, text).waitFor();
 
+/** A tap is answered first, and its slow work follows the next paint. */
+export const waitUntilIdle = page =>
+  page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => setTimeout(resolve));
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 2000 }),
+    );
+  });
+
+export const pressControl = async locator => {
+  await locator.click();
+  await waitUntilIdle(locator.page());
+};
+
 export const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
+  pressControl(page.getByRole('button', { name, exact: true }));
 
 /** Creates a project through the New project sheet. `start` is the title of an option of the + button. */
 export const createProjectInApp = async (

@@ -1,5 +1,5 @@
 /** Steps on the estimate screens. */
-import { pressButton } from './actions.js';
+import { pressButton, pressControl } from './actions.js';
 
 const startsWith = text =>
   new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
@@ -27,7 +27,7 @@ export const findLot = (page, name) =>
   page.getByRole('region', { name, exact: true });
 
 export const toggleLot = (page, name) =>
-  findRow(findLot(page, name), name).click();
+  pressControl(findRow(findLot(page, name), name));
 
 export const findLines = scope =>
   scope.getByRole('button').filter({ hasText: '×' });

@@ -1,7 +1,7 @@
 /** Steps in the plan editor. Points are `[x, y]` in plan metres. They use touch on a touch device, and else the mouse. */
 import { getBaseScale } from '../../../src/components/Plan/Canvas/viewportMath.js';
 import { PLAN_SCALE_RANGE } from '../../../src/constants/drawingTheme.js';
-import { pressButton } from './actions.js';
+import { pressButton, pressControl, waitUntilIdle } from './actions.js';
 import { createTouchscreen } from './touch.js';
 
 const STABLE_FRAME_COUNT = 6;
@@ -44,13 +44,14 @@ export const toPagePixels = async (page, ...points) => {
 const hasTouch = page => page.evaluate(() => navigator.maxTouchPoints > 0);
 
 export const chooseTool = (page, name) =>
-  page.getByRole('radio', { name, exact: true }).first().click();
+  pressControl(page.getByRole('radio', { name, exact: true }).first());
 
 export const tapPlan = async (page, point) => {
   const [pixel] = await toPagePixels(page, point);
   await ((await hasTouch(page))
     ? page.touchscreen.tap(...pixel)
     : page.mouse.click(...pixel));
+  await waitUntilIdle(page);
 };
 
 export const dragOnPlan = async (page, from, to) => {

@@ -1,20 +1,24 @@
 /** Steps in the 3D viewer. */
 import jpeg from 'jpeg-js';
 
-import { pressButton, waitForText } from './actions.js';
+import {
+  pressButton,
+  pressControl,
+  waitForText,
+  waitUntilIdle,
+} from './actions.js';
 
 export const getViewerPath = project => `/projects/${project.id}/3d`;
 
 /** Waits until the renderer has sized its canvas and drawn what is pending. */
 export const waitForScene = async page => {
   await page.locator('canvas[data-engine][width]').waitFor();
-  await page.evaluate(async () => {
-    await new Promise(resolve =>
-      requestIdleCallback(resolve, { timeout: 2000 }),
-    );
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
-  });
+  // The spinner goes with the first frame, and the furniture comes in the next.
+  await page
+    .locator('[role="progressbar"]:visible')
+    .waitFor({ state: 'detached' });
+  await waitUntilIdle(page);
+  await waitUntilIdle(page);
 };
 
 export const openViewer = async (webApp, project, options = {}) => {
@@ -28,7 +32,7 @@ export const openViewer = async (webApp, project, options = {}) => {
 };
 
 export const showView = async (page, name) => {
-  await page.getByRole('tab', { name }).click();
+  await pressControl(page.getByRole('tab', { name }));
   await waitForScene(page);
 };
 

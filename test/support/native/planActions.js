@@ -7,7 +7,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { getBaseScale } from '../../../src/components/Plan/Canvas/viewportMath.js';
 import { PLAN_SCALE_RANGE } from '../../../src/constants/drawingTheme.js';
 import { durations } from '../../../src/constants/theme.js';
-import { pressButton } from './renderApp.js';
+import { finishFrame, pressButton, pressElement } from './renderApp.js';
 
 const CANVAS_ID = 'plan-canvas';
 const STATE_MANAGER = { activate: () => {}, end: () => {} };
@@ -22,6 +22,7 @@ export const layOutCanvas = async () => {
   fireLayout(await screen.findByTestId(`${CANVAS_ID}-frame`), 700);
   fireLayout(screen.getByTestId('plan-dock'), 200);
   await screen.findByTestId(CANVAS_ID);
+  await finishFrame();
 };
 
 /** Waits until the canvas has stopped moving, and returns its `{ translateX, translateY, scale }`. */
@@ -56,7 +57,7 @@ export const toCanvasPixels = async (...points) => {
  * Sends one 'Down', 'Move', 'Up' or 'Cancelled' event with a finger at each of
  * `pixels`. As on a phone, a lifted finger is still among them.
  */
-export const sendTouches = (
+export const sendTouches = async (
   eventName,
   pixels,
   changedIndexes = [pixels.length - 1],
@@ -67,19 +68,18 @@ export const sendTouches = (
     changedTouches: changedIndexes.map(index => allTouches[index]),
     pointerType: PointerType.TOUCH,
   };
-  return act(async () =>
+  await act(async () =>
     getByGestureTestId(CANVAS_ID).handlers[`onTouches${eventName}`](
       event,
       STATE_MANAGER,
     ),
   );
+  await finishFrame();
 };
 
 export const chooseTool = name =>
-  act(async () =>
-    fireEvent.press(
-      within(screen.getByLabelText('Tools')).getByRole('radio', { name }),
-    ),
+  pressElement(
+    within(screen.getByLabelText('Tools')).getByRole('radio', { name }),
   );
 
 export const tapPlan = async point => {

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../../App.js';
 import { ROUTES } from '../../../src/navigation/routes.js';
 import { createProjectRepository } from '../../../src/services/storage/projectRepository.js';
+import { flushAfterPaintTasks } from '../../../src/utils/afterPaint.js';
 import { createMemoryServices } from '../memoryServices.js';
 
 /** Transforming a lazy screen's modules can take longer than a query's timeout. */
@@ -48,9 +49,17 @@ export const renderApp = async ({
   };
 };
 
+/** Runs what the app has postponed until the next paint. */
+export const finishFrame = () => act(async () => flushAfterPaintTasks());
+
+export const pressElement = async element => {
+  await act(async () => fireEvent.press(element));
+  await finishFrame();
+};
+
 export const pressControl = async (role, name) => {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await pressElement(control);
 };
 
 export const pressButton = name => pressControl('button', name);

@@ -11,12 +11,14 @@ import { palette, sizes } from '../../../constants/theme.js';
 import { drawGrid } from '../../../domain/plan/overlay/drawGrid.js';
 import { findMeasureAt } from '../../../domain/plan/overlay/findMeasureAt.js';
 import { getLevelName } from '../../../domain/project/names.js';
+import { flushAfterPaintTasks } from '../../../utils/afterPaint.js';
 import LengthSheet from '../LengthSheet.js';
 import {
   useEditorActions,
   useEditorContext,
   useEditorState,
 } from '../usePlanEditor.js';
+import KeyboardCursor from './KeyboardCursor';
 import PanZoomView from './PanZoomView.js';
 import ShapeLayer from './ShapeLayer.js';
 import UnderlayImage from './UnderlayImage.js';
@@ -51,13 +53,14 @@ const PlanCanvas = ({
   const actions = useEditorActions();
   const { project } = useEditorContext();
   const isSelecting = useEditorState(state => state.toolName === 'select');
-  const scene = usePlanScene(viewport.scale ?? 1);
+  const scene = usePlanScene(viewport);
   const [editedMeasure, setEditedMeasure] = useState(null);
   const isTapRef = useRef(false);
   const { level } = scene;
   const { underlay } = level.source;
 
   const handlePress = pointer => {
+    flushAfterPaintTasks();
     isTapRef.current = true;
     actions.pressPointer(pointer);
   };
@@ -124,6 +127,9 @@ const PlanCanvas = ({
           viewport={viewport}
         />
       </PanZoomView>
+      {viewport.scale !== null && (
+        <KeyboardCursor controls={viewport.controls} />
+      )}
       {editedMeasure && (
         <LengthSheet
           title={t('plan:dimension.title')}

@@ -11,6 +11,7 @@ import { removeCoveredLabels } from '../../../domain/plan/overlay/drawMeasures.j
 import { drawOverlay } from '../../../domain/plan/overlay/drawOverlay.js';
 import { TOOLS } from '../../../domain/plan/tools/index.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
+import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useEditorContext, useEditorState } from '../usePlanEditor.js';
 
@@ -22,8 +23,11 @@ const TOOLS_WITHOUT_CHAINS = ['door', 'window'];
 export const useCanvasTextSize = () =>
   useIsWide() ? canvasSizes.wideText : canvasSizes.text;
 
-/** Returns what the canvas paints at `scale` pixels per metre, with the editor's preview in place of the project. */
-export const usePlanScene = scale => {
+/** Returns what the canvas paints in `viewport`, with the editor's preview in place of the project. */
+export const usePlanScene = viewport => {
+  const scale = viewport.scale ?? 1;
+  // The editor opens on the walls, and the text follows.
+  const hasText = useValueAfterPaint(viewport.scale !== null, false);
   const { t } = useTranslation();
   const context = useEditorContext();
   const formatter = useFormatter(context.project);
@@ -46,11 +50,12 @@ export const usePlanScene = scale => {
         formatter,
         textSize,
         hasDimensions: false,
+        hasRoomLabels: hasText,
         furniture: furnishedProject
           ? getLevelFurniture(furnishedProject, level)
           : [],
       }),
-    [level, t, formatter, textSize, furnishedProject],
+    [level, t, formatter, textSize, hasText, furnishedProject],
   );
 
   const overlay = useMemo(
@@ -79,8 +84,12 @@ export const usePlanScene = scale => {
     () => removeCoveredLabels(drawing.shapes, overlay.tags),
     [drawing, overlay],
   );
-  const hasChains =
-    overlay.tags.length === 0 && !TOOLS_WITHOUT_CHAINS.includes(toolName);
+  const needsChains =
+    hasText &&
+    overlay.tags.length === 0 &&
+    !TOOLS_WITHOUT_CHAINS.includes(toolName);
+  // The chains go at once, but come back one paint late.
+  const hasChains = useValueAfterPaint(needsChains) && needsChains;
   const dimensions = useMemo(
     () =>
       hasChains

@@ -4,6 +4,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { canvasSizes } from '../../../constants/drawingTheme.js';
 import { durations } from '../../../constants/theme.js';
 import { getBounds } from '../../../domain/geometry/bounds.js';
+import { runAfterPaint } from '../../../utils/afterPaint.js';
 import {
   fitViewport,
   getFreeFrame,
@@ -47,13 +48,14 @@ export const useViewport = ({ min, max }) => {
     };
     const moveTo = viewport => {
       const { current } = settledRef;
-      if (JSON.stringify(viewport) !== JSON.stringify(current)) {
-        live.set(
-          current
-            ? withTiming(viewport, { duration: durations.sheet })
-            : viewport,
-        );
+      if (!current) {
+        live.set(viewport);
         settle(viewport);
+      } else if (JSON.stringify(viewport) !== JSON.stringify(current)) {
+        live.set(withTiming(viewport, { duration: durations.sheet }));
+        // The animation starts at once, and the content is laid out again while it runs.
+        settledRef.current = viewport;
+        runAfterPaint(() => settle(settledRef.current));
       }
     };
     const getFrame = insets => getFreeFrame(sizeRef.current, insets);
@@ -92,6 +94,16 @@ export const useViewport = ({ min, max }) => {
               )
             : current;
         moveTo(revealInViewport(zoomed, bounds, getFrame(insets)));
+      },
+      /** Returns the pointer that a mouse in the middle of the view would give. */
+      getCenterPointer: () => {
+        const { width, height } = sizeRef.current;
+        const viewport = settledRef.current;
+        return {
+          point: toWorldPoint(viewport, { x: width / 2, y: height / 2 }),
+          metresPerPixel: 1 / viewport.scale,
+          isTouch: false,
+        };
       },
       /** Zooms about the middle of the view, then pans by pixels. */
       moveBy: (factor, [dx, dy] = [0, 0]) => {

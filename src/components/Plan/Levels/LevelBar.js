@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { sizes, spacing } from '../../../constants/theme.js';
 import { getLevelName } from '../../../domain/project/names.js';
 import { useIsNarrow } from '../../../hooks/useIsNarrow.js';
+import { useOptimisticChoice } from '../../../hooks/useOptimisticChoice.js';
 import { Chip, IconButton } from '../../Common/index.js';
 import ChecksButton from '../ChecksButton.js';
 import { useEditorActions, useEditorContext } from '../usePlanEditor.js';
@@ -21,6 +22,10 @@ const LevelChips = () => {
   const { t } = useTranslation();
   const { project, level: openLevel } = useEditorContext();
   const { setLevel } = useEditorActions();
+  const [shownLevelId, chooseLevel] = useOptimisticChoice(
+    openLevel.id,
+    setLevel,
+  );
   const scrollRef = useRef(null);
   // On a phone, the ground floor's full name would push the other levels out of view.
   const isCrowded =
@@ -53,12 +58,12 @@ const LevelChips = () => {
           <Chip
             key={level.id}
             role="radio"
-            aria-checked={level.id === openLevel.id}
+            aria-checked={level.id === shownLevelId}
             aria-label={getLevelName(level, index, t)}
             label={getChipLabel(level, index)}
-            isSelected={level.id === openLevel.id}
-            onLayout={event => level.id === openLevel.id && scrollToChip(event)}
-            onPress={() => setLevel(level.id)}
+            isSelected={level.id === shownLevelId}
+            onLayout={event => level.id === shownLevelId && scrollToChip(event)}
+            onPress={() => chooseLevel(level.id)}
           />
         ))}
       </View>

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { sizes, spacing } from '../../../constants/theme.js';
 import { BottomPanel } from '../../Common/index.js';
 import { useEditorActions } from '../usePlanEditor.js';
-import SelectionPanel from './SelectionPanel.js';
 
 const HEIGHT_FRACTION = 0.38;
 
@@ -11,7 +10,12 @@ const HEIGHT_FRACTION = 0.38;
 const MIN_HEIGHT = 4 * sizes.row;
 
 /** The selection panel as a sheet with no scrim, low enough to leave the plan in view and in use. */
-const SelectionSheet = ({ availableHeight, bottomInset, onLayout }) => {
+const SelectionSheet = ({
+  availableHeight,
+  bottomInset,
+  onLayout,
+  children,
+}) => {
   const { select } = useEditorActions();
   const maxHeight = Math.min(
     Math.max(HEIGHT_FRACTION * availableHeight, MIN_HEIGHT) + bottomInset,
@@ -23,7 +27,7 @@ const SelectionSheet = ({ availableHeight, bottomInset, onLayout }) => {
         onLayout={onLayout}
         style={{ maxHeight, paddingBottom: bottomInset }}
       >
-        <SelectionPanel />
+        {children}
       </View>
     </BottomPanel>
   );

@@ -8,6 +8,7 @@ import StairsArrowUpRight from 'lucide-react-native/icons/stairs-arrow-up-right'
 import VectorSquare from 'lucide-react-native/icons/vector-square';
 import { useTranslation } from 'react-i18next';
 
+import { useOptimisticChoice } from '../../../hooks/useOptimisticChoice.js';
 import { useEditorActions, useEditorState } from '../usePlanEditor.js';
 import CaptionedButton from './CaptionedButton.js';
 
@@ -23,8 +24,9 @@ const TOOL_ICONS = {
 
 const ToolBar = ({ toolNames, style }) => {
   const { t } = useTranslation();
-  const activeName = useEditorState(state => state.toolName);
+  const toolName = useEditorState(state => state.toolName);
   const { setTool } = useEditorActions();
+  const [activeName, chooseTool] = useOptimisticChoice(toolName, setTool);
   return (
     <View
       role="radiogroup"
@@ -39,7 +41,7 @@ const ToolBar = ({ toolNames, style }) => {
           icon={TOOL_ICONS[name]}
           label={t(`plan:tools.${name}`)}
           variant={name === activeName ? 'primary' : 'plain'}
-          onPress={() => setTool(name)}
+          onPress={() => chooseTool(name)}
           style={styles.tool}
         />
       ))}

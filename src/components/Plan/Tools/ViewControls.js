@@ -3,6 +3,7 @@ import Sofa from 'lucide-react-native/icons/sofa';
 import { useTranslation } from 'react-i18next';
 
 import { palette, radii, shadows, sizes } from '../../../constants/theme.js';
+import { useOptimisticChoice } from '../../../hooks/useOptimisticChoice.js';
 import { IconButton } from '../../Common/index.js';
 import { useEditorActions, useEditorState } from '../usePlanEditor.js';
 import { hasToolChips } from './ToolChips.js';
@@ -11,7 +12,10 @@ import ZoomButtons from './ZoomButtons.js';
 const ViewControls = ({ controls, hasFurniture, onFit }) => {
   const { t } = useTranslation();
   const { setFurnitureShown } = useEditorActions();
-  const isFurnitureShown = useEditorState(state => state.isFurnitureShown);
+  const [isFurnitureShown, chooseFurnitureShown] = useOptimisticChoice(
+    useEditorState(state => state.isFurnitureShown),
+    setFurnitureShown,
+  );
   const isRowShared = useEditorState(state => hasToolChips(state.toolName));
   const hasSpace =
     useWindowDimensions().width >= sizes.sheetWidth || !isRowShared;
@@ -25,7 +29,7 @@ const ViewControls = ({ controls, hasFurniture, onFit }) => {
           icon={Sofa}
           label={t('plan:view.furniture')}
           variant={isFurnitureShown ? 'primary' : 'plain'}
-          onPress={() => setFurnitureShown(!isFurnitureShown)}
+          onPress={() => chooseFurnitureShown(!isFurnitureShown)}
         />
       )}
       {hasSpace && <ZoomButtons controls={controls} />}

@@ -3,14 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Canvas } from '@react-three/fiber';
 
 import CameraDriver from './CameraDriver.js';
+import FirstFrameReporter from './FirstFrameReporter.js';
 import Layer from './Layer.js';
 import Lighting from './Lighting.js';
 import Surroundings from './Surroundings.js';
 
 const CAMERA_PROPS = { manual: true };
 
+// The driver then links them in parallel, instead of one for each draw call of the first frame.
+const compileShaders = ({ gl, scene, camera }) => gl.compile(scene, camera);
+
 /** The one scene of phones and browsers. It takes no touches: gestures drive `controller` instead. */
-const SceneCanvas = ({ ref, scene, controller, frame }) => {
+const SceneCanvas = ({ ref, scene, controller, frame, onFirstFrame }) => {
   const viewRef = useRef(null);
   return (
     <View ref={viewRef} collapsable={false} style={styles.canvas}>
@@ -20,6 +24,7 @@ const SceneCanvas = ({ ref, scene, controller, frame }) => {
         frameloop="demand"
         shadows="percentage"
         camera={CAMERA_PROPS}
+        onCreated={compileShaders}
       >
         <CameraDriver
           ref={ref}
@@ -27,6 +32,7 @@ const SceneCanvas = ({ ref, scene, controller, frame }) => {
           controller={controller}
           frame={frame}
         />
+        <FirstFrameReporter onFirstFrame={onFirstFrame} />
         <Lighting scene={scene} />
         <Surroundings scene={scene} />
         <Layer batches={scene.house} />

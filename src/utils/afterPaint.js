@@ -1,0 +1,17 @@
+/** Postpones slow work until the screen has shown the answer to a tap. */
+
+const pendingTasks = new Set();
+
+const runTask = task => {
+  if (pendingTasks.delete(task)) {
+    task();
+  }
+};
+
+export const runAfterPaint = task => {
+  pendingTasks.add(task);
+  requestAnimationFrame(() => setTimeout(() => runTask(task)));
+};
+
+/** Runs the postponed tasks now, in order. Call it before handling other input, and when frames stop. */
+export const flushAfterPaintTasks = () => pendingTasks.forEach(runTask);
