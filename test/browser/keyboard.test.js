@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
-import { waitForText } from '../support/browser/actions.js';
+import { waitForText, waitUntilIdle } from '../support/browser/actions.js';
 import {
   chooseAndCrop,
   chooseImportFile,
@@ -10,10 +10,16 @@ import {
   submitScale,
   waitForStep,
 } from '../support/browser/importActions.js';
-import { chooseTool } from '../support/browser/planActions.js';
+import {
+  chooseTool,
+  findPanel,
+  readPlanTexts,
+  readViewport,
+} from '../support/browser/planActions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
 import { DESKTOP } from '../support/browser/webApp.js';
 import { drawHouseImage } from '../support/importFixtures.js';
+import { openEditorWithRooms } from '../support/planEditor.js';
 import { encodePng } from '../support/planImage.js';
 import { createFinalizedProject } from '../support/storedProjects.js';
 
@@ -58,6 +64,7 @@ const pressKeysOn = async (page, name, ...keys) => {
   for (const key of keys) {
     await page.keyboard.press(key);
   }
+  await waitUntilIdle(page);
 };
 
 const listTabStops = async page => {
@@ -154,6 +161,44 @@ test('a length typed over the plan keeps its first digit', async () => {
   await page.keyboard.type('12.5', { delay: KEY_INTERVAL_MS });
 
   expect(await page.getByLabel('Length').inputValue()).toBe('12.5');
+});
+
+/** Opens a 5 x 4 m room, with the tool of `toolKey`. */
+const openRoomWithTool = async toolKey => {
+  const project = openEditorWithRooms().getProject();
+  const page = await webApp.openPage({
+    device: DESKTOP,
+    projects: [project],
+    path: `/projects/${project.id}/plan`,
+  });
+  await readViewport(page);
+  await page.keyboard.press(toolKey);
+  return page;
+};
+
+test('Enter adds a stair at the cursor', async () => {
+  const page = await openRoomWithTool('s');
+
+  await pressKeysOn(page, 'Cursor', 'Enter');
+
+  expect(await findPanel(page).getByRole('heading').first().innerText()).toBe(
+    'Stair',
+  );
+});
+
+test('the cursor measures the distance that the arrow keys move it', async () => {
+  const page = await openRoomWithTool('m');
+
+  await pressKeysOn(
+    page,
+    'Cursor',
+    'Enter',
+    'Shift+ArrowRight',
+    'ArrowRight',
+    'Enter',
+  );
+
+  expect(await readPlanTexts(page)).toContain('1.10');
 });
 
 test('the arrow keys move the corners of the crop', async () => {

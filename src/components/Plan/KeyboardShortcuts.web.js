@@ -76,6 +76,9 @@ const KeyboardShortcuts = ({ toolNames, controls, onFit }) => {
     if (isInField && !isCommandInEmptyField) {
       return;
     }
+    if (target.matches('[role="application"]') && key in DIRECTIONS_BY_KEY) {
+      return;
+    }
     const command = findCommand(key, event);
     if (command) {
       event.preventDefault();

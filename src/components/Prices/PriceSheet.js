@@ -50,6 +50,7 @@ const PriceSheet = ({ code, onSaved, onClose }) => {
 
   return (
     <FormSheet
+      hasAutoFocus
       form={form}
       title={name}
       onClose={onClose}

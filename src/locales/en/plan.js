@@ -1,5 +1,7 @@
 export default {
   canvas: 'Plan: {{level}}',
+  keyboardCursor:
+    'Cursor: arrow keys move it, Shift moves it further, Enter clicks.',
   toolBar: 'Tools',
   selection: 'Selection',
   import: 'Import',

@@ -1,5 +1,7 @@
 export default {
   canvas: 'Plan : {{level}}',
+  keyboardCursor:
+    'Curseur : les flèches le déplacent, Maj va plus loin, Entrée clique.',
   toolBar: 'Outils',
   selection: 'Sélection',
   import: 'Importer',
