@@ -1,5 +1,8 @@
 // These screens share the gesture libraries. They are one chunk, because the
 // bundler moves whatever two lazy chunks share into the first load.
-export { default as PlanEditorScreen } from '../screens/PlanEditorScreen.js';
-export { default as PlanImportScreen } from '../screens/PlanImportScreen.js';
-export { default as ViewerScreen } from '../screens/ViewerScreen.js';
+// `require` evaluates each on its own, so that the editor does not wait for three.
+export const SCREEN_LOADERS = {
+  PlanEditor: () => require('../screens/PlanEditorScreen.js'),
+  PlanImport: () => require('../screens/PlanImportScreen.js'),
+  Viewer: () => require('../screens/ViewerScreen.js'),
+};

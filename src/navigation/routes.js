@@ -1,26 +1,18 @@
 import ProjectsScreen from '../screens/ProjectsScreen.js';
 import { createLazyScreen } from './createLazyScreen.js';
 
-const createLazyRoute = (name, path, importModule, exportName = 'default') => ({
+const createLazyRoute = (name, path, importModule) => ({
   name,
   path,
-  ...createLazyScreen(async () => (await importModule())[exportName]),
+  ...createLazyScreen(async () => (await importModule()).default),
 });
 
-const createProjectRoute = (name, pathSegment, importModule, exportName) =>
-  createLazyRoute(
-    name,
-    `projects/:projectId/${pathSegment}`,
-    importModule,
-    exportName,
-  );
+const createProjectRoute = (name, pathSegment, importModule) =>
+  createLazyRoute(name, `projects/:projectId/${pathSegment}`, importModule);
 
-const createCanvasRoute = (name, pathSegment, exportName) => ({
-  ...createProjectRoute(
-    name,
-    pathSegment,
-    () => import('./canvasScreens.js'),
-    exportName,
+const createCanvasRoute = (name, pathSegment) => ({
+  ...createProjectRoute(name, pathSegment, async () =>
+    (await import('./canvasScreens.js')).SCREEN_LOADERS[name](),
   ),
   // iOS would take a stroke on the canvas for its swipe-back gesture.
   options: { gestureEnabled: false },
@@ -41,9 +33,9 @@ export const ROUTES = [
   ),
 
   // The plan
-  createCanvasRoute('PlanEditor', 'plan', 'PlanEditorScreen'),
-  createCanvasRoute('PlanImport', 'import', 'PlanImportScreen'),
-  createCanvasRoute('Viewer', '3d', 'ViewerScreen'),
+  createCanvasRoute('PlanEditor', 'plan'),
+  createCanvasRoute('PlanImport', 'import'),
+  createCanvasRoute('Viewer', '3d'),
 
   // The estimate
   createProjectRoute(
@@ -82,10 +74,3 @@ export const ROUTES = [
     () => import('../screens/ExportScreen.js'),
   ),
 ];
-
-/** Loads every lazy screen, one at a time. One that fails is loaded again when it is opened. */
-export const preloadScreens = async () => {
-  for (const { loadScreen } of ROUTES) {
-    await Promise.allSettled([loadScreen?.()]);
-  }
-};
