@@ -1,6 +1,7 @@
 import { createI18n } from '../locales/createI18n.js';
 import { collectGarbage } from '../services/storage/collectGarbage.js';
 import { createMediaRepository } from '../services/storage/mediaRepository.js';
+import { migrateStoredRows } from '../services/storage/migrateRows.js';
 import { createProjectRepository } from '../services/storage/projectRepository.js';
 import { createValueRepository } from '../services/storage/valueRepository.js';
 import { createAccountStore } from './accountStore.js';
@@ -9,8 +10,8 @@ import { createProjectsStore } from './projectsStore.js';
 import { createSettingsStore } from './settingsStore.js';
 import { createToastStore } from './toastStore.js';
 
-// Garbage collection reads every row, so it waits until the launch is over.
-const COLLECTION_DELAY_MS = 5000;
+// Migration and garbage collection read every row, so they wait until the launch is over.
+const MAINTENANCE_DELAY_MS = 5000;
 
 /** Builds the repositories and stores from the services that an entry point hands in. */
 export const createAppContext = platformServices => {
@@ -35,7 +36,7 @@ export const createAppContext = platformServices => {
     }
   });
 
-  let collectionTimer;
+  let maintenanceTimer;
 
   /** Resolves when the first screen can render. The projects list reports a storage failure. */
   const start = async () => {
@@ -44,14 +45,18 @@ export const createAppContext = platformServices => {
       stores.projects.getState().loadRows(),
     ]);
     Promise.allSettled([stores.account.getState().start()]);
-    collectionTimer = setTimeout(
-      () => Promise.allSettled([collectGarbage(services)]),
-      COLLECTION_DELAY_MS,
+    maintenanceTimer = setTimeout(
+      () =>
+        Promise.allSettled([
+          migrateStoredRows(services.projectRepository),
+          collectGarbage(services),
+        ]),
+      MAINTENANCE_DELAY_MS,
     );
   };
 
   const stop = () => {
-    clearTimeout(collectionTimer);
+    clearTimeout(maintenanceTimer);
     return stores.account.getState().stop();
   };
 

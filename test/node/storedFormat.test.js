@@ -5,6 +5,8 @@ import { expect } from 'expect';
 
 import { readProjectFile } from '../../src/domain/documents/projectFile.js';
 import { summarizeEstimate } from '../../src/domain/estimate/index.js';
+import { migrateStoredRows } from '../../src/services/storage/migrateRows.js';
+import { TABLES } from '../../src/services/storage/tables.js';
 import { createAppContext } from '../../src/stores/createAppContext.js';
 import { createMemoryServices } from '../support/memoryServices.js';
 
@@ -29,10 +31,10 @@ const startStoredDevice = async testContext => {
       await services.database.transact(({ put }) => put(table, key, value));
     }
   }
-  const { stores, start, stop } = createAppContext(services);
-  testContext.after(stop);
-  await start();
-  return stores;
+  const appContext = createAppContext(services);
+  testContext.after(appContext.stop);
+  await appContext.start();
+  return appContext;
 };
 
 const readStoredFile = async () =>
@@ -42,7 +44,7 @@ const readStoredFile = async () =>
   });
 
 test('the projects on a version 1 device open with their totals', async testContext => {
-  const stores = await startStoredDevice(testContext);
+  const { stores } = await startStoredDevice(testContext);
   const projects = [];
   for (const { id } of stores.projects.getState().rows) {
     await stores.openProject.getState().openProject(id);
@@ -51,8 +53,34 @@ test('the projects on a version 1 device open with their totals', async testCont
   expect(mapNamesToTotals(projects)).toEqual(EXPECTED_TOTALS);
 });
 
+const readStoredRows = ({ database }) =>
+  database.transact(({ getAll }) => getAll(TABLES.rows));
+
+test('the cards of a version 1 device keep their pictures', async testContext => {
+  const { services } = await startStoredDevice(testContext);
+  const listedRows = await services.projectRepository.listRows();
+  expect(listedRows.map(row => JSON.parse(row.summary.thumbnailJson))).toEqual(
+    (await readStoredRows(services)).map(row => row.summary.thumbnail),
+  );
+});
+
+test('migrating version 1 rows changes only the form of their pictures', async testContext => {
+  const { services } = await startStoredDevice(testContext);
+  const originalRows = await readStoredRows(services);
+
+  await migrateStoredRows(services.projectRepository);
+
+  const restoredRows = (await readStoredRows(services)).map(
+    ({ summary: { thumbnailJson, ...summary }, ...row }) => ({
+      ...row,
+      summary: { ...summary, thumbnail: JSON.parse(thumbnailJson) },
+    }),
+  );
+  expect(restoredRows).toEqual(originalRows);
+});
+
 test('a version 1 device keeps its settings', async testContext => {
-  const stores = await startStoredDevice(testContext);
+  const { stores } = await startStoredDevice(testContext);
   expect(stores.settings.getState().language).toBe('fr');
 });
 

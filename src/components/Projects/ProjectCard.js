@@ -29,8 +29,8 @@ const ProjectCard = ({ row, onOpen, onShowMenu }) => {
     <Card isFlush style={styles.card}>
       <Touchable onPress={() => onOpen(row)} style={styles.content}>
         <View style={[styles.picture, isNarrow && styles.narrowPicture]}>
-          {summary.thumbnail ? (
-            <Thumbnail drawing={summary.thumbnail} />
+          {summary.thumbnailJson ? (
+            <Thumbnail drawing={JSON.parse(summary.thumbnailJson)} />
           ) : (
             <Icon
               name={

@@ -6,6 +6,7 @@ import { listMediaIds } from '../project/listMediaIds.js';
 export const summarizeProject = project => {
   const { grandTotal, floorArea, isReferencePriced } =
     summarizeEstimate(project);
+  const thumbnail = drawThumbnail(project);
   return {
     name: project.name,
     kind: project.kind,
@@ -15,7 +16,8 @@ export const summarizeProject = project => {
     grandTotal,
     floorArea,
     isReferencePriced,
-    thumbnail: drawThumbnail(project),
+    // The list reads every row, so only the cards on screen parse their picture.
+    thumbnailJson: thumbnail && JSON.stringify(thumbnail),
     mediaIds: listMediaIds(project),
   };
 };

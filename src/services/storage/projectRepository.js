@@ -11,6 +11,7 @@ import {
 import { createEmitter } from '../../utils/createEmitter.js';
 import { createId } from '../../utils/createId.js';
 import { ACCOUNT_KEY, markUnsynced, NEW_ROW } from '../sync/projectRows.js';
+import { migrateRow } from './migrateRows.js';
 import { TABLES } from './tables.js';
 import { toStorageError } from './toStorageError.js';
 
@@ -113,7 +114,8 @@ export const createProjectRepository = ({
     /** `listener` is called after each save, deletion or restoration made in this tab. */
     subscribeToEdits: editEmitter.subscribe,
 
-    listRows: () => transact(({ listRows }) => listRows()),
+    listRows: () =>
+      transact(async ({ listRows }) => (await listRows()).map(migrateRow)),
 
     /** Resolves to `{ row, document }`, or null for an unknown `id`. */
     loadProject: id =>
