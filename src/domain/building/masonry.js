@@ -21,6 +21,11 @@ const hasPrecedence = (wall, other) =>
     endsOn(other, wall) - endsOn(wall, other) ||
     wall.thickness - other.thickness ||
     wall.isExternal - other.isExternal ||
+    // Ids are random, so equal plans would measure differently if they broke the tie first.
+    wall.x1 - other.x1 ||
+    wall.y1 - other.y1 ||
+    wall.x2 - other.x2 ||
+    wall.y2 - other.y2 ||
     (wall.id < other.id ? 1 : -1)) > 0;
 
 /** Returns the elevation area that `cut` removes from the wall's own `regions`. */
