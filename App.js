@@ -10,6 +10,7 @@ import AppNotice from './src/components/App/AppNotice.js';
 import CrashBoundary from './src/components/App/CrashBoundary.js';
 import LaunchView from './src/components/App/LaunchView.js';
 import ToastHost from './src/components/App/ToastHost.js';
+import { useFlushOnKeyDown } from './src/components/App/useFlushOnKeyDown';
 import GestureRoot from './src/components/Common/GestureRoot';
 import { AppContext } from './src/hooks/useAppContext.js';
 import RootStack from './src/navigation/RootStack.js';
@@ -22,6 +23,7 @@ const App = ({ services, initialNavigationState }) => {
   const [appContext] = useState(() => createAppContext(services));
   const [isStarted, setIsStarted] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+  useFlushOnKeyDown();
 
   useEffect(() => {
     appContext.start().then(() => setIsStarted(true));

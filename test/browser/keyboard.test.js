@@ -1,7 +1,11 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
-import { waitForText, waitUntilIdle } from '../support/browser/actions.js';
+import {
+  pressButton,
+  waitForText,
+  waitUntilIdle,
+} from '../support/browser/actions.js';
 import {
   chooseAndCrop,
   chooseImportFile,
@@ -15,6 +19,7 @@ import {
   findPanel,
   readPlanTexts,
   readViewport,
+  tapPlan,
 } from '../support/browser/planActions.js';
 import { setUpWebApp } from '../support/browser/setUpWebApp.js';
 import { DESKTOP } from '../support/browser/webApp.js';
@@ -199,6 +204,37 @@ test('the cursor measures the distance that the arrow keys move it', async () =>
   );
 
   expect(await readPlanTexts(page)).toContain('1.10');
+});
+
+test('a click on the plan takes the focus from the cursor', async () => {
+  const page = await openRoomWithTool('v');
+  await tabTo(page, 'Cursor');
+
+  await tapPlan(page, [1, 1]);
+
+  expect(await readFocusedName(page)).toBe('Room');
+});
+
+test('a panel that replaces another focuses its title', async () => {
+  const page = await openRoomWithTool('v');
+  await pressKeysOn(page, 'Cursor', 'Enter');
+
+  await pressButton(page, 'Left wall');
+
+  expect(await readFocusedName(page)).toBe('Outside wall');
+});
+
+test('a key does not overtake a choice made in the same frame', async () => {
+  const page = await openRoomWithTool('v');
+  const findTool = name => page.getByRole('radio', { name, exact: true });
+
+  await findTool('Wall').evaluate(button => {
+    button.click();
+    button.dispatchEvent(new KeyboardEvent('keydown', { key: 'r' }));
+  });
+  await waitUntilIdle(page);
+
+  expect(await findTool('Room').isChecked()).toBe(true);
 });
 
 test('the arrow keys move the corners of the crop', async () => {

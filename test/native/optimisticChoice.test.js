@@ -11,8 +11,7 @@ const OPTIONS = [
 const getOption = name => screen.getByRole('radio', { name });
 
 /** Presses Hip on a control whose parent ignores the choice, and returns its `onChange`. */
-const chooseHip = () => {
-  const onChange = jest.fn();
+const chooseHip = (onChange = jest.fn()) => {
   render(
     <>
       <Segments
@@ -43,6 +42,14 @@ test('a choice that the parent ignores is taken back', async () => {
   await finishFrame();
 
   expect(getOption('Flat')).toBeChecked();
+});
+
+test('a choice stays shown while an asynchronous onChange runs', async () => {
+  chooseHip(() => new Promise(() => {}));
+
+  await finishFrame();
+
+  expect(getOption('Hip')).toBeChecked();
 });
 
 test('a choice is applied as soon as another control is touched', () => {

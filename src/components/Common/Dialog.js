@@ -7,6 +7,7 @@ import Button from './Button.js';
 import ButtonRow from './ButtonRow.js';
 import FontScaleLimit from './FontScaleLimit.js';
 import ModalLayer from './ModalLayer.js';
+import { useFocusReturn } from './useFocusReturn';
 import { useHeadingFocus } from './useHeadingFocus';
 
 /** A question with a cancel and a confirm button. It shows while it is mounted. */
@@ -23,6 +24,7 @@ const Dialog = ({
 }) => {
   const { t } = useTranslation();
   const headingRef = useHeadingFocus(title);
+  useFocusReturn();
   return (
     <ModalLayer label={title} onRequestClose={onCancel} style={styles.layer}>
       <View style={styles.dialog}>

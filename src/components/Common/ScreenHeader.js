@@ -13,6 +13,7 @@ import {
 import AppText from './AppText.js';
 import FontScaleLimit from './FontScaleLimit.js';
 import IconButton from './IconButton.js';
+import { useFocusReturn } from './useFocusReturn';
 import { useHeadingFocus } from './useHeadingFocus';
 
 /**
@@ -35,6 +36,7 @@ const ScreenHeader = ({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const headingRef = useHeadingFocus(title, isFocused);
+  useFocusReturn();
   const buttonVariant = isPlain ? 'plain' : 'header';
 
   return (

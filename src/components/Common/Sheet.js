@@ -17,6 +17,7 @@ import DiscardDialog from './DiscardDialog.js';
 import FontScaleLimit from './FontScaleLimit.js';
 import IconButton from './IconButton.js';
 import ModalLayer from './ModalLayer.js';
+import { useFocusReturn } from './useFocusReturn';
 import { useHeadingFocus } from './useHeadingFocus';
 
 const TOP_GAP = spacing.xxl;
@@ -43,6 +44,7 @@ const Sheet = ({
   const isWide = useIsWide();
   const isPanelShown = useValueAfterPaint(true, false) || hasAutoFocus;
   const headingRef = useHeadingFocus(title, isPanelShown);
+  useFocusReturn();
   const [availableHeight, setAvailableHeight] = useState(
     useWindowDimensions().height,
   );

@@ -41,4 +41,5 @@ export { default as SwitchRow } from './SwitchRow.js';
 export { default as TextField } from './TextField.js';
 export { default as Touchable } from './Touchable.js';
 export { default as UnitSystemField } from './UnitSystemField.js';
+export { useFocusReturn } from './useFocusReturn';
 export { useHeadingFocus } from './useHeadingFocus';

@@ -1,20 +1,16 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
-const isFocusLost = () =>
-  document.activeElement === document.body ||
-  document.activeElement.closest('[aria-hidden="true"]') !== null;
+import { isFocusLost } from './useFocusReturn.web.js';
 
 const isFocusBehindModal = heading =>
   heading.closest('[aria-modal]')?.contains(document.activeElement) === false;
 
 /**
  * Returns the ref for the heading of a screen, sheet or panel. The heading takes
- * the focus when the focused control has been removed, hidden or covered, and
- * gives it back to the opening control on unmount.
+ * the focus when the focused control has been removed, hidden or covered.
  */
 export const useHeadingFocus = (title, isActive = true) => {
   const headingRef = useRef(null);
-  const [opener] = useState(() => document.activeElement);
 
   useEffect(() => {
     const heading = headingRef.current;
@@ -23,16 +19,6 @@ export const useHeadingFocus = (title, isActive = true) => {
       heading.focus({ preventScroll: true });
     }
   }, [title, isActive]);
-
-  useEffect(
-    () => () => {
-      // Focusing a field would open the on-screen keyboard.
-      if (isFocusLost() && !opener.matches('input')) {
-        opener.focus({ preventScroll: true });
-      }
-    },
-    [opener],
-  );
 
   return headingRef;
 };

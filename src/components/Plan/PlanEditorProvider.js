@@ -13,6 +13,7 @@ const selectContextState = state => ({
   settings: state.settings,
   draftWallIds: state.draftWallIds,
   isFurnitureShown: state.isFurnitureShown,
+  formVersion: state.formVersion,
 });
 
 /**
@@ -59,7 +60,10 @@ const PlanEditorProvider = ({
 
   const contextState = useStore(store, useShallow(selectContextState));
   const context = useMemo(
-    () => getEditorContext(project, contextState),
+    () => ({
+      ...getEditorContext(project, contextState),
+      formVersion: contextState.formVersion,
+    }),
     [project, contextState],
   );
 

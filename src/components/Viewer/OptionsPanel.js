@@ -21,6 +21,7 @@ import {
   AppText,
   FontScaleLimit,
   IconButton,
+  useFocusReturn,
   useHeadingFocus,
 } from '../Common/index.js';
 import TotalChange from './TotalChange.js';
@@ -30,6 +31,7 @@ const OptionsPanel = ({ title, isBeside, onClose, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const headingRef = useHeadingFocus(title);
+  useFocusReturn();
 
   useEffect(() => {
     if (Platform.OS !== 'android') {

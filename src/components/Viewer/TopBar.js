@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { spacing } from '../../constants/theme.js';
 import { useProject } from '../../hooks/useProject.js';
-import { IconButton, useHeadingFocus } from '../Common/index.js';
+import {
+  IconButton,
+  useFocusReturn,
+  useHeadingFocus,
+} from '../Common/index.js';
 import OverlayLabel from './OverlayLabel.js';
 import { useViewerHistory } from './useViewerHistory.js';
 
@@ -14,6 +18,7 @@ const TopBar = ({ onResetView }) => {
   const project = useProject();
   const { canUndo, canRedo, undo, redo } = useViewerHistory();
   const headingRef = useHeadingFocus(project.name, useIsFocused());
+  useFocusReturn();
 
   return (
     <View style={styles.bar}>

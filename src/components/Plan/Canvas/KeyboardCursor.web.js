@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,15 @@ const KeyboardCursor = ({ controls }) => {
   const { t } = useTranslation();
   const { hoverPointer, pressPointer, releasePointer } = useEditorActions();
   const [isFocused, setIsFocused] = useState(false);
+  const viewRef = useRef(null);
   const hint = t('plan:keyboardCursor');
+
+  // A click on the canvas moves no focus, and the arrow keys must then nudge its selection.
+  useEffect(() => {
+    const blurCursor = () => viewRef.current?.blur();
+    window.addEventListener('pointerdown', blurCursor, true);
+    return () => window.removeEventListener('pointerdown', blurCursor, true);
+  }, []);
 
   const handleKeyDown = event => {
     const direction = DIRECTIONS_BY_KEY[event.key.toLowerCase()];
@@ -40,6 +48,7 @@ const KeyboardCursor = ({ controls }) => {
 
   return (
     <View
+      ref={viewRef}
       // This role makes screen readers, and the editor's shortcuts, pass the arrow keys on.
       role="application"
       aria-label={hint}

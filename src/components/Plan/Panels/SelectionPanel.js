@@ -1,4 +1,5 @@
-import { useEditorContext, useEditorState } from '../usePlanEditor.js';
+import { useFocusReturn } from '../../Common/index.js';
+import { useEditorContext } from '../usePlanEditor.js';
 import FurniturePanel from './FurniturePanel.js';
 import OpeningPanel from './OpeningPanel.js';
 import RoomPanel from './RoomPanel.js';
@@ -14,8 +15,8 @@ const PANELS = {
 };
 
 const SelectionPanel = () => {
-  const { selection, element } = useEditorContext();
-  const formVersion = useEditorState(state => state.formVersion);
+  const { selection, element, formVersion } = useEditorContext();
+  useFocusReturn();
   const Panel = PANELS[selection.type];
   return <Panel key={`${selection.id}-${formVersion}`} element={element} />;
 };

@@ -1,0 +1,2 @@
+/** Phones have no shortcuts; useFlushOnKeyDown.web.js keeps keys in order in browsers. */
+export const useFlushOnKeyDown = () => {};
