@@ -18,8 +18,8 @@ import { createAppContext } from './src/stores/createAppContext.js';
 
 const FONTS = { ...FONT_ASSETS, ...Ionicons.font };
 
-/** `services` are the platform's adapters, handed in by an entry point. */
-const App = ({ services, initialNavigationState }) => {
+/** `services` are the platform's adapters, handed in by an entry point. `onReady` follows the first screen's render. */
+const App = ({ services, initialNavigationState, onReady }) => {
   const [appContext] = useState(() => createAppContext(services));
   const [isStarted, setIsStarted] = useState(false);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
@@ -37,7 +37,10 @@ const App = ({ services, initialNavigationState }) => {
           <SafeAreaProvider>
             {isStarted && (areFontsLoaded || fontError) ? (
               <CrashBoundary>
-                <RootStack initialState={initialNavigationState} />
+                <RootStack
+                  initialState={initialNavigationState}
+                  onReady={onReady}
+                />
                 <AppNotice />
                 <ToastHost />
               </CrashBoundary>

@@ -4,7 +4,7 @@ import { registerRootComponent } from 'expo';
 import App from '../App.js';
 import { createWebServices } from '../src/services/web/createWebServices.js';
 import { guardDoubleClicks } from './guardDoubleClicks.js';
-import { preloadScreens } from './preloadScreens.js';
+import { preloadApp } from './preloadApp.js';
 import { registerServiceWorker } from './registerServiceWorker.js';
 
 const services = {
@@ -13,5 +13,4 @@ const services = {
 };
 
 guardDoubleClicks();
-registerRootComponent(() => <App services={services} />);
-preloadScreens();
+registerRootComponent(() => <App services={services} onReady={preloadApp} />);

@@ -36,7 +36,7 @@ const renderScreenLayout = ({ route, navigation, children }) => (
   </CrashBoundary>
 );
 
-const RootStack = ({ initialState }) => {
+const RootStack = ({ initialState, onReady }) => {
   const { t, i18n } = useTranslation();
   const stores = useStores();
   const linking = useMemo(
@@ -50,6 +50,7 @@ const RootStack = ({ initialState }) => {
       theme={NAVIGATION_THEME}
       linking={linking}
       initialState={initialState}
+      onReady={onReady}
       documentTitle={{
         formatter: (options, route) => formatPageTitle(route, t),
       }}

@@ -23,6 +23,7 @@ import {
   toCanvasPixels,
 } from '../support/native/planActions.js';
 import {
+  finishFrame,
   pressButton,
   pressControl,
   renderApp,
@@ -183,6 +184,7 @@ test('Android’s back key closes the panel and stays on the plan', async () => 
   await tapPlan([2.5, 2]);
   const [, handleBack] = addListener.mock.lastCall;
   expect(await act(async () => handleBack())).toBe(true);
+  await finishFrame();
   expect(screen.getByLabelText('Tools')).toBeOnTheScreen();
 });
 
