@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { canvasSizes } from '../../../constants/drawingTheme.js';
@@ -55,7 +55,10 @@ export const useViewport = ({ min, max }) => {
         live.set(withTiming(viewport, { duration: durations.sheet }));
         // The animation starts at once, and the content is laid out again while it runs.
         settledRef.current = viewport;
-        runAfterPaint(() => settle(settledRef.current));
+        // A zoom lays out every label, which must not block the animation's frames.
+        const schedule =
+          viewport.scale === current.scale ? runAfterPaint : startTransition;
+        schedule(() => settle(settledRef.current));
       }
     };
     const getFrame = insets => getFreeFrame(sizeRef.current, insets);
