@@ -47,15 +47,27 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       set({ project, isEstimatePending: false, ...history });
     };
 
+    let stateBeforePendingEdit = null;
+
     /** Must precede anything that replaces the project, or asks whether it is saved. */
     const finishPendingEdit = () => {
-      if (get().isEstimatePending) {
+      if (!get().isEstimatePending) {
+        return;
+      }
+      try {
         commitProject(refreshEstimate(get().project));
+      } catch (error) {
+        // Left on screen, the edit would keep every later one from being saved.
+        set({ ...stateBeforePendingEdit, saveError: get().saveError });
+        throw error;
       }
     };
 
     /** The estimate takes most of an edit's time, so the house is painted first. */
     const commitAfterPaint = (project, history) => {
+      if (!get().isEstimatePending) {
+        stateBeforePendingEdit = get();
+      }
       set({ project, isEstimatePending: true, ...history });
       runAfterPaint(finishPendingEdit);
     };

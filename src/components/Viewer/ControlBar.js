@@ -81,16 +81,8 @@ const ControlBar = ({
         style={[styles.group, styles.views]}
       />
       <View style={[styles.group, styles.tools]}>
-        <ToolButton
-          icon={House}
-
-          {...getToolProps('roof')}
-        />
-        <ToolButton
-          icon={PaintRoller}
-
-          {...getToolProps('finishes')}
-        />
+        <ToolButton icon={House} {...getToolProps('roof')} />
+        <ToolButton icon={PaintRoller} {...getToolProps('finishes')} />
         <Touchable
           aria-label={t('viewer:snapshots.take')}
           disabled={isCapturing || !viewer.hasPicture}
@@ -117,7 +109,6 @@ const ControlBar = ({
         />
         <ToolButton
           icon="images-outline"
-
           badge={
             snapshotCount > 0 && (
               <Badge

@@ -94,6 +94,14 @@ test('an undo and a redo within the frame end on the edit with its estimate', as
   expect(await readStoredProject()).toEqual(expectedProject);
 });
 
+test('an edit whose estimate throws is taken back', async () => {
+  const { getEditor } = await openNewProject(buildTemplateFields('studio'));
+  const originalState = getEditor();
+  getEditor().applyEdit(project => ({ ...project, roof: null }), DEFERRED);
+  expect(getEditor().flushSaves).toThrow(TypeError);
+  expect(getEditor()).toEqual(originalState);
+});
+
 test('an edit over the size limit is refused at once', async () => {
   const { getEditor } = await openNewProject();
   const name = 'x'.repeat(MAX_DOCUMENT_BYTES);
