@@ -6,7 +6,7 @@ import { createProject, isNewerFormat } from '../domain/project/entities.js';
 import { Refusal } from '../utils/refusal.js';
 
 const compareNewestFirst = (first, second) =>
-  first.updatedAt < second.updatedAt ? 1 : -1;
+  Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
 
 const listVisibleRows = rows =>
   rows.filter(row => row && !row.deleted).sort(compareNewestFirst);
