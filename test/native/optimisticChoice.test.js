@@ -52,10 +52,11 @@ test('a choice stays shown while an asynchronous onChange runs', async () => {
   expect(getOption('Hip')).toBeChecked();
 });
 
-test('a choice is applied as soon as another control is touched', () => {
+test('a choice is applied as soon as another control is touched', async () => {
   const onChange = chooseHip();
 
   fireEvent(screen.getByRole('button', { name: 'Save' }), 'pressIn');
 
   expect(onChange.mock.calls).toEqual([['hip']]);
+  await finishFrame();
 });

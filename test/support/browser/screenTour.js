@@ -2,6 +2,7 @@
  * Tours of every route and main sheet, in French, whose labels are the longest.
  * A tour awaits `inspect(page, viewName)` on each view.
  */
+import { durations } from '../../../src/constants/theme.js';
 import {
   calibratePrices,
   refreshEstimate,
@@ -35,7 +36,12 @@ const BLANK = createFinalizedProject(PROJECT_FIELDS);
 const QUICK = createFinalizedProject({ ...PROJECT_FIELDS, kind: 'quick' });
 
 export const waitForAnimations = page =>
-  page.evaluate(async () => {
+  page.evaluate(async pressOutMs => {
+    // A released control stays dim for this long before it starts to fade.
+    await new Promise(resolve => setTimeout(resolve, pressOutMs));
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 2000 }),
+    );
     await new Promise(requestAnimationFrame);
     await Promise.allSettled(
       document
@@ -45,7 +51,7 @@ export const waitForAnimations = page =>
     );
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
-  });
+  }, durations.pressOut);
 
 const startTour = async ({ webApp, inspect }, path, projects = []) => {
   const page = await webApp.openPage({ path, projects, locale: 'fr-FR' });
