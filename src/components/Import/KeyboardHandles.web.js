@@ -6,7 +6,7 @@ import { palette, radii, spacing } from '../../constants/theme.js';
 import { getBounds } from '../../domain/geometry/bounds.js';
 import { addScaled } from '../../domain/geometry/point.js';
 import { AppText } from '../Common/index.js';
-import { DIRECTIONS_BY_KEY } from '../Plan/arrowKeys.js';
+import { getArrowDirection } from '../Plan/arrowKeys.js';
 import { CANVAS_INSETS } from './ImportCanvas.js';
 
 const STEP_PIXELS = 1;
@@ -32,8 +32,8 @@ const KeyboardHandles = ({
   };
 
   const handleKeyDown = (event, index) => {
-    const direction = DIRECTIONS_BY_KEY[event.key.toLowerCase()];
-    if (!direction || event.altKey || event.metaKey) {
+    const direction = getArrowDirection(event);
+    if (!direction) {
       return;
     }
     event.preventDefault();

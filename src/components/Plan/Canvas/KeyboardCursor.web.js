@@ -11,7 +11,7 @@ import {
 } from '../../../constants/theme.js';
 import { scale } from '../../../domain/geometry/point.js';
 import { AppText, Icon } from '../../Common/index.js';
-import { DIRECTIONS_BY_KEY } from '../arrowKeys.js';
+import { getArrowDirection } from '../arrowKeys.js';
 import { useEditorActions } from '../usePlanEditor.js';
 
 const STEP_METRES = 0.1;
@@ -33,9 +33,9 @@ const KeyboardCursor = ({ controls }) => {
   }, []);
 
   const handleKeyDown = event => {
-    const direction = DIRECTIONS_BY_KEY[event.key.toLowerCase()];
+    const direction = getArrowDirection(event);
     const pointer = controls.getCenterPointer();
-    if (direction && !event.altKey && !event.metaKey) {
+    if (direction) {
       event.preventDefault();
       const metres = event.shiftKey ? LONG_STEP_METRES : STEP_METRES;
       controls.moveBy(1, scale(direction, -metres / pointer.metresPerPixel));
