@@ -36,7 +36,8 @@ const SQUARE_ICON = createSvg({ logoScale: 0.75 });
 const ADAPTIVE_FOREGROUND = createSvg({ logoScale: 0.5, background: 'none' });
 
 const IMAGES = [
-  ['web/public/favicon.svg', ROUNDED_ICON],
+  // Chromium renders an SVG favicon again, on the main thread, at each change of URL.
+  ['web/public/favicon.png', ROUNDED_ICON, 64],
   ['web/public/icons/logo.svg', LOGO],
   ['web/public/icons/icon-192.png', ROUNDED_ICON, 192],
   ['web/public/icons/icon-512.png', ROUNDED_ICON, 512],

@@ -13,7 +13,7 @@
       content="Draw a house plan, see it in 3D and get a line-by-line building estimate, offline."
     />
     <title>Lintel</title>
-    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/favicon.png" type="image/png" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <link rel="manifest" href="/manifest.json" />
     <style>

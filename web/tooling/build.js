@@ -1,6 +1,7 @@
 // Builds the web app into dist/, with a service worker that precaches all of it.
 import { generateSW } from 'workbox-build';
 
+import { addCompileHints } from './addCompileHints.js';
 import { runExpo } from './expoCli.js';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -14,6 +15,7 @@ await runExpo([
   OUTPUT_DIRECTORY,
   ...process.argv.slice(2),
 ]);
+await addCompileHints(OUTPUT_DIRECTORY);
 
 const { count, warnings } = await generateSW({
   globDirectory: OUTPUT_DIRECTORY,
