@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -22,11 +22,13 @@ const FONTS = { ...FONT_ASSETS, ...Ionicons.font };
 const App = ({ services, initialNavigationState, onReady }) => {
   const [appContext] = useState(() => createAppContext(services));
   const [isStarted, setIsStarted] = useState(false);
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
   useFlushOnKeyDown();
 
-  useEffect(() => {
-    appContext.start().then(() => setIsStarted(true));
+  // A passive effect would wait for the launch view to be painted.
+  useLayoutEffect(() => {
+    Promise.allSettled([appContext.start(), loadFonts(FONTS)]).then(() =>
+      setIsStarted(true),
+    );
     return appContext.stop;
   }, [appContext]);
 
@@ -35,7 +37,7 @@ const App = ({ services, initialNavigationState, onReady }) => {
       <I18nextProvider i18n={appContext.i18n}>
         <GestureRoot style={styles.root}>
           <SafeAreaProvider>
-            {isStarted && (areFontsLoaded || fontError) ? (
+            {isStarted ? (
               <CrashBoundary>
                 <RootStack
                   initialState={initialNavigationState}

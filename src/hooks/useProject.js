@@ -9,7 +9,7 @@ export const useProject = () => useContext(ProjectContext);
 
 export const useApplyEdit = () => useOpenProjectStore(state => state.applyEdit);
 
-/** The latest project whose estimate is up to date. It follows a plan edit or an Undo by one frame. */
+/** The latest project whose estimate is up to date. It follows an edit of the house, or an Undo, a moment later. */
 export const useEstimatedProject = () => {
   const project = useProject();
   const isEstimatePending = useOpenProjectStore(

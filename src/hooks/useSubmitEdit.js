@@ -33,3 +33,9 @@ export const useRunEdit = () => {
     [submitEdit, showError],
   );
 };
+
+/** `useRunEdit` for a screen that shows the edited house before its estimate is ready. */
+export const useRunHouseEdit = () => {
+  const runEdit = useRunEdit();
+  return edit => runEdit(edit, undefined, { defersEstimate: true });
+};

@@ -27,6 +27,9 @@ const renderScreenLayout = ({ route, navigation, children }) => (
       <ProjectGate
         key={route.params.projectId}
         projectId={route.params.projectId}
+        showsPendingEdits={
+          ROUTES.find(({ name }) => name === route.name).showsPendingEdits
+        }
       >
         {children}
       </ProjectGate>

@@ -6,3 +6,10 @@ export const SCREEN_LOADERS = {
   PlanImport: () => require('../screens/PlanImportScreen.js'),
   Viewer: () => require('../screens/ViewerScreen.js'),
 };
+
+/** Evaluated together with a screen, these would hold up a tap for too long. */
+export const LIBRARY_LOADERS = [
+  () => require('react-native-reanimated'),
+  () => require('react-native-gesture-handler'),
+  () => require('three'),
+];

@@ -1,10 +1,11 @@
+import { createLazyComponent } from '../components/App/createLazyComponent.js';
+import LoadingState from '../components/Common/LoadingState.js';
 import ProjectsScreen from '../screens/ProjectsScreen.js';
-import { createLazyScreen } from './createLazyScreen.js';
 
 const createLazyRoute = (name, path, importModule) => ({
   name,
   path,
-  ...createLazyScreen(async () => (await importModule()).default),
+  component: createLazyComponent(importModule, <LoadingState />),
 });
 
 const createProjectRoute = (name, pathSegment, importModule) =>
@@ -14,6 +15,7 @@ const createCanvasRoute = (name, pathSegment) => ({
   ...createProjectRoute(name, pathSegment, async () =>
     (await import('./canvasScreens.js')).SCREEN_LOADERS[name](),
   ),
+  showsPendingEdits: true,
   // iOS would take a stroke on the canvas for its swipe-back gesture.
   options: { gestureEnabled: false },
 });

@@ -15,6 +15,7 @@ import LotList from '../components/Estimate/LotList.js';
 import TotalsCard from '../components/Estimate/TotalsCard.js';
 import { sizes } from '../constants/theme.js';
 import { useEstimate } from '../hooks/useEstimate.js';
+import { usePreloadTakeOff } from '../hooks/usePreloadTakeOff.js';
 
 const TABS = ['lots', 'breakdown'];
 
@@ -22,6 +23,7 @@ const EstimateScreen = ({ navigation }) => {
   const { project, t } = useEstimate();
   const [tab, setTab] = useState(TABS[0]);
   const [isAddingFirstLine, setIsAddingFirstLine] = useState(false);
+  usePreloadTakeOff(project);
   const openScreen = routeName =>
     navigation.navigate(routeName, { projectId: project.id });
 

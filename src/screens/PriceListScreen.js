@@ -17,7 +17,7 @@ const PriceListScreen = () => {
   const { project, t } = useEstimate();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(PRICE_FILTERS[0]);
-  // The field and the chips answer first; the long list follows.
+  // Rendering the long list must not block typing or the next tap.
   const listQuery = useDeferredValue(query);
   const listFilter = useDeferredValue(filter);
   return (

@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import SyncNotice from '../components/Account/SyncNotice.js';
 import Logo from '../components/App/Logo.js';
-import {
-  Button,
-  FloatingButton,
-  MessageState,
-  Screen,
-  ScreenHeader,
-} from '../components/Common/index.js';
+import Button from '../components/Common/Button.js';
+import FloatingButton from '../components/Common/FloatingButton.js';
+import MessageState from '../components/Common/MessageState.js';
+import Screen from '../components/Common/Screen.js';
+import ScreenHeader from '../components/Common/ScreenHeader.js';
 import { getProjectRouteName } from '../components/Projects/getProjectRouteName.js';
-import NewProjectSheet from '../components/Projects/NewProjectSheet.js';
+import {
+  NewProjectSheet,
+  ProjectMenu,
+} from '../components/Projects/lazySheets.js';
 import ProjectList from '../components/Projects/ProjectList.js';
-import ProjectMenu from '../components/Projects/ProjectMenu.js';
 import { sizes } from '../constants/theme.js';
-import { useProjectsStore } from '../hooks/useAppContext.js';
+import {
+  useOpenProjectStore,
+  useProjectsStore,
+} from '../hooks/useAppContext.js';
 
 /** The rows, held still while another screen is on top so that its saves do not re-render the list. */
 const useRowsWhileFocused = () => {
@@ -36,16 +39,19 @@ const ProjectsScreen = ({ navigation }) => {
   const rows = useRowsWhileFocused();
   const hasFailed = useProjectsStore(state => state.status === 'failed');
   const loadRows = useProjectsStore(state => state.loadRows);
+  const openProject = useOpenProjectStore(state => state.openProject);
   const [isCreating, setIsCreating] = useState(false);
   const [menuRow, setMenuRow] = useState(null);
 
   const showProject = useCallback(
-    (routeName, projectId) => {
+    async (routeName, projectId) => {
+      // Reading the project takes less time than showing a loading screen would.
+      await openProject(projectId);
       setIsCreating(false);
       setMenuRow(null);
       navigation.navigate(routeName, { projectId });
     },
-    [navigation],
+    [navigation, openProject],
   );
 
   const openRow = useCallback(

@@ -2,15 +2,19 @@ import { createStore } from 'zustand/vanilla';
 
 import { reconcileEdit } from '../domain/editing/finalizeEdit.js';
 import { isUndoableEdit, restoreVersion } from '../domain/editing/undoScope.js';
-import { refreshEstimate } from '../domain/estimate/refreshEstimate.js';
+import {
+  refreshEstimate,
+  refreshEstimateInSlices,
+} from '../domain/estimate/refreshEstimate.js';
 import {
   checkDocumentSize,
   isFarBelowSizeLimit,
 } from '../domain/project/checkDocumentSize.js';
 import { isNewerFormat } from '../domain/project/entities.js';
 import { createSaveQueue } from '../services/storage/saveQueue.js';
-import { runAfterPaint } from '../utils/afterPaint.js';
+import { startJobAfterPaint } from '../utils/afterPaint.js';
 import { isRefusal } from '../utils/refusal.js';
+import { runToEnd } from '../utils/slices.js';
 
 const MAX_UNDO_STEPS = 200;
 const EMPTY_HISTORY = { undoStack: [], redoStack: [] };
@@ -42,34 +46,46 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       onSettled: saveError => set({ saveError }),
     });
 
+    /** `{ generator, job, previousState }` of the edit that awaits its estimate. */
+    let pendingEdit = null;
+
+    const cancelPendingEstimate = () => {
+      pendingEdit?.job.cancel();
+      pendingEdit = null;
+    };
+
     const commitProject = (project, history) => {
+      cancelPendingEstimate();
       saveQueue.enqueue(project);
       set({ project, isEstimatePending: false, ...history });
     };
 
-    let stateBeforePendingEdit = null;
+    function* estimateAndCommit(project, previousState) {
+      try {
+        commitProject(yield* refreshEstimateInSlices(project));
+      } catch (error) {
+        // Left on screen, the edit would keep every later one from being saved.
+        cancelPendingEstimate();
+        set({ ...previousState, saveError: get().saveError });
+        throw error;
+      }
+    }
 
     /** Must precede anything that replaces the project, or asks whether it is saved. */
     const finishPendingEdit = () => {
-      if (!get().isEstimatePending) {
-        return;
-      }
-      try {
-        commitProject(refreshEstimate(get().project));
-      } catch (error) {
-        // Left on screen, the edit would keep every later one from being saved.
-        set({ ...stateBeforePendingEdit, saveError: get().saveError });
-        throw error;
+      if (pendingEdit) {
+        runToEnd(pendingEdit.generator);
       }
     };
 
-    /** The estimate takes most of an edit's time, so the house is painted first. */
+    /** The estimate takes most of an edit's time, so the house is painted first, and taps are handled meanwhile. */
     const commitAfterPaint = (project, history) => {
-      if (!get().isEstimatePending) {
-        stateBeforePendingEdit = get();
-      }
+      const previousState = pendingEdit?.previousState ?? get();
+      const generator = estimateAndCommit(project, previousState);
+      const job = startJobAfterPaint(generator);
+      cancelPendingEstimate();
+      pendingEdit = { generator, job, previousState };
       set({ project, isEstimatePending: true, ...history });
-      runAfterPaint(finishPendingEdit);
     };
 
     guardUnload?.(() => {
@@ -133,7 +149,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       projectId: null,
       status: 'loading',
       project: null,
-      /** True for the frame in which `project` has a new house, but not yet its estimate. */
+      /** True while `project` has a new house, but not yet its estimate. */
       isEstimatePending: false,
       saveError: null,
       ...EMPTY_HISTORY,

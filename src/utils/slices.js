@@ -1,9 +1,11 @@
-/** Array methods that yield after each item, for work that would otherwise hold up the screen. */
+/** Long computations are generators, which yield wherever they may be paused for input and rendering. */
+
+const DEFAULT_SLICE_MS = 16;
 
 export function* mapInSlices(items, mapItem) {
   const results = [];
   for (const item of items) {
-    results.push(mapItem(item));
+    results.push(mapItem(item, results.length));
     yield;
   }
   return results;
@@ -23,3 +25,37 @@ export function* forEachInSlices(items, processItem) {
     yield;
   }
 }
+
+/** Returns the result of `generator`, without pausing. */
+export const runToEnd = generator => {
+  let step = generator.next();
+  while (!step.done) {
+    step = generator.next();
+  }
+  return step.value;
+};
+
+const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
+
+/**
+ * Resolves to the result of `generator`, or to null once `signal` aborts. It pauses
+ * every `sliceMs`, and then calls `onProgress` with the last yielded value.
+ */
+export const runInSlices = async (
+  generator,
+  { signal, onProgress, sliceMs = DEFAULT_SLICE_MS },
+) => {
+  while (!signal.aborted) {
+    const deadline = Date.now() + sliceMs;
+    let step = generator.next();
+    while (!step.done && Date.now() < deadline) {
+      step = generator.next();
+    }
+    if (step.done) {
+      return step.value;
+    }
+    onProgress?.(step.value);
+    await waitForNextTask();
+  }
+  return null;
+};

@@ -10,7 +10,6 @@ import { createLevelEdit } from '../../src/domain/plan/edits/document.js';
 import { createProjectRepository } from '../../src/services/storage/projectRepository.js';
 import { createOpenProjectStore } from '../../src/stores/openProjectStore.js';
 import { createPlanEditorStore } from '../../src/stores/planEditorStore.js';
-import { flushAfterPaintTasks } from '../../src/utils/afterPaint.js';
 import { installAnimationFrames } from './animationFrames.js';
 import { createMemoryServices } from './memoryServices.js';
 import { createFinalizedProject } from './storedProjects.js';
@@ -27,11 +26,6 @@ export const UP = [0, -1];
 
 export const roundToMillimetre = value => Math.round(value * 1000) / 1000 + 0;
 
-const withFlush = action => () => {
-  action();
-  flushAfterPaintTasks();
-};
-
 export const openEditor = (
   project = createFinalizedProject(),
   device = MOUSE,
@@ -42,7 +36,11 @@ export const openEditor = (
   projectStore.setState({ projectId: project.id, project, status: 'ready' });
   const refusalKeys = [];
   const getProject = () => projectStore.getState().project;
-  const { applyEdit, undo, redo } = projectStore.getState();
+  const { applyEdit, undo, redo, flushSaves } = projectStore.getState();
+  const withFlush = action => () => {
+    action();
+    flushSaves();
+  };
   const store = createPlanEditorStore({
     applyEdit,
     undo: withFlush(undo),

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAccountStore } from '../../hooks/useAppContext.js';
-import { Badge } from '../Common/index.js';
+import Badge from '../Common/Badge.js';
 
 const BADGES = {
   local: { tone: 'neutral', icon: 'phone-portrait-outline' },

@@ -10,7 +10,7 @@ import {
   useStores,
 } from '../../hooks/useAppContext.js';
 import { useToast } from '../../hooks/useToast.js';
-import { Banner } from '../Common/index.js';
+import Banner from '../Common/Banner.js';
 
 /** Announces each new conflict copy, also over an editor whose project has just been replaced. */
 const useConflictToasts = () => {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenProjectStore, useServices } from '../../hooks/useAppContext.js';
 import { useDescribeError } from '../../hooks/useDescribeError.js';
 import { flushAfterPaintTasks } from '../../utils/afterPaint.js';
-import { Banner } from '../Common/index.js';
+import Banner from '../Common/Banner.js';
 
 /** The strip under every screen that reports a failed save, or a waiting update of the web app. */
 const AppNotice = () => {

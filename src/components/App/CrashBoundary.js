@@ -1,7 +1,8 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, MessageState } from '../Common/index.js';
+import Button from '../Common/Button.js';
+import MessageState from '../Common/MessageState.js';
 
 const CrashMessage = ({ onRetry, onBack }) => {
   const { t } = useTranslation();

@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenProjectStore } from '../../hooks/useAppContext.js';
 import { ProjectContext } from '../../hooks/useProject.js';
-import {
-  Button,
-  LoadingState,
-  MessageState,
-  Screen,
-  ScreenHeader,
-} from '../Common/index.js';
+import Button from '../Common/Button.js';
+import LoadingState from '../Common/LoadingState.js';
+import MessageState from '../Common/MessageState.js';
+import Screen from '../Common/Screen.js';
+import ScreenHeader from '../Common/ScreenHeader.js';
 
 /**
  * Opens `projectId` and provides it to `children`. A screen under the top one
  * keeps the last project that it saw, so an edit re-renders only the visible screen.
+ * Only with `showsPendingEdits` does it get a project whose estimate is still pending.
  */
-const ProjectGate = ({ projectId, children }) => {
+const ProjectGate = ({ projectId, showsPendingEdits, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -28,9 +27,12 @@ const ProjectGate = ({ projectId, children }) => {
   const currentProject = useOpenProjectStore(state =>
     isCurrent(state) ? state.project : null,
   );
-  const [shownProject, setShownProject] = useState(currentProject);
+  const isAwaitingEstimate = useOpenProjectStore(
+    state => isCurrent(state) && state.isEstimatePending && !showsPendingEdits,
+  );
+  const [shownProject, setShownProject] = useState(null);
 
-  if (isFocused && currentProject !== shownProject) {
+  if (isFocused && !isAwaitingEstimate && currentProject !== shownProject) {
     setShownProject(currentProject);
   }
 
@@ -45,7 +47,7 @@ const ProjectGate = ({ projectId, children }) => {
   }
   return (
     <Screen header={<ScreenHeader isPlain title={t('common:appName')} />}>
-      {status === 'loading' ? (
+      {status === 'loading' || isAwaitingEstimate ? (
         <LoadingState />
       ) : (
         <MessageState

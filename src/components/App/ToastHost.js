@@ -11,7 +11,10 @@ import {
   spacing,
 } from '../../constants/theme.js';
 import { useToastStore } from '../../hooks/useAppContext.js';
-import { AppText, Icon, IconButton, Touchable } from '../Common/index.js';
+import AppText from '../Common/AppText.js';
+import Icon from '../Common/Icon.js';
+import IconButton from '../Common/IconButton.js';
+import Touchable from '../Common/Touchable.js';
 
 const Toast = ({ toast }) => {
   const { t } = useTranslation();

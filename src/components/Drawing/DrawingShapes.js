@@ -6,11 +6,11 @@ import {
   PIXELS_PER_PEN_MILLIMETRE,
 } from '../../constants/drawingTheme.js';
 import { fontFamilies } from '../../constants/theme.js';
+import { getPathData } from '../../domain/drawing/pathData.js';
 import {
   flattenShapes,
   getBaselinePoint,
-  getPathData,
-} from '../../domain/drawing/index.js';
+} from '../../domain/drawing/shapes.js';
 import { groupBy } from '../../domain/geometry/collections.js';
 
 const toPixels = millimetres => millimetres * PIXELS_PER_PEN_MILLIMETRE;

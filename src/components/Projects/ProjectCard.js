@@ -6,14 +6,12 @@ import { palette, radii, sizes, spacing } from '../../constants/theme.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import SyncBadge from '../Account/SyncBadge.js';
-import {
-  AppText,
-  Badge,
-  Card,
-  Icon,
-  IconButton,
-  Touchable,
-} from '../Common/index.js';
+import AppText from '../Common/AppText.js';
+import Badge from '../Common/Badge.js';
+import Card from '../Common/Card.js';
+import Icon from '../Common/Icon.js';
+import IconButton from '../Common/IconButton.js';
+import Touchable from '../Common/Touchable.js';
 import Thumbnail from '../Drawing/Thumbnail.js';
 
 const ProjectCard = ({ row, onOpen, onShowMenu }) => {

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { matchesSearch } from '../../utils/matchesSearch.js';
-import { AppText, SearchBar } from '../Common/index.js';
+import AppText from '../Common/AppText.js';
+import SearchBar from '../Common/SearchBar.js';
 import ProjectCard from './ProjectCard.js';
 
 const MIN_SEARCHABLE_ROW_COUNT = 8;

@@ -13,7 +13,7 @@ import {
 } from '../../domain/project/finishes.js';
 import { getLevelName, getRoomName } from '../../domain/project/names.js';
 import { useProject } from '../../hooks/useProject.js';
-import { useRunEdit } from '../../hooks/useSubmitEdit.js';
+import { useRunHouseEdit } from '../../hooks/useSubmitEdit.js';
 import { AppText, Button, Segments, SelectField } from '../Common/index.js';
 import ColorSwatches from './ColorSwatches.js';
 
@@ -50,7 +50,7 @@ const listTargetOptions = (targets, hasSeveralLevels, t) => {
 const FinishOptions = ({ viewer }) => {
   const { t } = useTranslation();
   const project = useProject();
-  const runEdit = useRunEdit();
+  const runEdit = useRunHouseEdit();
   const { building } = viewer;
   const [surface, setSurface] = useState(
     viewer.view === 'overview' ? 'facade' : 'wall',

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,25 +13,30 @@ import {
 } from '../../domain/estimate/index.js';
 import { RIDGE_DIRECTIONS, ROOF_TYPES } from '../../domain/project/enums.js';
 import { useFormatter } from '../../hooks/useFormatter.js';
-import { useProject } from '../../hooks/useProject.js';
-import { useRunEdit } from '../../hooks/useSubmitEdit.js';
+import { useEstimatedProject, useProject } from '../../hooks/useProject.js';
+import { useRunHouseEdit } from '../../hooks/useSubmitEdit.js';
 import { METRES_PER_INCH } from '../../utils/units.js';
 import { AppText, ChipGroup, Segments } from '../Common/index.js';
 import Slider from './Slider.js';
 
 const OVERHANG_STEPS = { metric: 0.05, imperial: 2 * METRES_PER_INCH };
 
+/** Returns the pitch of a wing that had to be flatter than the rest of the roof, or null. */
+const findLoweredPitch = ({ type, pitchDeg, faces }) => {
+  const lowestPitch = Math.min(...faces.map(face => face.pitchDeg));
+  return type !== 'flat' && Math.round(lowestPitch) < Math.round(pitchDeg)
+    ? lowestPitch
+    : null;
+};
+
 const RoofOptions = ({ viewer }) => {
   const { t } = useTranslation();
   const project = useProject();
-  const runEdit = useRunEdit();
+  const runEdit = useRunHouseEdit();
   const { formatLength, formatNumber, unitSystem } = useFormatter();
   const { roof } = project;
   const { roofCovering } = getEstimateSettings(project);
-  const lowestPitch = useMemo(
-    () => Math.min(...getRoof(project).faces.map(face => face.pitchDeg)),
-    [project],
-  );
+  const loweredPitch = findLoweredPitch(getRoof(useEstimatedProject()));
 
   const formatPitch = degrees => `${formatNumber(degrees, 0)}°`;
   const getFieldProps = key => ({
@@ -96,12 +100,11 @@ const RoofOptions = ({ viewer }) => {
           }
         />
       )}
-      {roof.type !== 'flat' &&
-        Math.round(lowestPitch) < Math.round(roof.pitchDeg) && (
-          <AppText variant="caption" color="textSecondary">
-            {t('viewer:roof.loweredWing', { pitch: formatPitch(lowestPitch) })}
-          </AppText>
-        )}
+      {loweredPitch !== null && (
+        <AppText variant="caption" color="textSecondary">
+          {t('viewer:roof.loweredWing', { pitch: formatPitch(loweredPitch) })}
+        </AppText>
+      )}
     </>
   );
 };

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { palette, sizes, spacing } from '../../constants/theme.js';
-import { useEstimate } from '../../hooks/useEstimate.js';
+import { summarizeEstimate } from '../../domain/estimate/summarizeEstimate.js';
+import { useFormatter } from '../../hooks/useFormatter.js';
+import { useEstimatedProject } from '../../hooks/useProject.js';
 import { AppText, Badge } from '../Common/index.js';
 
 const MESSAGES_BY_SIGN = { '-1': 'less', 0: 'same', 1: 'more' };
 
 /** The grand total, and how far the changes made since it appeared have moved it. */
 const TotalChange = () => {
-  const {
-    t,
-    formatter: { formatMoney },
-    project,
-    summary,
-  } = useEstimate();
-  const { grandTotal, isReferencePriced } = summary;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const project = useEstimatedProject();
+  const { grandTotal, isReferencePriced } = summarizeEstimate(project);
   const [initial] = useState({ project, grandTotal });
   const change = grandTotal - initial.grandTotal;
 

@@ -1,26 +1,48 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { createWalkSpace } from '../../domain/scene/camera/walk.js';
 import { createSceneBuilder } from '../../domain/scene/createSceneBuilder.js';
+import { startJobAfterPaint } from '../../utils/afterPaint.js';
+
+const NO_RESULT = { scene: null, walkSpace: null };
+
+function* buildView(buildScene, { project, choices }) {
+  const scene = yield* buildScene(project, choices);
+  const walkSpace =
+    choices.view === 'eyeLevel'
+      ? createWalkSpace(project, choices.hasFurniture)
+      : null;
+  return { scene, walkSpace };
+}
 
 /**
- * Returns the `scene` of `project` and the `walkSpace` of its eye-level view. The
- * controls are painted first, so both are null at first and follow each change of `choices`.
+ * Returns the `scene` of `project` and the `walkSpace` of its eye-level view. They
+ * are built in time slices, so both are null at first and lag behind the arguments.
  */
 export const useScene = (project, choices) => {
-  const [getScene] = useState(createSceneBuilder);
-  const options = useDeferredValue(choices, null);
+  const [buildScene] = useState(createSceneBuilder);
+  const [request, setRequest] = useState({ project, choices });
+  const [result, setResult] = useState(NO_RESULT);
 
-  const scene = useMemo(
-    () => options && getScene(project, options),
-    [getScene, project, options],
-  );
-  const walkSpace = useMemo(
-    () =>
-      options?.view === 'eyeLevel'
-        ? createWalkSpace(project, options.hasFurniture)
-        : null,
-    [project, options],
-  );
-  return { scene, walkSpace };
+  // A build is never restarted, or none would finish while a slider moves.
+  if (
+    result.request === request &&
+    (request.project !== project || request.choices !== choices)
+  ) {
+    setRequest({ project, choices });
+  }
+
+  useEffect(() => {
+    const job = startJobAfterPaint(buildView(buildScene, request));
+    job.result.then(
+      view => view && setResult({ ...view, request }),
+      error => setResult({ error }),
+    );
+    return job.cancel;
+  }, [buildScene, request]);
+
+  if (result.error) {
+    throw result.error;
+  }
+  return result;
 };

@@ -1,5 +1,9 @@
 /** Indicative column positions: a pricing allowance, not a structural design. */
-import { createBoundsSearch, getBounds } from '../geometry/bounds.js';
+import {
+  createBoundsSearch,
+  doBoundsOverlap,
+  getBounds,
+} from '../geometry/bounds.js';
 import { maxBy } from '../geometry/collections.js';
 import { cross, isSamePoint, TOLERANCE } from '../geometry/point.js';
 import { isPointInRegions } from '../geometry/region.js';
@@ -10,6 +14,7 @@ import {
 } from '../geometry/segment.js';
 import { memoizeByObject } from './memoize.js';
 import { getWallDistance } from './getWallDistance.js';
+import { listSolidWalls } from './walls.js';
 
 export const DEFAULT_COLUMN_SPACING = 4.5;
 
@@ -123,17 +128,23 @@ const placeColumns = (level, walls, maxSpacing) =>
     placeRunColumns(run, maxSpacing),
   );
 
-const getSolidWalls = level => level.walls.filter(wall => !wall.isOpen);
+const isBesideWall = (point, walls) => {
+  const bounds = getBounds([point]);
+  return walls.some(
+    wall =>
+      doBoundsOverlap(wall.bounds, bounds, 2 * wall.thickness) &&
+      getWallDistance(point, wall) <= wall.thickness,
+  );
+};
 
 /** Returns the columns that stand along open edges, clear of every wall. */
 export const getPosts = (level, maxSpacing = DEFAULT_COLUMN_SPACING) => {
-  const solidWalls = getSolidWalls(level);
+  const solidWalls = listSolidWalls(level);
   const openEdges = getOpenEdges(level);
   const needsPost = ({ point }) =>
     openEdges.some(
       ({ start, end }) => getSegmentDistance(point, start, end) <= TOLERANCE,
-    ) &&
-    !solidWalls.some(wall => getWallDistance(point, wall) <= wall.thickness);
+    ) && !isBesideWall(point, solidWalls);
   const openWalls = openEdges.map(edge => level.wallsById.get(edge.wallId));
   return removeDuplicates(
     placeColumns(level, openWalls, maxSpacing).filter(needsPost),
@@ -146,6 +157,6 @@ export const getPosts = (level, maxSpacing = DEFAULT_COLUMN_SPACING) => {
  */
 export const getColumns = (level, maxSpacing = DEFAULT_COLUMN_SPACING) =>
   removeDuplicates([
-    ...placeColumns(level, getSolidWalls(level), maxSpacing),
+    ...placeColumns(level, listSolidWalls(level), maxSpacing),
     ...getPosts(level, maxSpacing),
   ]);

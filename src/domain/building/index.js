@@ -8,11 +8,11 @@ export {
 export { findRoomAt, getBuilding, getLevelPlan } from './getBuilding.js';
 export { getWallDistance } from './getWallDistance.js';
 export { MAX_JOIN_GAP, MIN_CROSSING_SINE } from './joins.js';
-export { getMasonry, getRoomWallArea } from './masonry.js';
+export { getMasonry, getRoomWallArea, getWallMasonry } from './masonry.js';
 export { MAX_LEAF_WIDTH } from './openings.js';
 export { reconcileLevelRooms, reconcileRooms } from './reconcileRooms.js';
 export { getFaceElevation } from './roof/faces.js';
-export { getRoof } from './roof/getRoof.js';
+export { getRoof, getRoofInSlices } from './roof/getRoof.js';
 export { findEnclosedSpaces, MIN_ROOM_WIDTH } from './spaces.js';
 export {
   getGrownFootprint,
@@ -24,3 +24,4 @@ export {
   getWallRegions,
   getWallSection,
 } from './surfaces.js';
+export { listSolidWalls } from './walls.js';

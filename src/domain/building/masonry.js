@@ -10,6 +10,7 @@ import {
 } from '../geometry/segment.js';
 import { getBackToBackLength } from './spurs.js';
 import { memoizeByObject } from './memoize.js';
+import { listSolidWalls } from './walls.js';
 
 const endsOn = (wall, other) =>
   wall.startJoin.wallIds.includes(other.id) ||
@@ -113,15 +114,19 @@ const measureWall = (wall, nearbyWalls, openingsById) => {
   };
 };
 
-/** Returns the quantities of each solid wall of a building `level`. */
-export const getMasonry = memoizeByObject(level => {
-  const solidWalls = level.walls.filter(wall => !wall.isOpen);
-  const searchWalls = createBoundsSearch(solidWalls);
-  const openingsById = indexById(level.openings);
-  return solidWalls.map(wall =>
-    measureWall(wall, searchWalls(wall.bounds), openingsById),
-  );
-});
+const getLevelIndex = memoizeByObject(level => ({
+  searchWalls: createBoundsSearch(listSolidWalls(level)),
+  openingsById: indexById(level.openings),
+}));
+
+/** Returns the quantities of a solid `wall` of a building `level`. */
+export const getWallMasonry = (level, wall) => {
+  const { searchWalls, openingsById } = getLevelIndex(level);
+  return measureWall(wall, searchWalls(wall.bounds), openingsById);
+};
+
+export const getMasonry = level =>
+  listSolidWalls(level).map(wall => getWallMasonry(level, wall));
 
 /** Returns the area of a room's wall faces from the floor up to `maxHeight`, less its openings. */
 export const getRoomWallArea = (level, room, maxHeight = Infinity) => {

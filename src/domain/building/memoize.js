@@ -26,3 +26,13 @@ export const createDependencyCache = () => {
     return value;
   };
 };
+
+/** Like `createDependencyCache`, where `compute` and `getCached` are generators. A result is cached only once it is complete. */
+export const createGeneratorCache = () => {
+  const getEntry = createDependencyCache();
+  return function* getCached(key, dependencies, compute) {
+    const entry = getEntry(key, dependencies, () => ({ value: null }));
+    entry.value ??= yield* compute();
+    return entry.value;
+  };
+};

@@ -1,5 +1,4 @@
 /** Horizontal regions of a building level. Each is computed on request, so a drag pays only for what it draws. */
-import { doBoundsOverlap, getBounds } from '../geometry/bounds.js';
 import {
   flattenRingTree,
   intersectRegions,
@@ -11,6 +10,7 @@ import {
 import { TOLERANCE } from '../geometry/point.js';
 import {
   createRegion,
+  findNearbyRegions,
   getTotalArea,
   measureRegions,
 } from '../geometry/region.js';
@@ -40,10 +40,6 @@ export const getWallSection = memoizeByObject(level => {
   );
   return subtractRings(getWallRings(level), gaps);
 });
-
-/** Clipping against the others would make a large level quadratic in its rooms. */
-const findNearbyRegions = (regions, bounds) =>
-  regions.filter(({ outer }) => doBoundsOverlap(getBounds(outer), bounds));
 
 const subtractVoids = (regions, voids) =>
   measureRegions(voids.length > 0 ? subtractRegions(regions, voids) : regions);

@@ -40,3 +40,5 @@ export const buildWall = (layoutWall, rooms) => {
     cuts: [],
   };
 };
+
+export const listSolidWalls = level => level.walls.filter(wall => !wall.isOpen);

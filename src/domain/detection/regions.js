@@ -1,8 +1,8 @@
 /** A coarse map of the spaces between bands. Unlike the building's rooms, it tolerates bands that are not yet joined. */
+import { forEachInSlices } from '../../utils/slices.js';
 import { paintBand, samplePixel } from './band.js';
 import { createRaster, MAX_VALUE } from './raster/raster.js';
 import { fillRuns, findComponents } from './raster/runs.js';
-import { forEachInSlices } from './slices.js';
 
 const CELL_METRES = 0.06;
 const PROBE_CELL_COUNTS = [2, 3, 4, 5, 6, 7];

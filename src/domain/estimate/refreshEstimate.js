@@ -6,7 +6,7 @@ import { findLine, getCatalogUnit, listPriceParts } from './lines.js';
 import { sumMaterialUses } from './materialUses.js';
 import { completePriceList, getPriceItem } from './prices.js';
 import { removeFloatError, roundQuantity } from './rounding.js';
-import { getWorks } from './takeoff/getWorks.js';
+import { getWorks, getWorksInSlices } from './takeoff/getWorks.js';
 
 const listGeneratedLines = project =>
   [
@@ -111,6 +111,13 @@ export const refreshEstimate = editedProject => {
     ? project
     : { ...project, estimateLines };
 };
+
+/** `refreshEstimate` as a generator. The take-off is most of its time, and is cached. */
+export function* refreshEstimateInSlices(project) {
+  yield* getWorksInSlices(project);
+  yield;
+  return refreshEstimate(project);
+}
 
 /** Returns one edited line as `refreshEstimate` will store it. */
 export const previewLine = (editedProject, lineId) => {

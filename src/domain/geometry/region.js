@@ -1,4 +1,5 @@
 /** Regions, as `{ outer, holes }`. In a clipping result, every edge's normal points into the region. */
+import { doBoundsOverlap, getBounds } from './bounds.js';
 import { maxBy, sumBy } from './collections.js';
 import { add, addScaled, getMidpoint, interpolate } from './point.js';
 import {
@@ -39,6 +40,16 @@ export const measureRegions = regions => ({
   area: getTotalArea(regions),
   perimeter: sumBy(regions, getRegionPerimeter),
 });
+
+/** Returns null for no regions. */
+export const getRegionsBounds = regions =>
+  getBounds(regions.flatMap(region => region.outer));
+
+/** Clipping against the others would make a large level quadratic in its parts. */
+export const findNearbyRegions = (regions, bounds, margin = 0) =>
+  regions.filter(({ outer }) =>
+    doBoundsOverlap(getBounds(outer), bounds, margin),
+  );
 
 export const isPointInRegion = (point, region) =>
   isPointInPolygon(point, region.outer) &&

@@ -1,16 +1,21 @@
 /** Turns a project into batches of triangles. Each layer is rebuilt only when its inputs change. */
-import { getBuilding, getRoof } from '../building/index.js';
-import { createDependencyCache } from '../building/memoize.js';
+import { mapInSlices } from '../../utils/slices.js';
+import {
+  getBuilding,
+  getRoofInSlices,
+  listSolidWalls,
+} from '../building/index.js';
+import { createGeneratorCache, memoizeByObject } from '../building/memoize.js';
 import { GROUND_ELEVATION, OPEN_MODEL_CUT_HEIGHT } from './dimensions.js';
 import { addFurniture } from './furniture/addFurniture.js';
-import { addCeilings, addFloors } from './house/floors.js';
-import { addOpenings } from './house/openings.js';
+import { addCeiling, addFloors } from './house/floors.js';
+import { addOpening } from './house/openings.js';
 import { addRailingsAndPosts } from './house/railings.js';
 import { addRoof, getCoveringSurface } from './house/roof.js';
-import { addStairs } from './house/stairs.js';
-import { addWalls } from './house/walls.js';
+import { addStair } from './house/stairs.js';
+import { addWall } from './house/walls.js';
 import { liftTo } from './mesh/faces.js';
-import { buildBatches } from './mesh/mesh.js';
+import { createMesh, listBatches } from './mesh/mesh.js';
 import { addGarden, buildTrees, measureSite } from './site/garden.js';
 import { addSky } from './site/sky.js';
 
@@ -35,16 +40,40 @@ const listStoreys = (building, view, levelIndex) =>
       areEntrancesOpen: view !== 'overview',
     }));
 
-const addStorey = context => {
-  addFloors(context);
-  addWalls(context);
-  addOpenings(context);
-  addStairs(context);
-  addRailingsAndPosts(context);
-  if (!context.isOpenModel) {
-    addCeilings(context);
+function* addStorey(context) {
+  const { level, isOpenModel } = context;
+  const addEach = (elements, addElement) =>
+    mapInSlices(elements, element => addElement(context, element));
+  yield* addFloors(context);
+  yield* addEach(listSolidWalls(level), addWall);
+  yield* addEach(level.openings, addOpening);
+  yield* addEach(level.stairs, addStair);
+  yield* addRailingsAndPosts(context);
+  if (!isOpenModel) {
+    yield* addEach(level.rooms, addCeiling);
   }
-};
+}
+
+function* addHouse(mesh, project, storeys) {
+  const building = getBuilding(project);
+  for (const storey of storeys) {
+    yield* addStorey({ mesh, project, building, ...storey });
+  }
+}
+
+function* addAllFurniture(mesh, project, storeys) {
+  for (const { level } of storeys) {
+    yield* addFurniture(mesh, project, level);
+  }
+}
+
+function* buildLayer(addShapes) {
+  const mesh = createMesh();
+  yield* addShapes(mesh);
+  return listBatches(mesh);
+}
+
+const getSite = memoizeByObject(measureSite);
 
 const listWallPoints = ({ level, cutHeight }) =>
   level.walls.flatMap(({ start, end, height }) =>
@@ -55,63 +84,62 @@ const listWallPoints = ({ level, cutHeight }) =>
   );
 
 /** Returns the 3D points that the camera frames. */
-const listFramedPoints = (project, building, storeys) => {
+const listFramedPoints = (building, roof, storeys) => {
   const topStorey = storeys[storeys.length - 1];
   return topStorey.isOpenModel && topStorey.level.walls.length > 0
     ? listWallPoints(topStorey)
     : [
         ...listStoreys(building, 'overview').flatMap(listWallPoints),
-        ...[...getRoof(project).faces, ...getRoof(project).parapets].flatMap(
-          ({ points }) => points,
-        ),
+        ...[...roof.faces, ...roof.parapets].flatMap(({ points }) => points),
       ];
 };
 
 /**
- * Returns `getScene(project, { view, levelIndex, hasFurniture })` for a project
- * with a visible building. The layers are cached for as long as the function is kept.
+ * Returns the generator `buildScene(project, { view, levelIndex, hasFurniture })`, for a
+ * project with a visible building. The layers are cached for as long as it is kept.
  */
 export const createSceneBuilder = () => {
-  const getCached = createDependencyCache();
+  const getCached = createGeneratorCache();
   const getLayer = (key, dependencies, addShapes) =>
-    getCached(key, dependencies, () => buildBatches(addShapes));
+    getCached(key, dependencies, () => buildLayer(addShapes));
 
-  return (project, { view, levelIndex = 0, hasFurniture = true }) => {
-    const { finishes, furniture, roof } = project;
+  return function* buildScene(
+    project,
+    { view, levelIndex = 0, hasFurniture = true },
+  ) {
+    const { finishes, furniture } = project;
     const building = getBuilding(project);
-    const site = getCached(measureSite, [building], () =>
-      measureSite(building),
-    );
+    const site = getSite(building);
     const storeys = listStoreys(building, view, levelIndex);
+    const roof = yield* getRoofInSlices(project);
     return {
       view,
       building,
       site,
-      framedPoints: listFramedPoints(project, building, storeys),
-      sky: getLayer(addSky, [], addSky),
-      trees: getCached(buildTrees, [site], () => buildTrees(site)),
-      garden: getLayer(addGarden, [site], mesh =>
+      framedPoints: listFramedPoints(building, roof, storeys),
+      sky: yield* getLayer(addSky, [], addSky),
+      trees: yield* getCached(buildTrees, [site], () => buildTrees(site)),
+      garden: yield* getLayer(addGarden, [site], mesh =>
         addGarden(mesh, building.levels[0], site),
       ),
-      house: getLayer(
-        addStorey,
+      house: yield* getLayer(
+        addHouse,
         [building, finishes, view, storeys.length],
-        mesh =>
-          storeys.forEach(storey =>
-            addStorey({ mesh, project, building, ...storey }),
-          ),
+        mesh => addHouse(mesh, project, storeys),
       ),
       roof:
         view === 'openModel'
           ? []
-          : getLayer(
+          : yield* getLayer(
               addRoof,
               [building, finishes, roof, getCoveringSurface(project)],
               mesh => addRoof(mesh, project),
             ),
       furniture: hasFurniture
-        ? getLayer(addFurniture, [building, furniture, storeys.length], mesh =>
-            storeys.forEach(({ level }) => addFurniture(mesh, project, level)),
+        ? yield* getLayer(
+            addAllFurniture,
+            [building, furniture, storeys.length],
+            mesh => addAllFurniture(mesh, project, storeys),
           )
         : [],
     };

@@ -1,30 +1,12 @@
 import { limitPixelCount } from '../../domain/planImport/imageSize.js';
 import { getMetresPerPixel } from '../../domain/planImport/job.js';
+import { runInSlices } from '../../utils/slices.js';
 
 const TIME_SLICE_MS = 40;
 const MAX_UNDERLAY_PIXEL_COUNT = 3_000_000;
 const UNDERLAY_QUALITY = 0.85;
 /** The share of the progress bar that cropping and decoding take. */
 const PREPARATION_SHARE = 0.15;
-
-const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
-
-/** Runs `generator` in time slices, so that input and rendering continue. Resolves to null once `signal` aborts. */
-const runInSlices = async (generator, { signal, onProgress }) => {
-  while (!signal.aborted) {
-    const deadline = Date.now() + TIME_SLICE_MS;
-    let step = generator.next();
-    while (!step.done && Date.now() < deadline) {
-      step = generator.next();
-    }
-    if (step.done) {
-      return step.value;
-    }
-    onProgress(step.value);
-    await waitForNextTask();
-  }
-  return null;
-};
 
 /** Stores the job's crop as the underlay, and reads its pixels at `workingSize`. */
 const prepareImages = async (
@@ -70,6 +52,7 @@ export const detectJobPlan = async (services, job, { signal, onProgress }) => {
     }),
     {
       signal,
+      sliceMs: TIME_SLICE_MS,
       onProgress: fraction =>
         onProgress(PREPARATION_SHARE + (1 - PREPARATION_SHARE) * fraction),
     },

@@ -1,9 +1,5 @@
 /** The receiving half of a sync. A change is the server's current version of one project. */
-import { summarizeProject } from '../../domain/editing/summarizeProject.js';
-import { createProject, isNewerFormat } from '../../domain/project/entities.js';
-import { validateProject } from '../../domain/project/validateProject.js';
 import { createId } from '../../utils/createId.js';
-import { isRefusal } from '../../utils/refusal.js';
 import {
   isSameDocument,
   storeConflictCopy,
@@ -16,31 +12,6 @@ import {
   NEW_ROW,
   setBaseVersion,
 } from './projectRows.js';
-
-// ISO 4217's code for "no currency".
-const NO_CURRENCY = 'XXX';
-
-/** Returns the card summary of a change's document, or null when the document is invalid. */
-export const summarizeChange = ({ document, mediaIds }) => {
-  // Only the name is read: every format has one, because the server requires it.
-  if (isNewerFormat(document)) {
-    return {
-      ...summarizeProject(
-        createProject({ name: document.name, currency: NO_CURRENCY }),
-      ),
-      mediaIds,
-      isNewerFormat: true,
-    };
-  }
-  try {
-    return isRefusal(validateProject(document))
-      ? null
-      : summarizeProject(document);
-  } catch {
-    // A document can match the schema and still be impossible to compute.
-    return null;
-  }
-};
 
 const storeChange = async (operations, row, { change, summary, userId }) => {
   const { id, versionId, updatedAt, isConflictCopy, document } = change;

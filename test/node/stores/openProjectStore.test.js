@@ -15,7 +15,7 @@ import { installAnimationFrames } from '../../support/animationFrames.js';
 import { createCalibratedHouse } from '../../support/estimates.js';
 import { openNewProject, setPitch } from '../../support/openProject.js';
 
-const paintFrame = installAnimationFrames();
+installAnimationFrames();
 
 const setContingency = contingencyPct => project => ({
   ...project,
@@ -152,7 +152,7 @@ test('undo reverts the house and keeps a price that was typed since', async () =
   getEditor().applyEdit(setPitch(35));
   getEditor().applyEdit(calibrateCement);
   getEditor().undo();
-  await paintFrame();
+  await getEditor().flushSaves();
   expect(summarizeEstimate(getEditor().project).grandTotal).toBe(
     summarizeEstimate(createCalibratedHouse(12)).grandTotal,
   );

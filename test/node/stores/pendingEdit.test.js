@@ -1,4 +1,4 @@
-/** The frame between showing a plan edit and storing it with its estimate. */
+/** The time between showing a plan edit and storing it with its estimate. */
 import { test } from 'node:test';
 import { setImmediate as flushTasks } from 'node:timers/promises';
 import { expect } from 'expect';
@@ -8,11 +8,17 @@ import { finalizeEdit } from '../../../src/domain/editing/finalizeEdit.js';
 import { buildTemplateFields } from '../../../src/domain/templates/index.js';
 import { installAnimationFrames } from '../../support/animationFrames.js';
 import { openNewProject, setPitch } from '../../support/openProject.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const paintFrame = installAnimationFrames();
 
 const DEFERRED = { defersEstimate: true };
 const steepenRoof = setPitch(45);
+
+const waitForEstimate = async getEditor => {
+  await paintFrame();
+  await waitUntil(() => !getEditor().isEstimatePending);
+};
 
 const startEdit = async serviceOverrides => {
   const app = await openNewProject(
@@ -38,7 +44,7 @@ test('the house changes before its estimate does', async () => {
 
 test('after the frame the edit has its estimate, on screen and in storage', async () => {
   const { getEditor, readStoredProject, expectedProject } = await startEdit();
-  await paintFrame();
+  await waitForEstimate(getEditor);
   expect(getEditor().project).toEqual(expectedProject);
   expect(await readStoredProject()).toEqual(expectedProject);
 });
@@ -78,7 +84,7 @@ test('a closing tab counts the edit as unsaved', async () => {
 test('a version stored from elsewhere during the frame becomes a conflict copy', async () => {
   const app = await startEdit();
   await app.projects.updateProject(app.projectId, { name: 'Elsewhere' });
-  await paintFrame();
+  await waitForEstimate(app.getEditor);
   const rows = await app.services.projectRepository.listRows();
   expect(await app.readStoredProject()).toEqual(app.expectedProject);
   expect(rows.map(row => row.summary.name)).toContain(
@@ -90,8 +96,16 @@ test('an undo and a redo within the frame end on the edit with its estimate', as
   const { getEditor, readStoredProject, expectedProject } = await startEdit();
   getEditor().undo();
   getEditor().redo();
-  await paintFrame();
+  await waitForEstimate(getEditor);
   expect(await readStoredProject()).toEqual(expectedProject);
+});
+
+test('a pending estimate does not overwrite a later edit', async () => {
+  const { getEditor } = await startEdit();
+  const laterProject = getEditor().applyEdit(setPitch(20));
+  await paintFrame();
+  await getEditor().flushSaves();
+  expect(getEditor().project).toBe(laterProject);
 });
 
 test('an edit whose estimate throws is taken back', async () => {

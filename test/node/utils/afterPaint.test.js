@@ -5,7 +5,9 @@ import { expect } from 'expect';
 import {
   flushAfterPaintTasks,
   runAfterPaint,
+  startJobAfterPaint,
 } from '../../../src/utils/afterPaint.js';
+import { mapInSlices } from '../../../src/utils/slices.js';
 import { installAnimationFrames } from '../../support/animationFrames.js';
 
 const paintFrame = installAnimationFrames();
@@ -42,4 +44,15 @@ test('a flush also runs the tasks that a task queues', () => {
   });
   flushAfterPaintTasks();
   expect(calls).toEqual(['nested']);
+});
+
+test('a job that is cancelled before the frame never starts', async () => {
+  const calls = [];
+  const job = startJobAfterPaint(
+    mapInSlices(['first'], name => calls.push(name)),
+  );
+  job.cancel();
+  await paintFrame();
+  await job.result;
+  expect(calls).toEqual([]);
 });

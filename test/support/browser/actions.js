@@ -11,8 +11,18 @@ export const waitUntilIdle = page =>
   page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     await new Promise(resolve => setTimeout(resolve));
-    await new Promise(resolve =>
-      requestIdleCallback(resolve, { timeout: 2000 }),
+    // The pause between two time slices of a job is shorter than this.
+    const MIN_IDLE_MS = 8;
+    const TIMEOUT_MS = 2000;
+    const endTime = performance.now() + TIMEOUT_MS;
+    let deadline;
+    do {
+      deadline = await new Promise(resolve =>
+        requestIdleCallback(resolve, { timeout: TIMEOUT_MS }),
+      );
+    } while (
+      deadline.timeRemaining() < MIN_IDLE_MS &&
+      performance.now() < endTime
     );
   });
 

@@ -7,6 +7,7 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { encodeJpeg } from '../planImage.js';
 import { addCachedFile, files } from './phoneImageModules.js';
+import { finishFrame } from './renderApp.js';
 
 export { callCounts as glCallCounts, captureRef };
 
@@ -42,21 +43,26 @@ beforeEach(() => {
   );
 });
 
-/** Lays out the viewer, and then the canvas that this mounts, and waits for the first frame. */
+const layOutViews = () => {
+  const views = screen.root.findAll(
+    node => node.type === 'View' && node.props.onLayout,
+  );
+  return act(async () =>
+    views.forEach(view =>
+      view.props.onLayout({
+        persist: () => {},
+        nativeEvent: { layout: LAYOUT },
+      }),
+    ),
+  );
+};
+
+/** Lays out the viewer, and then the canvas that its scene mounts, and waits for the first frame. */
 export const waitForFirstFrame = async () => {
   await screen.findByRole('tab', { name: 'Overview' });
-  for (let pass = 0; pass < 2; pass++) {
-    const views = screen.root.findAll(
-      node => node.type === 'View' && node.props.onLayout,
-    );
-    await act(async () =>
-      views.forEach(view =>
-        view.props.onLayout({
-          persist: () => {},
-          nativeEvent: { layout: LAYOUT },
-        }),
-      ),
-    );
-  }
+  await layOutViews();
+  await finishFrame();
+  await layOutViews();
   await waitFor(() => expect(callCounts.get('endFrameEXP')).toBeGreaterThan(0));
+  await finishFrame();
 };

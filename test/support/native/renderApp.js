@@ -1,16 +1,23 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../../App.js';
+import {
+  NewProjectSheet,
+  ProjectMenu,
+} from '../../../src/components/Projects/lazySheets.js';
 import { ROUTES } from '../../../src/navigation/routes.js';
 import { createProjectRepository } from '../../../src/services/storage/projectRepository.js';
-import { flushAfterPaintTasks } from '../../../src/utils/afterPaint.js';
+import {
+  flushAfterPaintTasks,
+  startJobAfterPaint,
+} from '../../../src/utils/afterPaint.js';
 import { createMemoryServices } from '../memoryServices.js';
 
 /** Transforming a lazy screen's modules can take longer than a query's timeout. */
 export const preloadScreens = routeNames =>
   Promise.all(
     ROUTES.filter(({ name }) => routeNames.includes(name)).map(
-      ({ loadScreen }) => loadScreen?.(),
+      ({ component }) => component.preload?.(),
     ),
   );
 
@@ -37,6 +44,7 @@ export const renderApp = async ({
       params: { projectId: project?.id, ...params },
     });
   }
+  await Promise.all([NewProjectSheet.preload(), ProjectMenu.preload()]);
   await preloadScreens(preloadedRouteNames);
   render(<App services={services} initialNavigationState={{ routes }} />);
   await screen.findAllByRole('heading');
@@ -49,8 +57,17 @@ export const renderApp = async ({
   };
 };
 
-/** Runs what the app has postponed until the next paint. */
-export const finishFrame = () => act(async () => flushAfterPaintTasks());
+/** Runs what the app has postponed until the next paint, and the jobs that follow from it. */
+export const finishFrame = async () => {
+  const { results } = startJobAfterPaint.mock;
+  do {
+    const jobs = results.splice(0).map(({ value }) => value);
+    await act(async () => {
+      flushAfterPaintTasks();
+      await Promise.all(jobs.map(job => job.result));
+    });
+  } while (results.length > 0);
+};
 
 export const pressElement = async element => {
   await act(async () => fireEvent.press(element));

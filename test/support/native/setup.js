@@ -9,6 +9,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The spy lets `finishFrame` wait for the jobs.
+jest.mock('../../../src/utils/afterPaint.js', () => {
+  const afterPaint = jest.requireActual('../../../src/utils/afterPaint.js');
+  return {
+    ...afterPaint,
+    startJobAfterPaint: jest.fn(afterPaint.startJobAfterPaint),
+  };
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

@@ -23,6 +23,7 @@ import { buildTemplateFields } from '../../../src/domain/templates/index.js';
 import { createI18n } from '../../../src/locales/createI18n.js';
 import { createFormatter } from '../../../src/utils/format.js';
 import { parseAmount } from '../../../src/utils/parse.js';
+import { runToEnd } from '../../../src/utils/slices.js';
 import { runDetection } from '../planImageDetection.js';
 
 const PROJECT_FIELDS = {
@@ -62,7 +63,8 @@ globalThis.mainJob = {
 
   summarizeEstimate: () => summarizeEstimate(project),
   translateProjectCount: count => t('projects:count', { count }),
-  buildScene: () => createSceneBuilder()(project, { view: 'overview' }),
+  buildScene: () =>
+    runToEnd(createSceneBuilder()(project, { view: 'overview' })),
   buildSpreadsheet: () => buildSpreadsheet({ project, t, formatter }),
   buildDxf: () =>
     buildDxf({ project, levelId: project.levels[0].id, t, formatter }),

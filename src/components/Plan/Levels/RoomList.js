@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getRoomName } from '../../../domain/project/names.js';
+import { useDeferredRows } from '../../../hooks/useDeferredRows.js';
 import { useFormatter } from '../../../hooks/useFormatter.js';
 import { AppText, ListRow, RowGroup } from '../../Common/index.js';
 import { useEditorActions, useEditorContext } from '../usePlanEditor.js';
@@ -17,6 +18,7 @@ const RoomList = ({ onSelect }) => {
   const rooms = [...level.rooms, ...level.courtyards].sort(
     (a, b) => b.area - a.area,
   );
+  const shownRooms = useDeferredRows(rooms.slice(0, MAX_ROW_COUNT));
 
   const selectRoom = ({ id }) => {
     onSelect?.();
@@ -26,7 +28,7 @@ const RoomList = ({ onSelect }) => {
   return (
     rooms.length > 0 && (
       <RowGroup title={t('plan:levels.rooms', { count: rooms.length })}>
-        {rooms.slice(0, MAX_ROW_COUNT).map(room => (
+        {shownRooms.map(room => (
           <ListRow
             key={room.id}
             title={getRoomName(room, t)}

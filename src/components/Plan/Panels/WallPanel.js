@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WALL_LENGTH_RANGE } from '../../../constants/limits.js';
-import { getMasonry } from '../../../domain/building/index.js';
+import { getWallMasonry } from '../../../domain/building/index.js';
 import {
   addItems,
   createLevelEdit,
@@ -37,7 +37,6 @@ const WallPanel = ({ element: wall }) => {
   const { runEdit, select } = useEditorActions();
   const [isSplitting, setIsSplitting] = useState(false);
   const { id, x1, y1, x2, y2, clearStart, isOpen } = wall;
-  const masonry = getMasonry(level).find(entry => entry.wall === wall);
 
   const form = usePanelForm(
     {
@@ -66,7 +65,9 @@ const WallPanel = ({ element: wall }) => {
       summary={
         isOpen
           ? t('plan:wall.openSummary')
-          : t('plan:wall.summary', { area: formatArea(masonry.netArea) })
+          : t('plan:wall.summary', {
+              area: formatArea(getWallMasonry(level, wall).netArea),
+            })
       }
     >
       <PlanFields

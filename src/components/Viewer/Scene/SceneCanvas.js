@@ -9,6 +9,8 @@ import Lighting from './Lighting.js';
 import Surroundings from './Surroundings.js';
 
 const CAMERA_PROPS = { manual: true };
+// In browsers, the first frame would otherwise wait 50 ms for the canvas's size.
+const RESIZE_OPTIONS = { debounce: 0 };
 
 // The driver then links them in parallel, instead of one for each draw call of the first frame.
 const compileShaders = ({ gl, scene, camera }) => gl.compile(scene, camera);
@@ -24,6 +26,7 @@ const SceneCanvas = ({ ref, scene, controller, frame, onFirstFrame }) => {
         frameloop="demand"
         shadows="percentage"
         camera={CAMERA_PROPS}
+        resize={RESIZE_OPTIONS}
         onCreated={compileShaders}
       >
         <CameraDriver

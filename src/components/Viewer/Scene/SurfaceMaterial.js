@@ -4,6 +4,8 @@ import {
   DoubleSide,
   LinearFilter,
   LinearMipmapLinearFilter,
+  NoBlending,
+  NormalBlending,
   OneFactor,
   RepeatWrapping,
 } from 'three';
@@ -14,6 +16,7 @@ import {
 } from '../../../domain/scene/mesh/textures.js';
 
 const ANISOTROPY = 4;
+const PLAIN_PATTERN = { resolution: 1, getBrightness: () => 1 };
 
 const UNLIT_PROPS = {
   glass: { transparent: true },
@@ -50,6 +53,19 @@ const PatternTexture = ({ pattern }) => {
   );
 };
 
+/** Every lit surface shares one shader: three would compile another for no texture, and for opaque normal blending. */
+export const LitMaterial = ({ name, canFade = false }) => (
+  <meshLambertMaterial
+    vertexColors
+    transparent={canFade}
+    blending={canFade ? NormalBlending : NoBlending}
+    // Walls and roofs are single faces, so both sides have to cast shadows.
+    shadowSide={DoubleSide}
+  >
+    <PatternTexture pattern={TEXTURES[name] ?? PLAIN_PATTERN} />
+  </meshLambertMaterial>
+);
+
 const SurfaceMaterial = ({ name }) =>
   UNLIT_PROPS[name] ? (
     <meshBasicMaterial
@@ -59,10 +75,7 @@ const SurfaceMaterial = ({ name }) =>
       {...UNLIT_PROPS[name]}
     />
   ) : (
-    // Walls and roofs are single faces, so both sides have to cast shadows.
-    <meshLambertMaterial vertexColors shadowSide={DoubleSide}>
-      {TEXTURES[name] && <PatternTexture pattern={TEXTURES[name]} />}
-    </meshLambertMaterial>
+    <LitMaterial name={name} />
   );
 
 export default memo(SurfaceMaterial);

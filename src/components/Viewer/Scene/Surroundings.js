@@ -4,6 +4,7 @@ import { useFrame } from '@react-three/fiber';
 import { dot, getDirection } from '../../../domain/geometry/point.js';
 import { clamp } from '../../../domain/geometry/segment.js';
 import Layer from './Layer.js';
+import { LitMaterial } from './SurfaceMaterial.js';
 import { useBatchGeometry } from './useBatchGeometry.js';
 
 // Cosines of the angle at the house between a tree and the camera.
@@ -39,7 +40,7 @@ const Tree = ({ tree, center, canFade }) => {
   });
   return (
     <mesh ref={meshRef} geometry={useBatchGeometry(tree.batches[0])} castShadow>
-      <meshLambertMaterial vertexColors transparent />
+      <LitMaterial canFade name="matte" />
     </mesh>
   );
 };

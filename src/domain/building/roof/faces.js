@@ -1,5 +1,5 @@
 /** Roof faces in 3D. A 3D point is `[x, y, elevation]`. */
-import { getBounds } from '../../geometry/bounds.js';
+import { doBoundsOverlap, getBounds } from '../../geometry/bounds.js';
 import { intersectRegions, simplifyRegions } from '../../geometry/clipping.js';
 import { groupBy } from '../../geometry/collections.js';
 import { dot, scale, toDegrees, toRadians } from '../../geometry/point.js';
@@ -115,17 +115,16 @@ export const createFaces = (
   });
   const abutmentRun =
     getAbutmentRun(pieces, upperStorey.regions) - roof.overhang;
+  const outlineBounds = getBounds(outline.outer);
+  const nearbySills = upperStorey.sills.filter(({ bounds }) =>
+    doBoundsOverlap(bounds, outlineBounds, 2 * SILL_PROBE_DISTANCE),
+  );
   const tangent = Math.min(
     Math.tan(toRadians(roof.pitchDeg)),
     abutmentRun > 0
       ? (MAX_ABUTMENT_FRACTION * upperStorey.height) / abutmentRun
       : Infinity,
-    ...listSillGradients(
-      pieces,
-      upperStorey.sills,
-      baseElevation,
-      roof.overhang,
-    ),
+    ...listSillGradients(pieces, nearbySills, baseElevation, roof.overhang),
   );
   return pieces.map(({ eave, region }) =>
     createFace(region, {

@@ -1,52 +1,66 @@
 /** The roof over every part of the building that has no level above it. */
+import { mapInSlices, runToEnd } from '../../../utils/slices.js';
+import { getBounds } from '../../geometry/bounds.js';
 import { unionRegions } from '../../geometry/clipping.js';
 import { sumBy } from '../../geometry/collections.js';
 import { getBuilding } from '../getBuilding.js';
-import { createDependencyCache } from '../memoize.js';
+import { createGeneratorCache } from '../memoize.js';
 import { createFaces } from './faces.js';
 import { findRoofEdges, ROOF_EDGE_KINDS } from './roofEdges.js';
 import { createGables, createParapets } from './roofWalls.js';
 import { findSections } from './sections.js';
 
-const buildLevelSections = (level, levelsAbove, roof) => {
-  const upperStorey = {
-    regions: unionRegions(
-      levelsAbove.flatMap(({ footprint }) => footprint.regions),
-    ),
-    height: levelsAbove[0]?.floorHeight ?? 0,
-    sills: (levelsAbove[0]?.openings ?? [])
-      .filter(({ type, isExternal }) => type === 'window' && isExternal)
-      .map(opening => ({
-        ...opening,
-        elevation: levelsAbove[0].elevation + opening.sillHeight,
-      })),
-  };
+const describeUpperStorey = levelsAbove => ({
+  regions: unionRegions(
+    levelsAbove.flatMap(({ footprint }) => footprint.regions),
+  ),
+  height: levelsAbove[0]?.floorHeight ?? 0,
+  sills: (levelsAbove[0]?.openings ?? [])
+    .filter(({ type, isExternal }) => type === 'window' && isExternal)
+    .map(opening => ({
+      ...opening,
+      bounds: getBounds(opening.outline),
+      elevation: levelsAbove[0].elevation + opening.sillHeight,
+    })),
+});
+
+const buildSection = (section, level, upperStorey, roof) => {
+  const { cover, baseElevation } = section;
+  const faces = createFaces(section, roof, upperStorey);
   const addLevelId = items =>
     items.map(item => ({ ...item, levelId: level.id }));
-  return findSections(level, upperStorey.regions, roof.overhang).map(
-    section => {
-      const { cover, baseElevation } = section;
-      const faces = createFaces(section, roof, upperStorey);
-      return {
-        levelId: level.id,
-        regions: cover,
-        baseElevation,
-        faces: addLevelId(faces),
-        edges: addLevelId(findRoofEdges(faces, cover, upperStorey.regions)),
-        gables: addLevelId(createGables(level, faces, baseElevation)),
-        parapets:
-          roof.type === 'flat'
-            ? addLevelId(createParapets(level, faces, baseElevation))
-            : [],
-      };
-    },
-  );
+  return {
+    levelId: level.id,
+    regions: cover,
+    baseElevation,
+    faces: addLevelId(faces),
+    edges: addLevelId(findRoofEdges(faces, cover, upperStorey.regions)),
+    gables: addLevelId(createGables(level, faces, baseElevation)),
+    parapets:
+      roof.type === 'flat'
+        ? addLevelId(createParapets(level, faces, baseElevation))
+        : [],
+  };
 };
 
-const buildRoof = ({ levels }, roof) => {
-  const sections = levels.flatMap((level, index) =>
-    buildLevelSections(level, levels.slice(index + 1), roof),
+function* buildLevelSections(level, levelsAbove, roof) {
+  const upperStorey = describeUpperStorey(levelsAbove);
+  const sections = yield* findSections(
+    level,
+    upperStorey.regions,
+    roof.overhang,
   );
+  return yield* mapInSlices(sections, section =>
+    buildSection(section, level, upperStorey, roof),
+  );
+}
+
+function* buildRoof({ levels }, roof) {
+  const sections = [];
+  for (const level of levels) {
+    const levelsAbove = levels.slice(level.index + 1);
+    sections.push(...(yield* buildLevelSections(level, levelsAbove, roof)));
+  }
   const [faces, edges, gables, parapets] = [
     'faces',
     'edges',
@@ -75,9 +89,9 @@ const buildRoof = ({ levels }, roof) => {
       .flatMap(({ points }) => points)
       .reduce((top, point) => Math.max(top, point[2]), 0),
   };
-};
+}
 
-const getCachedRoof = createDependencyCache();
+const getCachedRoof = createGeneratorCache();
 
 /** What a roof depends on. Upper openings count because a wing's roof stays under their sills. */
 const listRoofInputs = ({ id, index, floorHeight, footprint, source }) => [
@@ -88,9 +102,9 @@ const listRoofInputs = ({ id, index, floorHeight, footprint, source }) => [
   index > 0 && source.openings,
 ];
 
-export const getRoof = project => {
+export function* getRoofInSlices(project) {
   const building = getBuilding(project);
-  return getCachedRoof(
+  return yield* getCachedRoof(
     project.levels[0].walls,
     [
       project.roof,
@@ -99,4 +113,6 @@ export const getRoof = project => {
     ],
     () => buildRoof(building, project.roof),
   );
-};
+}
+
+export const getRoof = project => runToEnd(getRoofInSlices(project));

@@ -1,9 +1,15 @@
 /** Masonry above the wall tops: gables under a pitched roof, and parapets on a flat one. */
+import {
+  doBoundsOverlap,
+  getBounds,
+  mergeBounds,
+} from '../../geometry/bounds.js';
 import { sumBy } from '../../geometry/collections.js';
 import { getPolygonArea, simplifyPolygon } from '../../geometry/polygon.js';
 import { clipSegment, getRings } from '../../geometry/region.js';
 import { getAxisPoint } from '../../geometry/segment.js';
 import { findWallEdges } from '../edges.js';
+import { memoizeByObject } from '../memoize.js';
 import { isOpenSided } from '../rooms.js';
 import { getEnclosure } from '../spaces.js';
 import { getFaceElevation } from './faces.js';
@@ -15,11 +21,21 @@ const MIN_HEIGHT_OVER_OPEN_WALL = 0.2;
 const PROBE_INSET = 0.005;
 const MIN_SIZE = 0.02;
 
-const getFootprintEdges = level =>
+const getFootprintEdges = memoizeByObject(level =>
   findWallEdges(
     level.footprint.regions.flatMap(getRings).map(ring => [...ring].reverse()),
     getEnclosure(level.source.walls).joins,
-  );
+  ).map(edge => ({ ...edge, bounds: getBounds([edge.start, edge.end]) })),
+);
+
+const findEdgesNearFaces = (level, faces) => {
+  const bounds = mergeBounds(faces.map(face => face.bounds));
+  return bounds
+    ? getFootprintEdges(level).filter(edge =>
+        doBoundsOverlap(edge.bounds, bounds, MIN_SIZE),
+      )
+    : [];
+};
 
 /** Returns the unbroken runs of `{ face, from, to }` stretches in which `faces` pass over `edge`. */
 const findCoveredRuns = (edge, faces) => {
@@ -43,7 +59,7 @@ const findCoveredRuns = (edge, faces) => {
 
 /** `getProfile(wall, edge, run)` returns the wall's elevation as a polygon of `[offset, elevation]` points. */
 const createRoofWalls = (level, faces, getProfile) =>
-  getFootprintEdges(level).flatMap(edge => {
+  findEdgesNearFaces(level, faces).flatMap(edge => {
     const wall = level.wallsById.get(edge.wallId);
     return findCoveredRuns(edge, faces)
       .map(run => {

@@ -1,4 +1,6 @@
 /** Finds the parts of a level that need a roof. A section is one connected roof. */
+import { mapInSlices } from '../../../utils/slices.js';
+import { doBoundsOverlap } from '../../geometry/bounds.js';
 import {
   intersectRegions,
   offsetRegions,
@@ -12,8 +14,10 @@ import {
   clipSegment,
   createRegion,
   findInteriorPoint,
+  findNearbyRegions,
   getRegionArea,
   getRegionEdges,
+  getRegionsBounds,
   isPointInRegion,
   isPointInRegions,
 } from '../../geometry/region.js';
@@ -55,16 +59,25 @@ const extendUnderUpperStorey = (parts, level, upperRegions) => {
   return extensions.length > 0
     ? unionRegions([
         ...parts,
-        ...intersectRegions(extensions, level.footprint.regions),
+        ...intersectRegions(
+          extensions,
+          findNearbyRegions(
+            level.footprint.regions,
+            getRegionsBounds(extensions),
+          ),
+        ),
       ])
     : parts;
 };
 
 /** The roof bears on the tallest wall under it. */
 const getBearingHeight = (parts, level) => {
+  const bounds = getRegionsBounds(parts);
   const heights = level.walls
     .filter(
       wall =>
+        bounds &&
+        doBoundsOverlap(wall.bounds, bounds) &&
         !isOpenSided(wall, level.floorHeight) &&
         parts.some(part =>
           clipSegment(part, wall).some(
@@ -85,11 +98,27 @@ const addOverhang = (regions, overhang) =>
     OUTLINE_TOLERANCE,
   );
 
+/** `parts` are the exposed regions of `level` under the overhanging `extent`. */
+const createSection = (extent, parts, level, upperRegions, overhang) => {
+  const outline =
+    maxBy(
+      addOverhang(extendUnderUpperStorey(parts, level, upperRegions), overhang),
+      getRegionArea,
+    ) ?? extent;
+  return {
+    outline,
+    cover: simplifyRegions(
+      subtractRegions(intersectRegions([extent], [outline]), upperRegions),
+    ),
+    baseElevation: level.elevation + getBearingHeight(parts, level),
+  };
+};
+
 /**
  * Returns the sections over `level`. `outline` gives a section its shape,
  * `cover` is the part of it that is built, and `baseElevation` is the wall top.
  */
-export const findSections = (level, upperRegions, overhang) => {
+export function* findSections(level, upperRegions, overhang) {
   const exposedRegions =
     upperRegions.length > 0
       ? removeNarrowParts(
@@ -97,29 +126,25 @@ export const findSections = (level, upperRegions, overhang) => {
           MIN_ROOF_WIDTH,
         )
       : level.footprint.regions;
-  return addOverhang(exposedRegions, overhang).flatMap(extent => {
-    const parts = exposedRegions.filter(region =>
-      isPointInRegion(findInteriorPoint(region), extent),
-    );
-    const outline =
-      maxBy(
-        addOverhang(
-          extendUnderUpperStorey(parts, level, upperRegions),
-          overhang,
+  const interiorPoints = yield* mapInSlices(exposedRegions, region =>
+    findInteriorPoint(region),
+  );
+  const sections = yield* mapInSlices(
+    addOverhang(exposedRegions, overhang),
+    extent =>
+      createSection(
+        extent,
+        exposedRegions.filter((_, index) =>
+          isPointInRegion(interiorPoints[index], extent),
         ),
-        getRegionArea,
-      ) ?? extent;
-    const cover = simplifyRegions(
-      subtractRegions(intersectRegions([extent], [outline]), upperRegions),
-    );
-    return cover.length > 0
-      ? [
-          {
-            outline,
-            cover,
-            baseElevation: level.elevation + getBearingHeight(parts, level),
-          },
-        ]
-      : [];
-  });
-};
+        level,
+        findNearbyRegions(
+          upperRegions,
+          getRegionsBounds([extent]),
+          MIN_ROOF_WIDTH,
+        ),
+        overhang,
+      ),
+  );
+  return sections.filter(({ cover }) => cover.length > 0);
+}

@@ -1,4 +1,5 @@
 /** Separates ink from paper at two levels: every line, however faint, and full-strength ink only. */
+import { forEachInSlices } from '../../../utils/slices.js';
 import { dilateRaster, erodeRaster, reduceByMean } from '../raster/filters.js';
 import { createRaster, forEachRow, thresholdRaster } from '../raster/raster.js';
 import {
@@ -6,7 +7,6 @@ import {
   findComponents,
   getComponentCenter,
 } from '../raster/runs.js';
-import { forEachInSlices } from '../slices.js';
 
 const SOLID_DARKNESS = 150;
 const LINE_CONTRAST = 52;

@@ -1,8 +1,8 @@
 /** A leaf that is drawn with a thick or a double line is traced as a piece of wall, until its door is known. */
+import { filterInSlices } from '../../../utils/slices.js';
 import { getDistance } from '../../geometry/point.js';
 import { getAxisOffset, getLateralOffset } from '../../geometry/segment.js';
 import { containsPoint } from '../band.js';
-import { filterInSlices } from '../slices.js';
 import { hasDoorSymbol } from './swing.js';
 
 const MAX_LEAF_THICKNESS = 0.2;

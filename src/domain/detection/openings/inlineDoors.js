@@ -1,4 +1,5 @@
 /** Finds the doors whose jambs are not known, by sliding a hinge along a band. */
+import { forEachInSlices, mapInSlices } from '../../../utils/slices.js';
 import { TOLERANCE } from '../../geometry/point.js';
 import {
   clamp,
@@ -6,7 +7,6 @@ import {
   getIntervalOverlap,
 } from '../../geometry/segment.js';
 import { createSpanBand } from '../band.js';
-import { forEachInSlices, mapInSlices } from '../slices.js';
 import { listSteps } from '../statistics.js';
 import {
   listLeafRays,

@@ -1,4 +1,5 @@
 /** Finds the openings that were traced as wall: filling an outline also fills its windows and drawn thresholds. */
+import { mapInSlices } from '../../../utils/slices.js';
 import {
   areParallel,
   createSpanBand,
@@ -6,7 +7,6 @@ import {
   projectBand,
 } from '../band.js';
 import { isExternal, mapRegions } from '../regions.js';
-import { mapInSlices } from '../slices.js';
 import { haveSameThickness } from '../walls/selectPieces.js';
 import { countGapLines } from './gapLines.js';
 import { doSpansOverlap, findInlineDoors } from './inlineDoors.js';

@@ -1,8 +1,8 @@
 /** Finds the windows that leave no gap: the stretches of a wall whose section differs from that of its masonry. */
+import { forEachInSlices, mapInSlices } from '../../../utils/slices.js';
 import { maxBy, sumBy } from '../../geometry/collections.js';
 import { clamp } from '../../geometry/segment.js';
 import { samplePixel } from '../band.js';
-import { forEachInSlices, mapInSlices } from '../slices.js';
 import { getWeightedQuantile, listSteps, sampleEvenly } from '../statistics.js';
 
 const SECTION_STEP = 0.02;

@@ -1,4 +1,5 @@
 /** Builds long walls from pieces and bridges, and ends each on the centre line of the wall that it meets. */
+import { mapInSlices } from '../../../utils/slices.js';
 import { getCrossingOffset } from '../../geometry/segment.js';
 import {
   areParallel,
@@ -7,7 +8,6 @@ import {
   reverseBand,
   sliceBand,
 } from '../band.js';
-import { mapInSlices } from '../slices.js';
 import { hasValidLength } from '../wallEntities.js';
 import { joinLooseEnds } from './joinLooseEnds.js';
 import { mergeCollinear } from './mergeCollinear.js';

@@ -1,7 +1,7 @@
 /** Tells the cavity of a hollow wall from other narrow strips of paper. */
+import { forEachInSlices } from '../../../utils/slices.js';
 import { getAxisPoint } from '../../geometry/segment.js';
 import { containsPoint, samplePixel } from '../band.js';
-import { forEachInSlices } from '../slices.js';
 import { listSteps } from '../statistics.js';
 
 const MAX_OUTLINE_METRES = 0.06;

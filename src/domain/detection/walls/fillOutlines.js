@@ -1,4 +1,5 @@
 /** Makes hollow and hatched walls solid, by filling the enclosed cells of paper that are too narrow to be rooms. */
+import { forEachInSlices } from '../../../utils/slices.js';
 import { getDistance } from '../../geometry/point.js';
 import { paintBand } from '../band.js';
 import {
@@ -10,7 +11,6 @@ import {
   findComponents,
   getComponentCenter,
 } from '../raster/runs.js';
-import { forEachInSlices } from '../slices.js';
 import { isCavityCell, isCavityChannel } from './cavities.js';
 import { traceBands } from './traceBands.js';
 

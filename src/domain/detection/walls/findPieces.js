@@ -1,4 +1,4 @@
-import { mapInSlices } from '../slices.js';
+import { mapInSlices } from '../../../utils/slices.js';
 import { refineFaces } from './faces.js';
 import { growPieces } from './growPieces.js';
 import { findLineLimit, findMinSolidThickness } from './lineWidths.js';

@@ -1,4 +1,5 @@
 /** Joins traced fragments into pieces: straight stretches of masonry between openings and corners. */
+import { mapInSlices } from '../../../utils/slices.js';
 import { WALL_THICKNESS_RANGE } from '../../../constants/limits.js';
 import { sumBy } from '../../geometry/collections.js';
 import { toRadians } from '../../geometry/point.js';
@@ -20,7 +21,6 @@ import {
   turnBand,
 } from '../band.js';
 import { createRaster } from '../raster/raster.js';
-import { mapInSlices } from '../slices.js';
 import { listSteps } from '../statistics.js';
 import { fitBands } from './fitBands.js';
 import { getAxisDeviation } from './skew.js';

@@ -1,8 +1,8 @@
 /** Finds the width that separates a plan's lines from its thinnest walls. */
+import { mapInSlices } from '../../../utils/slices.js';
 import { sumBy } from '../../geometry/collections.js';
 import { clamp } from '../../geometry/segment.js';
 import { getArea, getLength, getThickness } from '../band.js';
-import { mapInSlices } from '../slices.js';
 import { getWeightedQuantile, sampleEvenly } from '../statistics.js';
 import { refineFaces } from './faces.js';
 

@@ -1,10 +1,10 @@
 /** Reads hollow and hatched walls. Filling their outlines also fills parts of fittings, which are sorted out here. */
+import { filterInSlices, mapInSlices } from '../../../utils/slices.js';
 import { sumBy } from '../../geometry/collections.js';
 import { TOLERANCE, toRadians } from '../../geometry/point.js';
 import { getLateralOffset } from '../../geometry/segment.js';
 import { subtractIntervals } from '../../geometry/intervals.js';
 import { areParallel, getCenter, projectBand } from '../band.js';
-import { filterInSlices, mapInSlices } from '../slices.js';
 import { getWeightedQuantile } from '../statistics.js';
 import { isHollow, refineFaces } from './faces.js';
 import { growPieces } from './growPieces.js';

@@ -1,8 +1,8 @@
 /** Reads walls that are drawn as single lines, which may wander and vary in width. */
+import { forEachInSlices, mapInSlices } from '../../../utils/slices.js';
 import { sumBy } from '../../geometry/collections.js';
 import { getLength, paintBand, sliceBand } from '../band.js';
 import { createRaster } from '../raster/raster.js';
-import { forEachInSlices, mapInSlices } from '../slices.js';
 import { getWeightedQuantile } from '../statistics.js';
 import { refineFaces } from './faces.js';
 import { growPieces } from './growPieces.js';

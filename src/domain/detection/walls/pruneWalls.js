@@ -1,10 +1,10 @@
 /** Removes what fittings and lettering leave once the walls are assembled: spaces too small for a room, and short dead ends. */
+import { filterInSlices } from '../../../utils/slices.js';
 import { doBoundsOverlap, getBounds } from '../../geometry/bounds.js';
 import { sumBy } from '../../geometry/collections.js';
 import { getBoundaryDistance } from '../../geometry/polygon.js';
 import { containsPoint, getCenter } from '../band.js';
 import { getSideAreas, mapRegions } from '../regions.js';
-import { filterInSlices } from '../slices.js';
 import { findWallSpaces } from '../wallEntities.js';
 
 const MIN_ROOM_AREA = 0.75;

@@ -1,7 +1,7 @@
 /** Drops the short pieces that letters, arrowheads and furniture leave, and keeps door nibs and window piers. */
+import { filterInSlices, mapInSlices } from '../../../utils/slices.js';
 import { sumBy } from '../../geometry/collections.js';
 import { areTouching, keepLongest } from '../band.js';
-import { filterInSlices, mapInSlices } from '../slices.js';
 
 // Bounds the quadratic work on an image that is no plan.
 const MAX_PIECE_COUNT = 400;

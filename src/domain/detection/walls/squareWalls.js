@@ -1,4 +1,5 @@
 /** Turns nearly square walls onto the page's axes, and keeps their joints. */
+import { mapInSlices } from '../../../utils/slices.js';
 import { toRadians } from '../../geometry/point.js';
 import {
   getAxisOffset,
@@ -6,7 +7,6 @@ import {
   getLateralOffset,
 } from '../../geometry/segment.js';
 import { areParallel, containsPoint, sliceBand, turnBand } from '../band.js';
-import { mapInSlices } from '../slices.js';
 import { hasValidLength } from '../wallEntities.js';
 import { getAxisDeviation } from './skew.js';
 

@@ -1,8 +1,8 @@
 /** Finds the straight strips of even width in a mask, by following its runs from row to row. */
+import { forEachInSlices } from '../../../utils/slices.js';
 import { createBand } from '../band.js';
 import { forEachRow } from '../raster/raster.js';
 import { findRuns, transposeMask } from '../raster/runs.js';
-import { forEachInSlices } from '../slices.js';
 
 const MAX_RUN_METRES = 1.3;
 const MIN_CHAIN_RUNS = 3;

@@ -1,9 +1,8 @@
 /** What a total lacks because the plan or the room list is unfinished. */
 import { getBuilding } from '../../building/index.js';
 import { summarizeEstimate } from '../summarizeEstimate.js';
-import { getWorks } from '../takeoff/getWorks.js';
 
-/** A part is missing when the take-off has none of its works. */
+/** A part is missing when the estimate has none of its works. */
 const WORK_CODES_BY_PART = {
   doors: [
     'entranceDoors',
@@ -17,6 +16,9 @@ const WORK_CODES_BY_PART = {
   stairs: ['stairs'],
 };
 
+const isMeasuredWork = ({ kind, isCustom, status }) =>
+  kind === 'labour' && !isCustom && status !== 'orphaned';
+
 const hasUpperRooms = project =>
   getBuilding(project).levels.some(
     level => level.index > 0 && level.rooms.length > 0,
@@ -24,7 +26,9 @@ const hasUpperRooms = project =>
 
 /** Returns a sentence, or null when nothing is missing or nothing is measured. */
 export const describeMissingParts = (project, { t }) => {
-  const workCodes = new Set(getWorks(project).map(work => work.code));
+  const workCodes = new Set(
+    project.estimateLines.filter(isMeasuredWork).map(line => line.code),
+  );
   if (workCodes.size === 0) {
     return null;
   }

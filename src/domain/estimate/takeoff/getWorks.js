@@ -1,5 +1,6 @@
 /** The take-off: every work that a project's plan or room list needs. */
-import { createDependencyCache } from '../../building/memoize.js';
+import { runToEnd } from '../../../utils/slices.js';
+import { createGeneratorCache } from '../../building/memoize.js';
 import { WORK_CODES } from '../catalog/works.js';
 import { createCatalogComparator } from '../lines.js';
 import { DEFAULT_METHOD, getEstimateSettings } from '../settings.js';
@@ -16,9 +17,11 @@ import { mergeWorks } from './work.js';
 
 const compareWorks = createCatalogComparator(WORK_CODES);
 
-const measureHouse = (project, settings) => {
-  const measure = project.kind === 'quick' ? measureQuickRooms : measurePlan;
-  const measurements = measure(project, settings);
+function* measureHouse(project, settings) {
+  const measurements =
+    project.kind === 'quick'
+      ? measureQuickRooms(project, settings)
+      : yield* measurePlan(project, settings);
   const { levels, roof } = measurements;
   return {
     ...measurements,
@@ -32,15 +35,15 @@ const measureHouse = (project, settings) => {
     rooms: levels.flatMap(level => level.rooms),
     openings: levels.flatMap(level => level.openings),
   };
-};
+}
 
-const takeOffWorks = project => {
+function* takeOffWorks(project) {
   if (project.kind === 'quick' && project.quickRooms.length === 0) {
     return [];
   }
   const settings = getEstimateSettings(project);
-  const house = measureHouse(project, settings);
-  return mergeWorks([
+  const house = yield* measureHouse(project, settings);
+  const works = [
     ...listGroundworks(house, settings),
     ...listStructureWorks(house, settings),
     ...listMasonryWorks(house, settings),
@@ -49,12 +52,14 @@ const takeOffWorks = project => {
     ...listPlumbingWorks(house, settings),
     ...listElectricalWorks(house, settings),
     ...listFinishWorks(house, project),
-  ]).sort(compareWorks);
-};
+  ];
+  yield;
+  return mergeWorks(works).sort(compareWorks);
+}
 
-const getCachedWorks = createDependencyCache();
+const getCachedWorks = createGeneratorCache();
 
-export const getWorks = project => {
+export const getWorksInSlices = project => {
   const { kind, levels, quickRooms, roof, finishes } = project;
   const settings = getEstimateSettings(project);
   const methodValues = Object.keys(DEFAULT_METHOD).map(name => settings[name]);
@@ -64,3 +69,5 @@ export const getWorks = project => {
     () => takeOffWorks(project),
   );
 };
+
+export const getWorks = project => runToEnd(getWorksInSlices(project));

@@ -1,23 +1,26 @@
 /** Reads one building level into the plain numbers that the take-off rules use. */
+import { mapInSlices } from '../../../utils/slices.js';
 import {
   getColumns,
-  getMasonry,
   getOpenEdges,
   getRoomCeiling,
   getRoomFloor,
   getRoomWallArea,
   getSlab,
   getSoffitArea,
+  getWallMasonry,
+  listSolidWalls,
 } from '../../building/index.js';
-import { createDependencyCache } from '../../building/memoize.js';
+import { createGeneratorCache } from '../../building/memoize.js';
 import { isOpenSided } from '../../building/rooms.js';
 import { sumBy } from '../../geometry/collections.js';
 import { SPLASH_HEIGHTS } from './allowances.js';
 
 const sumLengths = items => sumBy(items, item => item.length);
 
-const measureWall = (masonry, level) => {
-  const { wall, netLength, externalLength } = masonry;
+const measureWall = (wall, level) => {
+  const masonry = getWallMasonry(level, wall);
+  const { netLength, externalLength } = masonry;
   const internalLength = netLength - externalLength;
   return {
     material: wall.material,
@@ -85,14 +88,20 @@ const isBalustrade = (wall, level) =>
   wall.faces.some(face => face.roomId === null) &&
   wall.faces.some(face => level.rooms.some(room => room.id === face.roomId));
 
-const measureOwnParts = (level, columnSpacing) => {
+function* measureOwnParts(level, columnSpacing) {
   const balustrades = level.walls.filter(wall => isBalustrade(wall, level));
   const columns = getColumns(level, columnSpacing);
+  const walls = yield* mapInSlices(listSolidWalls(level), wall =>
+    measureWall(wall, level),
+  );
+  const rooms = yield* mapInSlices(level.rooms, room =>
+    measureRoom(room, level),
+  );
   const { area, perimeter } = getSlab(level);
   return {
     floorHeight: level.floorHeight,
     slab: { area, perimeter },
-    walls: getMasonry(level).map(masonry => measureWall(masonry, level)),
+    walls,
     columns: columns
       .filter(column => !column.isPost)
       .map(column => level.wallsById.get(column.wallId))
@@ -109,22 +118,23 @@ const measureOwnParts = (level, columnSpacing) => {
       .filter(isInSolidWall)
       .map(opening => measureOpening(opening, level)),
     stairs: level.stairs,
-    rooms: level.rooms.map(room => measureRoom(room, level)),
+    rooms,
     courtyardCount: level.courtyards.length,
   };
-};
+}
 
-const getCachedOwnParts = createDependencyCache();
-const getCachedSoffitAreas = createDependencyCache();
+const getCachedOwnParts = createGeneratorCache();
+const getCachedSoffitAreas = createGeneratorCache();
 
-export const measureLevel = (building, level, { columnSpacing }) => {
-  const ownParts = getCachedOwnParts(level, [columnSpacing], () =>
+export function* measureLevel(building, level, { columnSpacing }) {
+  const ownParts = yield* getCachedOwnParts(level, [columnSpacing], () =>
     measureOwnParts(level, columnSpacing),
   );
-  const soffitAreas = getCachedSoffitAreas(
+  const soffitAreas = yield* getCachedSoffitAreas(
     level,
     [building.levels[level.index + 1]],
-    () => level.rooms.map(room => getSoffitArea(building, level, room)),
+    () =>
+      mapInSlices(level.rooms, room => getSoffitArea(building, level, room)),
   );
   return {
     ...ownParts,
@@ -133,4 +143,4 @@ export const measureLevel = (building, level, { columnSpacing }) => {
       soffitArea: Math.min(soffitAreas[index], room.ceilingArea),
     })),
   };
-};
+}

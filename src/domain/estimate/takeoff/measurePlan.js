@@ -1,11 +1,12 @@
 /** The measurements of a drawn plan. measureQuickRooms.js returns the same shape. */
+import { mapInSlices } from '../../../utils/slices.js';
 import {
   getBuilding,
   getGrownFootprint,
-  getRoof,
+  getRoofInSlices,
   getStrip,
 } from '../../building/index.js';
-import { createDependencyCache } from '../../building/memoize.js';
+import { createGeneratorCache } from '../../building/memoize.js';
 import { sumBy } from '../../geometry/collections.js';
 import { MIN_FOUNDATION_WALL_THICKNESS } from './allowances.js';
 import { measureLevel } from './measureLevel.js';
@@ -14,7 +15,7 @@ import { addOverhangs } from './measureOverhangs.js';
 const CLEARING_MARGIN = 2;
 const STRIPPING_MARGIN = 1;
 
-const measureGround = (level, walls, trenchWidth) => {
+function* measureGround(level, walls, trenchWidth) {
   const meanWallThickness =
     sumBy(walls, wall => wall.length * wall.thickness) /
     sumBy(walls, wall => wall.length);
@@ -22,18 +23,21 @@ const measureGround = (level, walls, trenchWidth) => {
     MIN_FOUNDATION_WALL_THICKNESS,
     meanWallThickness || 0,
   );
-  const foundationWall = getStrip(level, foundationWallThickness);
+  const [foundationWall, trench] = yield* mapInSlices(
+    [foundationWallThickness, trenchWidth],
+    width => getStrip(level, width),
+  );
   return {
     area: level.footprint.area,
     perimeter: level.footprint.perimeter,
     clearedArea: getGrownFootprint(level, CLEARING_MARGIN).area,
     strippedArea: getGrownFootprint(level, STRIPPING_MARGIN).area,
-    trenchLength: getStrip(level, trenchWidth).length,
+    trenchLength: trench.length,
     foundationWallThickness,
     foundationWallLength: foundationWall.length,
     innerArea: foundationWall.innerArea,
   };
-};
+}
 
 const measureRoof = (roof, building) => {
   const measureRoofWall = ({ levelId, wallId, thickness, area }) => ({
@@ -57,22 +61,27 @@ const measureRoof = (roof, building) => {
   };
 };
 
-const getCachedGround = createDependencyCache();
+const getCachedGround = createGeneratorCache();
 
-export const measurePlan = (project, settings) => {
+export function* measurePlan(project, settings) {
   const building = getBuilding(project);
-  const levels = addOverhangs(
-    building,
-    building.levels.map(level => measureLevel(building, level, settings)),
-  );
+  const measuredLevels = [];
+  for (const level of building.levels) {
+    measuredLevels.push(yield* measureLevel(building, level, settings));
+  }
+  const levels = addOverhangs(building, measuredLevels);
   const [groundLevel] = building.levels;
+  const ground = yield* getCachedGround(
+    groundLevel,
+    [settings.trenchWidth],
+    () => measureGround(groundLevel, levels[0].walls, settings.trenchWidth),
+  );
+  const roof = yield* getRoofInSlices(project);
   return {
     builtArea: building.builtArea,
     height: building.height,
     levels,
-    ground: getCachedGround(groundLevel, [settings.trenchWidth], () =>
-      measureGround(groundLevel, levels[0].walls, settings.trenchWidth),
-    ),
-    roof: measureRoof(getRoof(project), building),
+    ground,
+    roof: measureRoof(roof, building),
   };
-};
+}

@@ -1,3 +1,4 @@
+import { mapInSlices } from '../../../utils/slices.js';
 import {
   getBoxCorners,
   getBoxPoint,
@@ -56,6 +57,6 @@ export const addPiece = (mesh, piece, elevation) => {
 };
 
 export const addFurniture = (mesh, project, level) =>
-  getLevelFurniture(project, level).forEach(piece =>
+  mapInSlices(getLevelFurniture(project, level), piece =>
     addPiece(mesh, piece, level.elevation + FLOOR_THICKNESS),
   );

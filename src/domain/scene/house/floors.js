@@ -1,5 +1,6 @@
 /** The plinth, slabs, floors and ceilings. */
 import { houseColors } from '../../../constants/sceneTheme.js';
+import { mapInSlices } from '../../../utils/slices.js';
 import {
   getRoomCeiling,
   getRoomFloor,
@@ -84,7 +85,7 @@ const addUpperSlab = ({ mesh, building, level }) => {
   );
 };
 
-export const addFloors = context => {
+export function* addFloors(context) {
   const { mesh, project, level } = context;
   const addFloor = (roomId, regions) => {
     const surface = getFinishSurface(project, 'floor', roomId);
@@ -102,7 +103,7 @@ export const addFloors = context => {
   } else {
     addUpperSlab(context);
   }
-  level.rooms.forEach(room =>
+  yield* mapInSlices(level.rooms, room =>
     addFloor(room.id, getRoomFloor(level, room).regions),
   );
   level.openings
@@ -112,50 +113,47 @@ export const addFloors = context => {
     .forEach(({ frontRoomId, backRoomId, outline }) =>
       addFloor(frontRoomId ?? backRoomId, [createRegion(outline)]),
     );
-};
+}
 
-export const addCeilings = ({ mesh, project, building, level }) =>
-  level.rooms.forEach(room => {
-    const elevation =
-      level.elevation + getRoomHeight(building, level, room) - CEILING_GAP;
-    const ceiling = getRoomCeiling(level, room);
-    addLevelFaces(
-      mesh,
-      getFinishSurface(project, 'ceiling', room.id),
-      ceiling.regions,
-      elevation,
-      DOWN,
-    );
-    // Under a stair void, the lamp and the shading would hang in the air.
-    if (room.area - ceiling.area > 0.01) {
-      return;
-    }
-    room.edges
-      .filter(edge => !edge.isOpen)
-      .forEach(edge =>
-        addStrip(mesh, CEILING_SHADE, edge, 0.5, elevation, DOWN),
-      );
-    const { addLathe } = createFrame(
-      mesh,
-      createAxis(room.labelPoint, add(room.labelPoint, [1, 0])),
-      elevation,
-    );
-    addLathe(
-      HOUSE_SURFACES.handle,
-      [0, 0],
-      [
-        [0, -0.025],
-        [0.18, -0.025],
-        [0.18, 0],
-      ],
-    );
-    addLathe(
-      LAMP,
-      [0, 0],
-      [
-        [0, -0.09],
-        [0.11, -0.07],
-        [0.16, -0.025],
-      ],
-    );
-  });
+export const addCeiling = ({ mesh, project, building, level }, room) => {
+  const elevation =
+    level.elevation + getRoomHeight(building, level, room) - CEILING_GAP;
+  const ceiling = getRoomCeiling(level, room);
+  addLevelFaces(
+    mesh,
+    getFinishSurface(project, 'ceiling', room.id),
+    ceiling.regions,
+    elevation,
+    DOWN,
+  );
+  // Under a stair void, the lamp and the shading would hang in the air.
+  if (room.area - ceiling.area > 0.01) {
+    return;
+  }
+  room.edges
+    .filter(edge => !edge.isOpen)
+    .forEach(edge => addStrip(mesh, CEILING_SHADE, edge, 0.5, elevation, DOWN));
+  const { addLathe } = createFrame(
+    mesh,
+    createAxis(room.labelPoint, add(room.labelPoint, [1, 0])),
+    elevation,
+  );
+  addLathe(
+    HOUSE_SURFACES.handle,
+    [0, 0],
+    [
+      [0, -0.025],
+      [0.18, -0.025],
+      [0.18, 0],
+    ],
+  );
+  addLathe(
+    LAMP,
+    [0, 0],
+    [
+      [0, -0.09],
+      [0.11, -0.07],
+      [0.16, -0.025],
+    ],
+  );
+};

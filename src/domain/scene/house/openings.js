@@ -174,15 +174,13 @@ const addDoor = (context, frame, opening) => {
 const BUILDERS_BY_TYPE = { door: addDoor, window: addWindow };
 
 /** An opening that does not fit its wall gets its hole and no joinery, which would hang in the air. */
-export const addOpenings = context => {
+export const addOpening = (context, opening) => {
   const { mesh, level, cutHeight } = context;
-  level.openings
-    .filter(opening => !opening.problem && opening.sillHeight < cutHeight)
-    .forEach(opening =>
-      BUILDERS_BY_TYPE[opening.type]?.(
-        context,
-        createFrame(mesh, opening, level.elevation, cutHeight - CUT_CLEARANCE),
-        opening,
-      ),
+  if (!opening.problem && opening.sillHeight < cutHeight) {
+    BUILDERS_BY_TYPE[opening.type]?.(
+      context,
+      createFrame(mesh, opening, level.elevation, cutHeight - CUT_CLEARANCE),
+      opening,
     );
+  }
 };

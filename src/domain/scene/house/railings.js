@@ -1,4 +1,5 @@
 /** Posts, beams and railings of verandas, balconies and stairwells. */
+import { mapInSlices } from '../../../utils/slices.js';
 import { findRoomAt, getOpenEdges } from '../../building/index.js';
 import { memoizeByObject } from '../../building/memoize.js';
 import {
@@ -149,13 +150,13 @@ const addPostsAndBeams = ({ mesh, building, level, cutHeight }) => {
   });
 };
 
-export const addRailingsAndPosts = context => {
+export function* addRailingsAndPosts(context) {
   const { mesh, level } = context;
-  getRailings(level).forEach(({ start, end }) =>
+  yield* mapInSlices(getRailings(level), ({ start, end }) =>
     addRailing(mesh, [
       liftTo(start, level.elevation),
       liftTo(end, level.elevation),
     ]),
   );
   addPostsAndBeams(context);
-};
+}

@@ -1,5 +1,6 @@
 /** Gives the building's roof faces a thickness, a covering and trim. */
 import { houseColors } from '../../../constants/sceneTheme.js';
+import { mapInSlices } from '../../../utils/slices.js';
 import { getBuilding, getRoof } from '../../building/index.js';
 import { PARAPET_HEIGHT } from '../../building/roof/roofWalls.js';
 import { getEstimateSettings } from '../../estimate/settings.js';
@@ -118,20 +119,15 @@ const addParapets = (mesh, facade, { parapets, baseElevation }, level) => {
 };
 
 export const addRoof = (mesh, project) => {
-  const roof = getRoof(project);
+  const { levelsById } = getBuilding(project);
   const covering = getCoveringSurface(project);
   const facade = getFinishSurface(project, 'facade');
-  roof.faces.forEach(face => addFace(mesh, covering, face));
-  addEdges(mesh, covering, roof.edges);
-  roof.gables.forEach(gable => addGable(mesh, facade, gable));
-  roof.sections
-    .filter(section => section.parapets.length > 0)
-    .forEach(section =>
-      addParapets(
-        mesh,
-        facade,
-        section,
-        getBuilding(project).levelsById.get(section.levelId),
-      ),
-    );
+  return mapInSlices(getRoof(project).sections, section => {
+    section.faces.forEach(face => addFace(mesh, covering, face));
+    addEdges(mesh, covering, section.edges);
+    section.gables.forEach(gable => addGable(mesh, facade, gable));
+    if (section.parapets.length > 0) {
+      addParapets(mesh, facade, section, levelsById.get(section.levelId));
+    }
+  });
 };

@@ -10,7 +10,7 @@ const NOSING = 0.025;
 const WAIST_DEPTH = 0.16;
 const RAILING_INSET = 0.08;
 
-const addStair = (mesh, level, stair) => {
+export const addStair = ({ mesh, level }, stair) => {
   const { trim, tread } = HOUSE_SURFACES;
   const { width, length, height, rise, going } = stair;
   const { addBox, getPoint } = createFrame(
@@ -52,6 +52,3 @@ const addStair = (mesh, level, stair) => {
       ]);
     });
 };
-
-export const addStairs = ({ mesh, level }) =>
-  level.stairs.forEach(stair => addStair(mesh, level, stair));

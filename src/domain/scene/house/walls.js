@@ -241,20 +241,17 @@ const addTop = ({ mesh, level, isOpenModel }, wall, top) => {
   );
 };
 
-export const addWalls = context =>
-  context.level.walls
-    .filter(wall => !wall.isOpen)
-    .forEach(wall => {
-      const top = Math.min(wall.height, context.cutHeight);
-      getOutwardEdges([createRegion(wall.outline)]).forEach(edge => {
-        if (Math.abs(dot(edge.normal, wall.normal)) > MIN_SIDE_COSINE) {
-          addSide(context, wall, edge, top);
-        } else {
-          addEnd(context, edge, top);
-        }
-      });
-      wall.cuts
-        .filter(cut => cut.bottom < top)
-        .forEach(cut => addReveals(context, wall, cut, top));
-      addTop(context, wall, top);
-    });
+export const addWall = (context, wall) => {
+  const top = Math.min(wall.height, context.cutHeight);
+  getOutwardEdges([createRegion(wall.outline)]).forEach(edge => {
+    if (Math.abs(dot(edge.normal, wall.normal)) > MIN_SIDE_COSINE) {
+      addSide(context, wall, edge, top);
+    } else {
+      addEnd(context, edge, top);
+    }
+  });
+  wall.cuts
+    .filter(cut => cut.bottom < top)
+    .forEach(cut => addReveals(context, wall, cut, top));
+  addTop(context, wall, top);
+};

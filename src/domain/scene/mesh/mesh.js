@@ -121,11 +121,11 @@ export const isFrontFacing = (a, b, c, normal) => {
   );
 };
 
-/** Runs `addShapes(mesh)` and returns its batches with typed arrays. */
-export const buildBatches = addShapes => {
-  const mesh = new Map();
-  addShapes(mesh);
-  return Array.from(mesh.values(), batch => ({
+export const createMesh = () => new Map();
+
+/** Returns the batches of a finished `mesh`, with typed arrays. */
+export const listBatches = mesh =>
+  Array.from(mesh.values(), batch => ({
     material: batch.material,
     positions: batch.positions.slice(0, 3 * batch.vertexCount),
     normals: batch.normals.slice(0, 3 * batch.vertexCount),
@@ -133,4 +133,3 @@ export const buildBatches = addShapes => {
     uvs: new Float32Array(batch.uvs),
     indices: new Uint32Array(batch.indices),
   }));
-};

@@ -1,5 +1,6 @@
 /** The lawn, paving and planting. They set the scene, and are not part of the estimate. */
 import { siteColors } from '../../../constants/sceneTheme.js';
+import { mapInSlices } from '../../../utils/slices.js';
 import { getGrownFootprint } from '../../building/index.js';
 import { getBoundsCorners } from '../../geometry/bounds.js';
 import { unionRegions } from '../../geometry/clipping.js';
@@ -34,7 +35,7 @@ import {
   liftTo,
 } from '../mesh/faces.js';
 import { addFoliage } from '../mesh/foliage.js';
-import { buildBatches, createSurface } from '../mesh/mesh.js';
+import { createMesh, createSurface, listBatches } from '../mesh/mesh.js';
 import { hashToUnit } from '../mesh/noise.js';
 import { createFrame } from '../mesh/solids.js';
 
@@ -169,10 +170,11 @@ const addShrubs = (mesh, level, frontApproaches) => {
   );
 };
 
-export const addGarden = (mesh, level, site) => {
+export function* addGarden(mesh, level, site) {
   const frontApproaches = getApproaches(level).filter(approach =>
     facesStreet(approach, level, site),
   );
+  yield;
   const paving = unionRegions([
     ...getGrownFootprint(level, APRON_WIDTH).regions,
     ...(frontApproaches.length > 0
@@ -185,37 +187,37 @@ export const addGarden = (mesh, level, site) => {
   getOutwardEdges(level.footprint.regions).forEach(edge =>
     addStrip(mesh, PLINTH_SHADE, edge, 0.5, GROUND_ELEVATION),
   );
+  yield;
   addShrubs(mesh, level, frontApproaches);
-};
+}
 
 /** Each tree has its own batches, so that the viewer can fade one that hides the house. */
 export const buildTrees = ({ center, radius, front }) =>
-  TREES.map(([bearing, distance, height], index) => {
+  mapInSlices(TREES, ([bearing, distance, height], index) => {
     const direction = rotatePoint(front, bearing);
     const point = addScaled(center, direction, radius + distance);
-    const batches = buildBatches(mesh => {
-      const { addLathe, getPoint } = createFrame(
-        mesh,
-        createAxis(point, center),
-        LAWN_ELEVATION,
-      );
-      addLathe(
-        TRUNK,
-        [0, 0],
-        [
-          [0.035 * height, 0],
-          [0.018 * height, 0.6 * height],
-        ],
-      );
-      CROWN.map(clump => clump.map(value => value * height)).forEach(
-        ([x, y, z, clumpRadius]) =>
-          addFoliage(
-            mesh,
-            siteColors.leaves[index % siteColors.leaves.length],
-            getPoint(x, y, z),
-            clumpRadius,
-          ),
-      );
-    });
-    return { direction, batches };
+    const mesh = createMesh();
+    const { addLathe, getPoint } = createFrame(
+      mesh,
+      createAxis(point, center),
+      LAWN_ELEVATION,
+    );
+    addLathe(
+      TRUNK,
+      [0, 0],
+      [
+        [0.035 * height, 0],
+        [0.018 * height, 0.6 * height],
+      ],
+    );
+    CROWN.map(clump => clump.map(value => value * height)).forEach(
+      ([x, y, z, clumpRadius]) =>
+        addFoliage(
+          mesh,
+          siteColors.leaves[index % siteColors.leaves.length],
+          getPoint(x, y, z),
+          clumpRadius,
+        ),
+    );
+    return { direction, batches: listBatches(mesh) };
   });

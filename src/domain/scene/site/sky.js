@@ -91,14 +91,15 @@ const createSkyline = (height, phase) => bearing => {
   );
 };
 
-export const addSky = mesh => {
+export function* addSky(mesh) {
   GRADIENT.slice(1).forEach(([top, topColor], index) => {
     const [bottom, bottomColor] = GRADIENT[index];
     addBand(mesh, 15, bottom, () => top, [bottomColor, topColor]);
   });
   for (let index = 0; index < CLOUD_COUNT; index++) {
     addCloud(mesh, index);
+    yield;
   }
   addBand(mesh, 2.5, -1, createSkyline(1.5, 0), ['haze', 'farHills']);
   addBand(mesh, 2.5, -2, createSkyline(0.55, 2), ['haze', 'nearHills']);
-};
+}

@@ -24,6 +24,7 @@ import {
 import { createSceneBuilder } from '../../../../src/domain/scene/createSceneBuilder.js';
 import { GROUND_ELEVATION } from '../../../../src/domain/scene/dimensions.js';
 import { TEMPLATES } from '../../../../src/domain/templates/index.js';
+import { runToEnd } from '../../../../src/utils/slices.js';
 import { outlineArbitrary } from '../../../support/planArbitraries.js';
 import {
   createPlanProject,
@@ -47,7 +48,7 @@ const walkRoute = (project, [point, ...targets], elevation = 0) => {
 
 const createController = (view, frame = { width: 390, height: 700 }) => {
   const controller = createCameraController();
-  const scene = createSceneBuilder()(villa, { view });
+  const scene = runToEnd(createSceneBuilder()(villa, { view }));
   controller.configure({
     scene,
     walkSpace: createWalkSpace(villa, false),

@@ -20,13 +20,17 @@ import {
   VIEWS,
 } from '../../../../src/domain/scene/createSceneBuilder.js';
 import { addPiece } from '../../../../src/domain/scene/furniture/addFurniture.js';
-import { buildBatches } from '../../../../src/domain/scene/mesh/mesh.js';
+import {
+  createMesh,
+  listBatches,
+} from '../../../../src/domain/scene/mesh/mesh.js';
 import {
   addSnapshot,
   getSnapshotFrame,
   MAX_SNAPSHOT_COUNT,
 } from '../../../../src/domain/scene/snapshots.js';
 import { TEMPLATES } from '../../../../src/domain/templates/index.js';
+import { runToEnd } from '../../../../src/utils/slices.js';
 import {
   outlineArbitrary,
   wallsArbitrary,
@@ -40,7 +44,7 @@ import {
 import { createFinalizedTemplate } from '../../../support/storedProjects.js';
 
 const buildScene = (project, view = 'overview', options = {}) =>
-  createSceneBuilder()(project, { view, ...options });
+  runToEnd(createSceneBuilder()(project, { view, ...options }));
 
 const listTriangles = batches =>
   batches.flatMap(({ material, positions, normals, indices }) =>
@@ -116,9 +120,11 @@ test('every triangle of the furnished villa is wound to face its normal', () => 
 
 test('every furniture model stays within its plan outline', () => {
   Object.entries(FURNITURE_MODELS).forEach(([model, { width, depth }]) => {
-    const { positions } = buildBatches(mesh =>
-      addPiece(mesh, { model, x: 0, y: 0, rotation: 0 }, 0),
-    ).find(batch => batch.material === 'matte');
+    const mesh = createMesh();
+    addPiece(mesh, { model, x: 0, y: 0, rotation: 0 }, 0);
+    const { positions } = listBatches(mesh).find(
+      batch => batch.material === 'matte',
+    );
     const { min, max } = new Box3().setFromArray(positions);
     const excess = Math.max(
       -min.x - width / 2,
@@ -267,12 +273,12 @@ test('any walls give a scene of finite numbers', () => {
 });
 
 test('a roof change rebuilds the roof and not the house', () => {
-  const getScene = createSceneBuilder();
-  const project = createCabin();
-  const before = getScene(project, { view: 'overview' });
-  const after = getScene(setRoof(project, { pitchDeg: 40 }), {
-    view: 'overview',
-  });
+  const builder = createSceneBuilder();
+  const buildOverview = project =>
+    runToEnd(builder(project, { view: 'overview' }));
+  const cabin = createCabin();
+  const before = buildOverview(cabin);
+  const after = buildOverview(setRoof(cabin, { pitchDeg: 40 }));
   expect(after.house === before.house).toBe(true);
   expect(after.roof === before.roof).toBe(false);
 });
