@@ -10,6 +10,7 @@ import { selectGaps } from './openings/selectGaps.js';
 import { assembleWalls } from './walls/assembleWalls.js';
 import { fillOutlines } from './walls/fillOutlines.js';
 import { findPieces } from './walls/findPieces.js';
+import { groupThicknesses } from './walls/groupThicknesses.js';
 import { pruneWalls } from './walls/pruneWalls.js';
 import { sealJoints } from './walls/sealJoints.js';
 import { squareWalls } from './walls/squareWalls.js';
@@ -70,7 +71,7 @@ export function* detectPlan(image, { metresPerPixel }) {
   const pruned = yield* runStage(pruneWalls(opened, plan), 0.95);
   const classified = yield* runStage(classifyGaps(pruned, plan), 0.96);
   const squared = yield* runStage(squareWalls(classified, plan), 0.97);
-  const sealed = yield* runStage(sealJoints(squared), 0.99);
+  const sealed = yield* runStage(sealJoints(groupThicknesses(squared)), 0.99);
   const entities = yield* runStage(createEntities(sealed), 1);
   return { ...entities, skewDeg: toDegrees(plan.skew) };
 }
