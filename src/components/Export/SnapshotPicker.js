@@ -8,8 +8,10 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme.js';
+import { isSnapshotOutdated } from '../../domain/scene/snapshots.js';
 import { useExportSettings } from '../../hooks/useExportSettings.js';
 import { useMediaUri } from '../../hooks/useMediaUri.js';
+import { useProject } from '../../hooks/useProject.js';
 import { CheckboxRow, Icon, Touchable } from '../Common/index.js';
 
 const SnapshotOption = ({ snapshot, label, value, onChange }) => {
@@ -43,6 +45,10 @@ const SnapshotOption = ({ snapshot, label, value, onChange }) => {
 const SnapshotPicker = ({ snapshots, onTakeSnapshot }) => {
   const { t } = useTranslation();
   const { getInclusionProps } = useExportSettings();
+  const project = useProject();
+  const outdatedCount = snapshots.filter(snapshot =>
+    isSnapshotOutdated(project, snapshot),
+  ).length;
   const getSnapshotProps = selection =>
     getInclusionProps(
       'excludedSnapshotIds',
@@ -53,6 +59,11 @@ const SnapshotPicker = ({ snapshots, onTakeSnapshot }) => {
     <>
       <CheckboxRow
         title={t('documents:screen.snapshots')}
+        subtitle={
+          outdatedCount > 0
+            ? t('documents:screen.outdatedSnapshots', { count: outdatedCount })
+            : undefined
+        }
         {...getSnapshotProps(snapshots)}
       />
       <ScrollView horizontal contentContainerStyle={styles.strip}>

@@ -10,6 +10,8 @@ export default {
     paperSize: 'Paper for plans',
     snapshots: '3D snapshots',
     snapshot: 'Snapshot {{number}}',
+    outdatedSnapshots_one: '{{count}} shows an earlier version of the house',
+    outdatedSnapshots_other: '{{count}} show earlier versions of the house',
     takeSnapshot: 'Take a 3D snapshot',
     takeSnapshotHint: 'Show the house on the first page',
     estimateHint: '{{total}}, lot by lot',
@@ -213,6 +215,8 @@ export default {
     'A price marked “est.” is estimated: it has not been confirmed with a supplier or a builder.',
   referenceNote: 'All amounts are in reference prices, not local ones.',
   factorNote: 'A factor under a price is for the room’s finish level.',
+  outdatedView:
+    'An earlier version of the house. The rest of this document describes the current one.',
   viewsNote:
     'For illustration. Furniture and planting are not part of the estimate.',
   materialsTotal: 'Materials total',

@@ -10,6 +10,10 @@ export default {
     paperSize: 'Format des plans',
     snapshots: 'Captures 3D',
     snapshot: 'Capture {{number}}',
+    outdatedSnapshots_one:
+      '{{count}} montre une version antérieure de la maison',
+    outdatedSnapshots_other:
+      '{{count}} montrent des versions antérieures de la maison',
     takeSnapshot: 'Prendre une capture 3D',
     takeSnapshotHint: 'Montrer la maison en première page',
     estimateHint: '{{total}}, lot par lot',
@@ -216,6 +220,8 @@ export default {
     'Tous les montants sont en prix de référence, et non en prix locaux.',
   factorNote:
     'Le coefficient sous un prix correspond au niveau de finition de la pièce.',
+  outdatedView:
+    'Version antérieure de la maison. Le reste de ce document décrit la version actuelle.',
   viewsNote:
     'Illustration non contractuelle. Le mobilier et les plantations ne sont pas chiffrés.',
   materialsTotal: 'Total des matériaux',

@@ -1,21 +1,34 @@
+import { textStyles } from '../../../constants/documentTheme.js';
 import { spacing } from '../../../constants/theme.js';
-import { createImage, createSpacer } from '../layout/items.js';
+import { isSnapshotOutdated } from '../../scene/snapshots.js';
+import { createImage, createSpacer, stackBlocks } from '../layout/items.js';
 import {
   CONTENT_HEIGHT,
   CONTENT_WIDTH,
   createSectionTitle,
+  createTextBlock,
   flowBlocks,
 } from './pageFrame.js';
 
 const MAX_SNAPSHOTS_PER_PAGE = 2;
 
-const createSnapshotBlock = (snapshot, maxHeight) => {
+const createSnapshotBlock = (context, snapshot, maxHeight) => {
+  const caption = isSnapshotOutdated(context.project, snapshot)
+    ? createTextBlock(
+        context,
+        context.t('documents:outdatedView'),
+        textStyles.caption,
+      )
+    : createSpacer(0);
   const width = CONTENT_WIDTH;
   const height = Math.min(
-    maxHeight,
+    maxHeight - caption.height,
     (width * snapshot.height) / snapshot.width,
   );
-  return { height, items: [createImage(snapshot.mediaId, { width, height })] };
+  return stackBlocks([
+    caption,
+    { height, items: [createImage(snapshot.mediaId, { width, height })] },
+  ]);
 };
 
 export const createSnapshotPages = context => {
@@ -33,7 +46,7 @@ export const createSnapshotPages = context => {
   return flowBlocks(context, [
     title,
     ...snapshots.flatMap(snapshot => [
-      createSnapshotBlock(snapshot, maxHeight),
+      createSnapshotBlock(context, snapshot, maxHeight),
       createSpacer(spacing.lg),
     ]),
   ]);

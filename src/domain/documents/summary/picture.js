@@ -1,10 +1,11 @@
-/** The summary's picture: a snapshot, or else the furnished plan, or else a diagram of the room areas. */
+/** The summary's picture: a snapshot of the house as priced, or else the furnished plan, or else a diagram of the room areas. */
 import { lineWidths, textStyles } from '../../../constants/documentTheme.js';
 import { drawingStyles } from '../../../constants/drawingTheme.js';
 import { palette, spacing } from '../../../constants/theme.js';
 import { drawLevel } from '../../drawing/index.js';
 import { getLevelFurniture } from '../../furniture/index.js';
 import { groupBy, sumBy } from '../../geometry/collections.js';
+import { isSnapshotOutdated } from '../../scene/snapshots.js';
 import { listDrawnLevels } from '../exportContent.js';
 import {
   createCard,
@@ -131,7 +132,9 @@ const createLogoPicture = ({ width, height }) => {
 };
 
 export const createPicture = (context, box) => {
-  const [snapshot] = context.snapshots;
+  const snapshot = context.snapshots.find(
+    candidate => !isSnapshotOutdated(context.project, candidate),
+  );
   if (snapshot) {
     return [createImage(snapshot.mediaId, box)];
   }

@@ -178,17 +178,33 @@ test('the materials of one lot can be exported alone', async () => {
   expect(text).not.toMatch(/Grand total|Scale|Floor tiles/);
 });
 
-test('a snapshot is the summary’s picture', async () => {
+const exportMagentaSnapshot = fields => {
   const { snapshot, bytes } = createSnapshotImage([255, 0, 255]);
-  const result = await exportPdf(
-    { ...house, snapshots: [snapshot] },
+  return exportPdf(
+    { ...house, snapshots: [{ ...snapshot, ...fields }] },
     { images: new Map([[snapshot.mediaId, bytes]]) },
   );
-  const pixels = await findPixels(result.bytes, {
+};
+
+const findMagentaPixels = ({ bytes }) =>
+  findPixels(bytes, {
     pixelsPerMm: 1,
     isMatch: ([red, green, blue]) => red > 240 && green < 20 && blue > 240,
   });
+
+test('a snapshot is the summary’s picture', async () => {
+  const pixels = await findMagentaPixels(await exportMagentaSnapshot());
   expect(pixels.length).toBeGreaterThan(100 * 70);
+});
+
+test('a snapshot of an earlier house is not the summary’s picture', async () => {
+  const result = await exportMagentaSnapshot({ houseHash: 1 });
+  expect(await findMagentaPixels(result)).toEqual([]);
+});
+
+test('a snapshot of an earlier house has a caption that says so', async () => {
+  const { text } = await exportMagentaSnapshot({ houseHash: 1 });
+  expect(text).toContain('An earlier version of the house');
 });
 
 test('a snapshot whose image is missing or unreadable is left out and counted', async () => {

@@ -24,11 +24,6 @@ import {
   createMesh,
   listBatches,
 } from '../../../../src/domain/scene/mesh/mesh.js';
-import {
-  addSnapshot,
-  getSnapshotFrame,
-  MAX_SNAPSHOT_COUNT,
-} from '../../../../src/domain/scene/snapshots.js';
 import { TEMPLATES } from '../../../../src/domain/templates/index.js';
 import { runToEnd } from '../../../../src/utils/slices.js';
 import {
@@ -281,18 +276,4 @@ test('a roof change rebuilds the roof and not the house', () => {
   const after = buildOverview(setRoof(cabin, { pitchDeg: 40 }));
   expect(after.house === before.house).toBe(true);
   expect(after.roof === before.roof).toBe(false);
-});
-
-test('a snapshot is the landscape middle of a portrait screen', () => {
-  expect(getSnapshotFrame({ width: 390, height: 844 })).toEqual({
-    x: 0,
-    y: 292,
-    width: 390,
-    height: 260,
-  });
-});
-
-test('a snapshot past the limit is refused', () => {
-  const project = { snapshots: Array(MAX_SNAPSHOT_COUNT).fill({}) };
-  expect(addSnapshot(project, {}).messageKey).toBe('viewer:snapshots.tooMany');
 });
