@@ -12,6 +12,10 @@ export default {
     title: 'A door or window does not fit',
     hint: 'Move it or make it smaller.',
   },
+  stairCrossesWall: {
+    title: 'A stair runs into a wall',
+    hint: 'Move it, turn it or make it shorter.',
+  },
   stairWithoutLanding: {
     title: 'A stair leads nowhere',
     hint: 'Its top must arrive in a room on the level above.',

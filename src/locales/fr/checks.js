@@ -13,6 +13,10 @@ export default {
     title: 'Une porte ou une fenêtre ne tient pas dans son mur',
     hint: 'Déplacez-la ou réduisez-la.',
   },
+  stairCrossesWall: {
+    title: 'Un escalier traverse un mur',
+    hint: 'Déplacez-le, tournez-le ou raccourcissez-le.',
+  },
   stairWithoutLanding: {
     title: 'Un escalier ne mène nulle part',
     hint: 'Il doit arriver dans une pièce du niveau supérieur.',

@@ -3,6 +3,7 @@ import { findRoomAt, getBuilding } from '../../building/index.js';
 import { memoizeByObject } from '../../building/memoize.js';
 import { maxBy } from '../../geometry/collections.js';
 import { findReachableRooms } from './reachability.js';
+import { doesStairCrossWall } from './stairClearance.js';
 import { findUnclosedEnds } from './unclosedWalls.js';
 
 const REQUIRED_ROOMS = [
@@ -80,6 +81,11 @@ const checkBuilding = memoizeByObject(building => {
       .filter(({ problem }) => problem)
       .map(({ id, center }) =>
         createCheck('openingDoesNotFit', level, id, center),
+      ),
+    ...level.stairs
+      .filter(stair => doesStairCrossWall(stair, level))
+      .map(({ id, center }) =>
+        createCheck('stairCrossesWall', level, id, center),
       ),
     ...level.stairs
       .filter(stair => !hasLanding(stair, levels[level.index + 1]))

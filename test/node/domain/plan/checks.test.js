@@ -90,6 +90,13 @@ test('a stair that arrives outside the level above is reported', () => {
   ).toContain('stairWithoutLanding');
 });
 
+test('a stair that stands in a wall is reported', () => {
+  const project = editTemplate('villa', 'stairs', ([stair]) => [
+    { ...stair, width: 4 * stair.width },
+  ]);
+  expect(getCodes(project)).toContain('stairCrossesWall');
+});
+
 test('an opening that does not fit is reported', () => {
   const project = editTemplate('studio', 'openings', ([first, ...others]) => [
     { ...first, height: 4 },
