@@ -2,6 +2,7 @@ import {
   checkLineTotal,
   editLine,
   getCatalogUnit,
+  hasOwnPrice,
   ITEM_PRICE_RANGE,
   LINE_PRICE_RANGE,
   LINE_QUANTITY_RANGE,
@@ -10,6 +11,7 @@ import {
   previewLineTotal,
   toStoredFigures,
 } from '../domain/estimate/index.js';
+import { Refusal } from '../utils/refusal.js';
 import { useEstimate } from './useEstimate.js';
 import { useForm } from './useForm.js';
 import { useSubmitEdit } from './useSubmitEdit.js';
@@ -20,15 +22,16 @@ export const useLineForm = (line, onSaved) => {
   const submitEdit = useSubmitEdit();
   const shownLine = presentLine(project, line, context);
 
+  // The measured quantity and the list price do not hold in another unit.
+  const isOwnUnit = unit => unit !== line.unit && unit !== getCatalogUnit(line);
+
   const getChanges = (values, { isPriceRight, ...changedValues }) => {
     const { quantity, unit, unitPrice } = values;
-    // The measured quantity and the list price do not hold in another unit.
-    const isOwnUnit = unit !== line.unit && unit !== getCatalogUnit(line);
     return toStoredFigures(
       {
         ...changedValues,
-        ...(isOwnUnit && { quantity }),
-        ...((isOwnUnit || isPriceRight) && { unitPrice }),
+        ...(isOwnUnit(unit) && { quantity }),
+        ...((isOwnUnit(unit) || isPriceRight) && { unitPrice }),
       },
       unit,
       formatter.unitSystem,
@@ -63,6 +66,13 @@ export const useLineForm = (line, onSaved) => {
       kind: { type: 'choice', value: line.kind },
     },
     onSubmit: (values, changedValues) => {
+      const hasPrice =
+        hasOwnPrice(line) ||
+        'unitPrice' in changedValues ||
+        values.isPriceRight;
+      if (isOwnUnit(values.unit) && !hasPrice) {
+        return new Refusal('estimate:line.unitNeedsPrice');
+      }
       const changes = getChanges(values, changedValues);
       return submitEdit(
         current => checkLineTotal(editLine(current, line.id, changes), line.id),

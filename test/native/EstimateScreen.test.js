@@ -78,6 +78,16 @@ test('a line becomes a lump sum in another unit', async () => {
   });
 });
 
+test('another unit is refused until it has a price', async () => {
+  const readLine = await openSlabLine();
+  await pickOption('Unit', 'kg');
+  await pressButton('Save');
+  expect(
+    screen.getByText(/Changing the unit converts nothing/),
+  ).toBeOnTheScreen();
+  expect((await readLine()).unit).toBe('m³');
+});
+
 test('a deleted line can be restored', async () => {
   const readLine = await openSlabLine();
   await pressButton('Delete');

@@ -47,6 +47,16 @@ test('a price far from its estimate is pointed out', async () => {
   expect(screen.getByText(/Check the amount and the unit/)).toBeOnTheScreen();
 });
 
+test('correcting the price that scaled the list offers to rescale it', async () => {
+  const app = await renderPriceList();
+  await typeInField('Search prices', 'cement');
+  await pressButton(/^Cement, 50 kg/);
+  await typeInField('Price per bag', '100');
+  await pressButton('Save');
+  await pressButton('Rescale');
+  expect(getPriceItem(await app.readProject(), 'sand').price).toBe(260);
+});
+
 test('a first price offers to rescale the others', async () => {
   const readItem = await openGravelPrice(createFinalizedTemplate('studio'));
   await typeInField('Price per m³', '84');

@@ -5,9 +5,9 @@ import {
   getFinishFactor,
   getLineCalibration,
   getLineDescription,
-  isCalibrated,
   listResettableFields,
   resetLineField,
+  shouldOfferRescale,
 } from '../../domain/estimate/index.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { useLineForm } from '../../hooks/useLineForm.js';
@@ -38,10 +38,10 @@ const LineSheet = ({ line, onClose }) => {
 
   const form = useLineForm(line, (savedProject, changes) => {
     const offer =
-      'unitPrice' in changes &&
-      !isCalibrated(savedProject) &&
-      getLineCalibration(savedProject, line.id);
-    return offer ? setCalibration(offer) : onClose();
+      'unitPrice' in changes && getLineCalibration(savedProject, line.id);
+    return offer && shouldOfferRescale(savedProject, offer)
+      ? setCalibration(offer)
+      : onClose();
   });
 
   const handleDelete = () =>

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findUnclosedEnds } from '../../domain/plan/checks/unclosedWalls.js';
 import { FLOOR_HEIGHT_RANGE } from '../../domain/plan/ranges.js';
 import { confirmImport } from '../../domain/planImport/confirmImport.js';
+import { buildDraftLevel } from '../../domain/planImport/draft.js';
 import { getTargetLevelIndex } from '../../domain/planImport/placeLevel.js';
 import { useForm } from '../../hooks/useForm.js';
 import { useProject } from '../../hooks/useProject.js';
@@ -24,10 +26,12 @@ import { usePlanImport } from './usePlanImport.js';
 const DetailsStep = () => {
   const { t } = useTranslation();
   const project = useProject();
-  const { job, updateJob } = usePlanImport();
+  const { job, updateJob, goToStep } = usePlanImport();
   const finishImport = useFinishImport();
   const { floorHeight } =
     project.levels[getTargetLevelIndex(project)] ?? project.levels.at(-1);
+  const hasUnclosedWalls =
+    findUnclosedEnds(buildDraftLevel(project, job.draft.level)).length > 0;
 
   const details = {
     wallHeight: floorHeight,
@@ -61,6 +65,13 @@ const DetailsStep = () => {
   return (
     <>
       <ScreenScroll>
+        {hasUnclosedWalls && (
+          <Banner
+            message={t('estimate:missing.unclosedWalls')}
+            actionLabel={t('planImport:details.closeWalls')}
+            onAction={() => goToStep('review')}
+          />
+        )}
         <AppText color="textSecondary">{t('planImport:details.intro')}</AppText>
         <Card>
           <TextField

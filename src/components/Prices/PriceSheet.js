@@ -3,11 +3,11 @@ import { useState } from 'react';
 import {
   getCalibrationFactor,
   getPriceItem,
-  isCalibrated,
   ITEM_PRICE_RANGE,
   presentPriceItem,
   resetItemPrice,
   setItemPrice,
+  shouldOfferRescale,
 } from '../../domain/estimate/index.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { useQuoteForm } from '../../hooks/useQuoteForm.js';
@@ -29,12 +29,15 @@ const PriceSheet = ({ code, onSaved, onClose }) => {
 
   const handleSaved = (savedProject, quote) => {
     onSaved?.();
-    if (isCalibrated(savedProject) || quote.price === 0) {
+    const offer = {
+      factor: getCalibrationFactor(savedProject, code, quote),
+      referenceCode: code,
+    };
+    if (quote.price > 0 && shouldOfferRescale(savedProject, offer)) {
+      setCalibration(offer);
+    } else {
       showTotal(savedProject);
       onClose();
-    } else {
-      const factor = getCalibrationFactor(savedProject, code, quote);
-      setCalibration({ factor, referenceCode: code });
     }
   };
 

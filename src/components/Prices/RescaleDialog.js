@@ -1,4 +1,5 @@
 import {
+  isCalibrated,
   previewGrandTotal,
   rescalePrices,
 } from '../../domain/estimate/index.js';
@@ -6,15 +7,16 @@ import { useEstimate } from '../../hooks/useEstimate.js';
 import { useRunEdit } from '../../hooks/useSubmitEdit.js';
 import { Dialog } from '../Common/index.js';
 
-/** Offers to scale the reference prices from the first real price that the user typed. */
+/** Offers to scale the estimated prices from one that the user has just typed. */
 const RescaleDialog = ({ calibration, onClose }) => {
   const { project, t, formatter } = useEstimate();
   const runEdit = useRunEdit();
   const rescale = current => rescalePrices(current, calibration);
+  const messageName = isCalibrated(project) ? 'correction' : 'message';
   return (
     <Dialog
       title={t('estimate:prices.rescale.title')}
-      message={t('estimate:prices.rescale.message', {
+      message={t(`estimate:prices.rescale.${messageName}`, {
         factor: formatter.formatNumber(calibration.factor, 4),
         total: formatter.formatMoney(previewGrandTotal(rescale(project))),
       })}

@@ -37,7 +37,12 @@ export * from './present/presentEstimate.js';
 export * from './present/presentMaterials.js';
 export * from './present/presentPrices.js';
 export * from './present/presentWorking.js';
-export { getPriceItem, isCalibrated, isUnusualPrice } from './prices.js';
+export {
+  getPriceItem,
+  isCalibrated,
+  isUnusualPrice,
+  shouldOfferRescale,
+} from './prices.js';
 export * from './refreshEstimate.js';
 export { sumDecimals } from './rounding.js';
 export * from './settings.js';

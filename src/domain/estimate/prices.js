@@ -23,6 +23,17 @@ export const isCalibrated = project =>
   getEstimateSettings(project).priceFactor !== null &&
   project.priceItems.every(item => item.source !== 'default');
 
+/** Whether a typed price's `calibration` should be offered for the whole list: it is the first price, or corrects the one that scaled the list. */
+export const shouldOfferRescale = (project, { factor, referenceCode }) => {
+  const settings = getEstimateSettings(project);
+  return (
+    !isCalibrated(project) ||
+    (referenceCode !== null &&
+      referenceCode === settings.referenceCode &&
+      removeFloatError(factor) !== removeFloatError(settings.priceFactor))
+  );
+};
+
 /** Whether a typed price is so far from a scaled one that its unit or a digit is probably wrong. */
 export const isUnusualPrice = (item, price) =>
   item.source === 'scaled' &&

@@ -51,6 +51,8 @@ export default {
   missing: {
     rooms:
       'The walls close no room yet, so this total has no floor, roof, plumbing or wiring.',
+    unclosedWalls:
+      'Some walls do not close. A space left open is priced with no floor, roof, plumbing or wiring.',
     message: 'Not in this total until you add them: {{names}}.',
     parts: {
       doors: 'doors',
@@ -103,6 +105,8 @@ export default {
     finishHint: 'The unit price is for the standard finish.',
     confirmPrice: 'Confirm this price',
     confirmPriceHint: 'Until then it is only an estimate.',
+    unitNeedsPrice:
+      'Changing the unit converts nothing. Type the quantity and the price in the new unit.',
     sharedPrice: 'This price applies wherever the item is used.',
     quote: 'Type the price as it is quoted',
     priceCovers: 'Does this price include the materials?',
@@ -189,6 +193,8 @@ export default {
       title: 'Rescale the other prices?',
       message:
         'They are still reference prices. Scaled from this one (× {{factor}}), the total becomes {{total}}.',
+      correction:
+        'They were scaled from this item’s previous price. Scaled from the new one, the total becomes {{total}}.',
       confirm: 'Rescale',
       cancel: 'Only this price',
     },

@@ -150,6 +150,7 @@ export default {
   details: {
     intro:
       'A plan does not show these two things, and the estimate needs both.',
+    closeWalls: 'Check',
     wallHeight: 'Wall height',
     wallHeightHint: 'From the floor to the top of the wall.',
     roofType: 'Roof type',

@@ -52,6 +52,8 @@ export default {
   missing: {
     rooms:
       'Les murs ne ferment encore aucune pièce : ce total ne compte ni sol, ni toiture, ni plomberie, ni électricité.',
+    unclosedWalls:
+      'Des murs ne sont pas raccordés. Un espace resté ouvert est chiffré sans sol, toiture, plomberie ni électricité.',
     message: 'Reste à ajouter, donc absent de ce total : {{names}}.',
     parts: {
       doors: 'portes',
@@ -104,6 +106,8 @@ export default {
     finishHint: 'Le prix unitaire est celui de la finition standard.',
     confirmPrice: 'Confirmer ce prix',
     confirmPriceHint: 'Sinon, il reste une estimation.',
+    unitNeedsPrice:
+      'Changer d’unité ne convertit rien. Saisissez la quantité et le prix dans la nouvelle unité.',
     sharedPrice: 'Ce prix s’applique partout où l’article est utilisé.',
     quote: 'Saisir le prix par unité de vente',
     priceCovers: 'Ce prix comprend-il les fournitures ?',
@@ -192,6 +196,8 @@ export default {
       title: 'Calibrer les autres prix ?',
       message:
         'Ce sont encore des prix de référence. Calibrés sur celui-ci (× {{factor}}), ils portent le total à {{total}}.',
+      correction:
+        'Ils sont calibrés sur l’ancien prix de cet article. Calibrés sur le nouveau, ils portent le total à {{total}}.',
       confirm: 'Calibrer',
       cancel: 'Ce prix seulement',
     },

@@ -150,6 +150,7 @@ export default {
   },
   details: {
     intro: 'Un plan ne montre pas ces deux éléments, et le devis en a besoin.',
+    closeWalls: 'Vérifier',
     wallHeight: 'Hauteur des murs',
     wallHeightHint: 'Du sol au sommet du mur.',
     roofType: 'Type de toiture',

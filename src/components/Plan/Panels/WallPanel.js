@@ -32,7 +32,7 @@ import { usePanelForm } from './usePanelForm.js';
 
 const WallPanel = ({ element: wall }) => {
   const { t } = useTranslation();
-  const { formatArea } = useFormatter();
+  const { formatArea, formatLength } = useFormatter();
   const { level, selection, settings } = useEditorContext();
   const { runEdit, select } = useEditorActions();
   const [isSplitting, setIsSplitting] = useState(false);
@@ -57,18 +57,21 @@ const WallPanel = ({ element: wall }) => {
     }
   };
 
+  // The masonry is longer than the Length field by its share of the corners.
+  const describeMasonry = () => {
+    const { netLength, netArea } = getWallMasonry(level, wall);
+    return t('plan:wall.summary', {
+      length: formatLength(netLength),
+      area: formatArea(netArea),
+    });
+  };
+
   const solidKind = wall.isExternal ? 'outer' : 'inner';
   return (
     <PanelFrame
       form={form}
       title={t(`plan:wall.${isOpen ? 'open' : solidKind}`)}
-      summary={
-        isOpen
-          ? t('plan:wall.openSummary')
-          : t('plan:wall.summary', {
-              area: formatArea(getWallMasonry(level, wall).netArea),
-            })
-      }
+      summary={isOpen ? t('plan:wall.openSummary') : describeMasonry()}
     >
       <PlanFields
         form={form}

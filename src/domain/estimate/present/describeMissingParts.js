@@ -1,45 +1,61 @@
 /** What a total lacks because the plan or the room list is unfinished. */
 import { getBuilding } from '../../building/index.js';
-import { summarizeEstimate } from '../summarizeEstimate.js';
+import { findUnclosedEnds } from '../../plan/checks/unclosedWalls.js';
 
-/** A part is missing when the estimate has none of its works. */
-const WORK_CODES_BY_PART = {
-  doors: [
-    'entranceDoors',
-    'internalDoors',
-    'wideEntranceDoors',
-    'wideInternalDoors',
-  ],
-  windows: ['windows'],
-  kitchen: ['sinks'],
-  bathroom: ['showers'],
-  stairs: ['stairs'],
+const hasType = (elements, type) =>
+  elements.some(element => element.type === type);
+
+const listMissingRooms = rooms =>
+  [
+    !hasType(rooms, 'kitchen') && 'kitchen',
+    !hasType(rooms, 'bath') && 'bathroom',
+  ].filter(Boolean);
+
+const listMissingPlanParts = levels => {
+  // An opening in an open side has no joinery.
+  const openings = levels
+    .flatMap(level => level.openings)
+    .filter(opening => opening.thickness > 0);
+  const needsStair = levels.slice(1).some(level => level.rooms.length > 0);
+  const hasStair = levels.some(level => level.stairs.length > 0);
+  return [
+    !hasType(openings, 'door') && 'doors',
+    !hasType(openings, 'window') && 'windows',
+    ...listMissingRooms(levels.flatMap(level => level.rooms)),
+    needsStair && !hasStair && 'stairs',
+  ].filter(Boolean);
 };
 
-const isMeasuredWork = ({ kind, isCustom, status }) =>
-  kind === 'labour' && !isCustom && status !== 'orphaned';
+const describeParts = (parts, t) =>
+  parts.length > 0
+    ? t('estimate:missing.message', {
+        names: parts
+          .map(part => t(`estimate:missing.parts.${part}`))
+          .join(', '),
+      })
+    : null;
 
-const hasUpperRooms = project =>
-  getBuilding(project).levels.some(
-    level => level.index > 0 && level.rooms.length > 0,
-  );
-
-/** Returns a sentence, or null when nothing is missing or nothing is measured. */
-export const describeMissingParts = (project, { t }) => {
-  const workCodes = new Set(
-    project.estimateLines.filter(isMeasuredWork).map(line => line.code),
-  );
-  if (workCodes.size === 0) {
+const describePlan = ({ levels, floorArea }, t) => {
+  if (levels.every(level => level.walls.length === 0)) {
     return null;
   }
-  if (summarizeEstimate(project).floorArea === 0) {
+  if (floorArea === 0) {
     return t('estimate:missing.rooms');
   }
-  const names = Object.entries(WORK_CODES_BY_PART)
-    .filter(([, codes]) => !codes.some(code => workCodes.has(code)))
-    .filter(([part]) => part !== 'stairs' || hasUpperRooms(project))
-    .map(([part]) => t(`estimate:missing.parts.${part}`));
-  return names.length > 0
-    ? t('estimate:missing.message', { names: names.join(', ') })
+  const sentences = [
+    levels.some(level => findUnclosedEnds(level).length > 0) &&
+      t('estimate:missing.unclosedWalls'),
+    describeParts(listMissingPlanParts(levels), t),
+  ].filter(Boolean);
+  return sentences.length > 0 ? sentences.join(' ') : null;
+};
+
+/** Returns a warning, or null when nothing is missing or nothing is measured. */
+export const describeMissingParts = (project, { t }) => {
+  if (project.kind === 'plan') {
+    return describePlan(getBuilding(project), t);
+  }
+  return project.quickRooms.length > 0
+    ? describeParts(listMissingRooms(project.quickRooms), t)
     : null;
 };

@@ -178,3 +178,14 @@ test('the total of walls that do not close says that it has no floor or roof', (
 test('a complete house lacks no part', () => {
   expect(readMissingParts(createFinalizedTemplate('villa'))).toBeNull();
 });
+
+test('the total of a house with a space left open says so', () => {
+  const walls = [
+    ...createBareLevel().walls,
+    createWallBetween([8, 0], [12, 0]),
+    createWallBetween([12, 0], [12, 6]),
+  ];
+  expect(readMissingParts(createEstimatedPlan([{ walls }]))).toContain(
+    'Some walls do not close',
+  );
+});
