@@ -49,7 +49,9 @@ const ProjectsScreen = ({ navigation }) => {
       await openProject(projectId);
       setIsCreating(false);
       setMenuRow(null);
-      navigation.navigate(routeName, { projectId });
+      if (navigation.isFocused()) {
+        navigation.navigate(routeName, { projectId });
+      }
     },
     [navigation, openProject],
   );

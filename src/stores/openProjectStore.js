@@ -17,6 +17,8 @@ import { isRefusal } from '../utils/refusal.js';
 import { runToEnd } from '../utils/slices.js';
 
 const MAX_UNDO_STEPS = 200;
+// Each edit restarts the estimate. In a run of quick edits, one is saved at least this often.
+const MAX_SAVE_DELAY_MS = 2000;
 const EMPTY_HISTORY = { undoStack: [], redoStack: [] };
 
 /** Returns the changes that an edit makes to the history. */
@@ -46,7 +48,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       onSettled: saveError => set({ saveError }),
     });
 
-    /** `{ generator, job, previousState }` of the edit that awaits its estimate. */
+    /** `{ generator, job, previousState, deadline }` of the edit that awaits its estimate. */
     let pendingEdit = null;
 
     const cancelPendingEstimate = () => {
@@ -66,7 +68,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       } catch (error) {
         // Left on screen, the edit would keep every later one from being saved.
         cancelPendingEstimate();
-        set({ ...previousState, saveError: get().saveError });
+        set({ ...previousState, saveError: error });
         throw error;
       }
     }
@@ -80,11 +82,17 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
 
     /** The estimate takes most of an edit's time, so the house is painted first, and taps are handled meanwhile. */
     const commitAfterPaint = (project, history) => {
-      const previousState = pendingEdit?.previousState ?? get();
+      if (pendingEdit && Date.now() > pendingEdit.deadline) {
+        finishPendingEdit();
+      }
+      const { previousState, deadline } = pendingEdit ?? {
+        previousState: get(),
+        deadline: Date.now() + MAX_SAVE_DELAY_MS,
+      };
       const generator = estimateAndCommit(project, previousState);
       const job = startJobAfterPaint(generator);
       cancelPendingEstimate();
-      pendingEdit = { generator, job, previousState };
+      pendingEdit = { generator, job, previousState, deadline };
       set({ project, isEstimatePending: true, ...history });
     };
 

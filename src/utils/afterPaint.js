@@ -14,7 +14,7 @@ export const runAfterPaint = task => {
   requestAnimationFrame(() => setTimeout(() => runTask(task)));
 };
 
-/** Runs the postponed tasks now, in order. Call it before handling other input, and when frames stop. */
+/** Runs the postponed tasks now, in order, and starts the jobs. Call it before handling other input, and when frames stop. */
 export const flushAfterPaintTasks = () => pendingTasks.forEach(runTask);
 
 /** Runs `generator` in time slices. Its `result` resolves to null after `cancel()`. */

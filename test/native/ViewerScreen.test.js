@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import jpeg from 'jpeg-js';
 
 import { summarizeEstimate } from '../../src/domain/estimate/index.js';
+import { flushAfterPaintTasks } from '../../src/utils/afterPaint.js';
 import { createFormatter } from '../../src/utils/format.js';
 import {
   captureRef,
@@ -44,6 +45,17 @@ test('until its first frame the viewer says that it is building, and takes no sn
   });
 
   expect(await screen.findByText('Building your house…')).toBeVisible();
+  expect(
+    screen.getByRole('button', { name: 'Take a snapshot' }),
+  ).toBeDisabled();
+});
+
+test('no snapshot can be taken until the chosen view is built', async () => {
+  await openViewer();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Open model' }));
+  act(flushAfterPaintTasks);
+
   expect(
     screen.getByRole('button', { name: 'Take a snapshot' }),
   ).toBeDisabled();

@@ -27,6 +27,7 @@ const useConflictToasts = () => {
         );
         if (newCopy) {
           showToast({
+            tone: 'danger',
             message: t('account:notices.conflictCopy', {
               name: newCopy.summary.name,
             }),

@@ -20,6 +20,7 @@ const ProjectGate = ({ projectId, showsPendingEdits, children }) => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const openProject = useOpenProjectStore(state => state.openProject);
+  const flushSaves = useOpenProjectStore(state => state.flushSaves);
   const isCurrent = state => isFocused && state.projectId === projectId;
   const status = useOpenProjectStore(state =>
     isCurrent(state) ? state.status : 'loading',
@@ -37,10 +38,15 @@ const ProjectGate = ({ projectId, showsPendingEdits, children }) => {
   }
 
   useEffect(() => {
-    if (isFocused) {
-      openProject(projectId);
+    if (!isFocused) {
+      return undefined;
     }
-  }, [isFocused, openProject, projectId]);
+    openProject(projectId);
+    // The projects list acts on the stored project, which must hold the last edit.
+    return () => {
+      flushSaves();
+    };
+  }, [isFocused, openProject, flushSaves, projectId]);
 
   if (shownProject) {
     return <ProjectContext value={shownProject}>{children}</ProjectContext>;

@@ -65,7 +65,7 @@ const NewProjectSheet = ({ onCreated, onClose }) => {
         ...templateFields,
         kind: startOption.kind,
       });
-      onCreated(startOption.routeName, projectId);
+      await onCreated(startOption.routeName, projectId);
     },
   });
 

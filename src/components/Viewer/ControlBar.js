@@ -85,7 +85,7 @@ const ControlBar = ({
         <ToolButton icon={PaintRoller} {...getToolProps('finishes')} />
         <Touchable
           aria-label={t('viewer:snapshots.take')}
-          disabled={isCapturing || !viewer.hasPicture}
+          disabled={isCapturing || !viewer.canTakeSnapshot}
           onPress={onTakeSnapshot}
           style={styles.shutter}
         >

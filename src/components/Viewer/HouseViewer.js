@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { siteColors } from '../../constants/sceneTheme.js';
 import { opacities, palette, sizes } from '../../constants/theme.js';
+import { useOpenProjectStore } from '../../hooks/useAppContext.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
 import { useProject } from '../../hooks/useProject.js';
 import ControlBar from './ControlBar.js';
@@ -25,6 +26,7 @@ const HouseViewer = ({ onSnapshotSaved, onRendererError }) => {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isWide = useIsWide();
+  const flushSaves = useOpenProjectStore(state => state.flushSaves);
   const canvasRef = useRef(null);
   const lookGestureRef = useRef(undefined);
   const [frame, setFrame] = useState(null);
@@ -43,6 +45,8 @@ const HouseViewer = ({ onSnapshotSaved, onRendererError }) => {
 
   const closeTool = useCallback(() => setOpenTool(null), []);
   const showTool = tool => {
+    // A panel measures its changes from the total that it opens with.
+    flushSaves();
     setOpenTool(tool);
     if (tool === 'roof') {
       viewer.setView('overview');
@@ -110,6 +114,7 @@ const HouseViewer = ({ onSnapshotSaved, onRendererError }) => {
       )}
       {openTool === 'snapshots' && (
         <SnapshotSheet
+          canTake={viewer.canTakeSnapshot}
           onTake={() => {
             closeTool();
             takeSnapshot();

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -36,7 +37,11 @@ const RoofOptions = ({ viewer }) => {
   const { formatLength, formatNumber, unitSystem } = useFormatter();
   const { roof } = project;
   const { roofCovering } = getEstimateSettings(project);
-  const loweredPitch = findLoweredPitch(getRoof(useEstimatedProject()));
+  const estimatedProject = useEstimatedProject();
+  const loweredPitch = useMemo(
+    () => findLoweredPitch(getRoof(estimatedProject)),
+    [estimatedProject],
+  );
 
   const formatPitch = degrees => `${formatNumber(degrees, 0)}°`;
   const getFieldProps = key => ({

@@ -55,7 +55,7 @@ const SnapshotCard = ({ snapshot, number, onDelete }) => {
   );
 };
 
-const SnapshotSheet = ({ onTake, onDelete, onClose }) => {
+const SnapshotSheet = ({ canTake, onTake, onDelete, onClose }) => {
   const { t } = useTranslation();
   const { snapshots } = useProject();
   const [pendingDeletionId, setPendingDeletionId] = useState(null);
@@ -74,6 +74,7 @@ const SnapshotSheet = ({ onTake, onDelete, onClose }) => {
           <Button
             icon="camera-outline"
             label={t('viewer:snapshots.takeFirst')}
+            disabled={!canTake}
             onPress={onTake}
           />
         )

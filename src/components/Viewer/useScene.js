@@ -17,18 +17,18 @@ function* buildView(buildScene, { project, choices }) {
 
 /**
  * Returns the `scene` of `project` and the `walkSpace` of its eye-level view. They
- * are built in time slices, so both are null at first and lag behind the arguments.
+ * are built in time slices, so both are null at first, and older than the arguments until `isSceneCurrent`.
  */
 export const useScene = (project, choices) => {
   const [buildScene] = useState(createSceneBuilder);
   const [request, setRequest] = useState({ project, choices });
   const [result, setResult] = useState(NO_RESULT);
 
+  const isBuilt = result.request === request;
+  const isLatestRequest =
+    request.project === project && request.choices === choices;
   // A build is never restarted, or none would finish while a slider moves.
-  if (
-    result.request === request &&
-    (request.project !== project || request.choices !== choices)
-  ) {
+  if (isBuilt && !isLatestRequest) {
     setRequest({ project, choices });
   }
 
@@ -44,5 +44,5 @@ export const useScene = (project, choices) => {
   if (result.error) {
     throw result.error;
   }
-  return result;
+  return { ...result, isSceneCurrent: isBuilt && isLatestRequest };
 };

@@ -27,7 +27,7 @@ export const useViewer = (project, frame) => {
         : project,
     [project, roofPreview],
   );
-  const { scene, walkSpace } = useScene(shownProject, choices);
+  const { scene, walkSpace, isSceneCurrent } = useScene(shownProject, choices);
 
   useLayoutEffect(() => {
     if (frame && scene) {
@@ -54,6 +54,7 @@ export const useViewer = (project, frame) => {
     building: getBuilding(project),
     scene,
     hasPicture,
+    canTakeSnapshot: hasPicture && isSceneCurrent,
     handleFirstFrame: () => setHasPicture(true),
     controller,
     view,

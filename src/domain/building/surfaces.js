@@ -19,6 +19,7 @@ import { joinWalls } from './joins.js';
 import { memoizeByObject } from './memoize.js';
 import { getChainRings } from './outlines.js';
 import { getEnclosure } from './spaces.js';
+import { listSolidWalls } from './walls.js';
 
 const getSolidRings = ({ bodies }) =>
   getChainRings(bodies.filter(body => !body.isOpen));
@@ -88,15 +89,13 @@ export const getGrownFootprint = (level, margin) =>
  * `length` counts each junction once; `innerArea` is the footprint left uncovered.
  */
 export const getStrip = (level, width) => {
-  const stripWalls = level.walls
-    .filter(wall => !wall.isOpen)
-    .map(({ startJoin, endJoin }) => ({
-      x1: startJoin.point[0],
-      y1: startJoin.point[1],
-      x2: endJoin.point[0],
-      y2: endJoin.point[1],
-      thickness: width,
-    }));
+  const stripWalls = listSolidWalls(level).map(({ startJoin, endJoin }) => ({
+    x1: startJoin.point[0],
+    y1: startJoin.point[1],
+    x2: endJoin.point[0],
+    y2: endJoin.point[1],
+    thickness: width,
+  }));
   const regions = flattenRingTree(
     unionRings(getSolidRings(joinWalls(stripWalls))),
   );

@@ -1,4 +1,4 @@
-import { ApiError } from './apiError.js';
+import { throwUnreachable } from './apiError.js';
 
 const SYNC_TIMEOUT_MS = 90_000;
 const MEDIA_TIMEOUT_MS = 300_000;
@@ -6,11 +6,8 @@ const MEDIA_TIMEOUT_MS = 300_000;
 // axios sends the whole buffer behind a typed array, so a view is copied first.
 const copyToArrayBuffer = bytes => new Uint8Array(bytes).buffer;
 
-// The launch does without axios and fflate. A browser that cannot load them is offline.
-const loadHttpClient = () =>
-  import('./httpClient.js').catch(() => {
-    throw new ApiError();
-  });
+// The launch does without axios and fflate.
+const loadHttpClient = () => import('./httpClient.js').catch(throwUnreachable);
 
 /** The server's API. `serverUrl` is undefined in a phone build that has no server. */
 export const createBackend = ({ serverUrl }) => {

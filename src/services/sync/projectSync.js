@@ -1,5 +1,5 @@
 /** Exchanges project versions with the server. docs/hosting.md describes the protocol. */
-import { isBodyRefused } from '../api/apiError.js';
+import { isBodyRefused, throwUnreachable } from '../api/apiError.js';
 import { applyChange } from './changes.js';
 import { acknowledgePush, collectPushes, requeueProjects } from './pushes.js';
 
@@ -19,7 +19,9 @@ export const createProjectSync = ({
   /** Validation is slow, so it runs outside the write transaction, and each row read lets the interface respond. */
   const summarizeChanges = async changes => {
     // Building the project schema would slow every launch.
-    const { summarizeChange } = await import('./summarizeChange.js');
+    const { summarizeChange } = await import('./summarizeChange.js').catch(
+      throwUnreachable,
+    );
     const summaries = new Map();
     for (const change of changes.filter(({ document }) => document)) {
       const row = await transact(({ getRow }) => getRow(change.id));

@@ -108,12 +108,24 @@ test('a pending estimate does not overwrite a later edit', async () => {
   expect(getEditor().project).toBe(laterProject);
 });
 
-test('an edit whose estimate throws is taken back', async () => {
+test('a run of quick edits is saved every few seconds', async t => {
+  t.mock.timers.enable({ apis: ['Date'] });
+  const { getEditor, readStoredProject, expectedProject } = await startEdit();
+  t.mock.timers.tick(3000);
+  getEditor().applyEdit(setPitch(20), DEFERRED);
+  await flushTasks();
+  expect(await readStoredProject()).toEqual(expectedProject);
+});
+
+test('an edit whose estimate throws is taken back and reported', async () => {
   const { getEditor } = await openNewProject(buildTemplateFields('studio'));
   const originalState = getEditor();
   getEditor().applyEdit(project => ({ ...project, roof: null }), DEFERRED);
   expect(getEditor().flushSaves).toThrow(TypeError);
-  expect(getEditor()).toEqual(originalState);
+  expect(getEditor()).toEqual({
+    ...originalState,
+    saveError: expect.any(TypeError),
+  });
 });
 
 test('an edit over the size limit is refused at once', async () => {

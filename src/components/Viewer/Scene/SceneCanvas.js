@@ -12,7 +12,7 @@ const CAMERA_PROPS = { manual: true };
 // In browsers, the first frame would otherwise wait 50 ms for the canvas's size.
 const RESIZE_OPTIONS = { debounce: 0 };
 
-// The driver then links them in parallel, instead of one for each draw call of the first frame.
+// The driver then links the shaders in parallel, instead of one for each draw call of the first frame.
 const compileShaders = ({ gl, scene, camera }) => gl.compile(scene, camera);
 
 /** The one scene of phones and browsers. It takes no touches: gestures drive `controller` instead. */

@@ -1,6 +1,7 @@
 /** A level's schedules of openings and of rooms. */
 import { textStyles } from '../../../constants/documentTheme.js';
 import { palette } from '../../../constants/theme.js';
+import { listSolidWalls } from '../../building/index.js';
 import { ROOM_TYPES } from '../../project/enums.js';
 import { getRoomName } from '../../project/names.js';
 import { createSpacer, stackBlocks } from '../layout/items.js';
@@ -104,8 +105,7 @@ const sortRooms = rooms =>
 
 /** The chains have no space to print wall thicknesses. */
 const describeLevelSizes = (level, t, { formatDimension }) => {
-  const thicknesses = level.walls
-    .filter(wall => !wall.isOpen)
+  const thicknesses = listSolidWalls(level)
     .map(wall => wall.thickness)
     .sort((first, second) => first - second);
   const extremes = [thicknesses[0] ?? 0, thicknesses.at(-1) ?? 0];

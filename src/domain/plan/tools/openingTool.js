@@ -1,5 +1,5 @@
 /** The Door and Window tools. Each stroke adds one opening, so they are always 'idle'. */
-import { getWallDistance } from '../../building/index.js';
+import { getWallDistance, listSolidWalls } from '../../building/index.js';
 import { getAxisOffset } from '../../geometry/segment.js';
 import { addItems, createRefusal, replaceLevel } from '../edits/document.js';
 import { createHungOpening } from '../edits/openings.js';
@@ -9,7 +9,7 @@ import { dragElement } from './dragElement.js';
 
 const findWallAt = ({ level, tolerances }, point) =>
   findNearest(
-    level.walls.filter(wall => !wall.isOpen),
+    listSolidWalls(level),
     wall => getWallDistance(point, wall) - wall.thickness / 2,
     tolerances.pick,
   );

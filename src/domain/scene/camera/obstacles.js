@@ -1,4 +1,5 @@
 /** What stops a walker. An obstacle is a box on an `axis`, between two elevations. */
+import { listSolidWalls } from '../../building/index.js';
 import { getBoxPoint, getPieceBox } from '../../furniture/boxes.js';
 import { FURNITURE_MODELS } from '../../furniture/index.js';
 import { getBounds } from '../../geometry/bounds.js';
@@ -26,26 +27,24 @@ const listWallObstacles = level => {
   const windowIds = new Set(
     level.openings.filter(({ type }) => type === 'window').map(({ id }) => id),
   );
-  return level.walls
-    .filter(wall => !wall.isOpen)
-    .flatMap(wall =>
-      subtractIntervals(
-        { from: -wall.thickness / 2, to: wall.length + wall.thickness / 2 },
-        wall.cuts.filter(
-          ({ openingId, bottom, top }) =>
-            !windowIds.has(openingId) &&
-            bottom <= MAX_THRESHOLD_HEIGHT &&
-            top >= Math.min(MIN_DOORWAY_HEIGHT, wall.height),
-        ),
-      ).map(part =>
-        createObstacle(
-          level,
-          getSubAxis(wall, part),
-          wall.thickness,
-          wall.height,
-        ),
+  return listSolidWalls(level).flatMap(wall =>
+    subtractIntervals(
+      { from: -wall.thickness / 2, to: wall.length + wall.thickness / 2 },
+      wall.cuts.filter(
+        ({ openingId, bottom, top }) =>
+          !windowIds.has(openingId) &&
+          bottom <= MAX_THRESHOLD_HEIGHT &&
+          top >= Math.min(MIN_DOORWAY_HEIGHT, wall.height),
       ),
-    );
+    ).map(part =>
+      createObstacle(
+        level,
+        getSubAxis(wall, part),
+        wall.thickness,
+        wall.height,
+      ),
+    ),
+  );
 };
 
 const createPieceObstacle = (level, piece) => {
