@@ -191,6 +191,24 @@ test('an edit in the review changes the draft and not the project', async () => 
   expect(await readProject()).toEqual(emptyProject);
 });
 
+const createUnclosedJob = () =>
+  createDetectedJob(emptyProject, {
+    walls: createHouseLevel().walls.filter((_, index) => index !== 1),
+    openings: [],
+  });
+
+test('the review leads to a wall that does not close', async () => {
+  await renderImport({ job: createUnclosedJob() });
+  await layOutCanvas();
+  await pressButton('2 walls do not close');
+  expect(screen.getByLabelText('Thickness')).toBeOnTheScreen();
+});
+
+test('the last step warns of walls that do not close', async () => {
+  await renderImport({ job: { ...createUnclosedJob(), step: 'details' } });
+  expect(await screen.findByText(/^Some walls do not close/)).toBeOnTheScreen();
+});
+
 test('an upper level can be moved as a whole', async () => {
   const project = createFinalizedProject({ levels: [createHouseLevel()] });
   const { readJob } = await renderImport({

@@ -18,6 +18,7 @@ import { Button, IconButton } from '../Common/index.js';
 import { useEditorActions, useEditorContext } from '../Plan/usePlanEditor.js';
 import ChoiceSheet from './ChoiceSheet.js';
 import ReviewGuide from './ReviewGuide.js';
+import UnclosedWallsButton from './UnclosedWallsButton.js';
 import { usePlanImport } from './usePlanImport.js';
 
 const MOVES = {
@@ -114,44 +115,47 @@ const ReviewTopBar = () => {
     return <MoveControls onDone={() => setIsMoving(false)} />;
   }
   return (
-    <View style={styles.bar}>
-      <View style={[styles.group, styles.scaleGroup]}>
-        <Button
-          variant="text"
-          label={t('planImport:review.setScale')}
-          onPress={() => returnToStep('scale')}
-          style={styles.button}
-        />
+    <>
+      <View style={styles.bar}>
+        <View style={[styles.group, styles.scaleGroup]}>
+          <Button
+            variant="text"
+            label={t('planImport:review.setScale')}
+            onPress={() => returnToStep('scale')}
+            style={styles.button}
+          />
+        </View>
+        <View style={styles.group}>
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('common:actions.undo')}
+            disabled={undoStack.length === 0}
+            onPress={undo}
+          />
+          <IconButton
+            icon="arrow-redo-outline"
+            label={t('common:actions.redo')}
+            disabled={redoStack.length === 0}
+            onPress={redo}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('planImport:review.adjust')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </View>
+        {isMenuOpen && (
+          <ChoiceSheet
+            title={t('planImport:review.adjust')}
+            choices={choices}
+            onClose={() => setIsMenuOpen(false)}
+          >
+            <ReviewGuide />
+          </ChoiceSheet>
+        )}
       </View>
-      <View style={styles.group}>
-        <IconButton
-          icon="arrow-undo-outline"
-          label={t('common:actions.undo')}
-          disabled={undoStack.length === 0}
-          onPress={undo}
-        />
-        <IconButton
-          icon="arrow-redo-outline"
-          label={t('common:actions.redo')}
-          disabled={redoStack.length === 0}
-          onPress={redo}
-        />
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('planImport:review.adjust')}
-          onPress={() => setIsMenuOpen(true)}
-        />
-      </View>
-      {isMenuOpen && (
-        <ChoiceSheet
-          title={t('planImport:review.adjust')}
-          choices={choices}
-          onClose={() => setIsMenuOpen(false)}
-        >
-          <ReviewGuide />
-        </ChoiceSheet>
-      )}
-    </View>
+      <UnclosedWallsButton />
+    </>
   );
 };
 

@@ -1,34 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { getBounds } from '../../domain/geometry/bounds.js';
-import { add, subtract } from '../../domain/geometry/point.js';
-import { checkPlan, describeCheck } from '../../domain/plan/checks/index.js';
+import {
+  checkPlan,
+  describeCheck,
+  getCheckView,
+} from '../../domain/plan/checks/index.js';
 import { Banner, Icon, ListRow, RowGroup } from '../Common/index.js';
 import { useEditorActions, useEditorContext } from './usePlanEditor.js';
 
-const ELEMENT_TYPES_BY_CODE = {
-  wallNotClosed: 'wall',
-  openingDoesNotFit: 'opening',
-  stairWithoutLanding: 'stair',
-  roomUnreachable: 'room',
-  bedroomWithoutWindow: 'room',
-};
-
 // The rest appear as these are fixed.
 const MAX_ROW_COUNT = 12;
-const SURROUNDINGS = [3, 3];
-
-const getCheckView = ({ code, levelId, elementId, point }) =>
-  elementId
-    ? {
-        levelId,
-        selection: { type: ELEMENT_TYPES_BY_CODE[code], id: elementId, point },
-        bounds: getBounds([
-          subtract(point, SURROUNDINGS),
-          add(point, SURROUNDINGS),
-        ]),
-      }
-    : { levelId, selection: null };
 
 /** What would make the estimate wrong or the house unusable. Pressing a finding shows it on the plan. */
 const CheckList = ({ onSelect }) => {

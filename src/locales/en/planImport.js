@@ -93,6 +93,8 @@ export default {
     noWalls: 'No walls',
     rooms_one: '{{count}} room',
     rooms_other: '{{count}} rooms',
+    unclosedWalls_one: '{{count}} wall does not close',
+    unclosedWalls_other: '{{count}} walls do not close',
     setScale: 'Set scale again',
     adjust: 'Adjust the draft',
     crop: 'Crop or turn again',

@@ -94,6 +94,8 @@ export default {
     noWalls: 'Aucun mur',
     rooms_one: '{{count}} pièce',
     rooms_other: '{{count}} pièces',
+    unclosedWalls_one: '{{count}} mur non raccordé',
+    unclosedWalls_other: '{{count}} murs non raccordés',
     setScale: 'Revoir l’échelle',
     adjust: 'Ajuster l’ébauche',
     crop: 'Recadrer ou pivoter à nouveau',

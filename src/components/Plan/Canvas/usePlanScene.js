@@ -35,7 +35,9 @@ export const usePlanScene = viewport => {
   const toolName = useEditorState(state => state.toolName);
   const toolState = useEditorState(state => state.toolState);
   const isFurnitureShown = useEditorState(state => state.isFurnitureShown);
-  const textSize = useCanvasTextSize() / scale;
+  const textPixels = useCanvasTextSize();
+  // Without text, the first drawing also serves once the view is fitted.
+  const textSize = hasText ? textPixels / scale : 0;
 
   const project = preview?.project ?? context.project;
   const level =

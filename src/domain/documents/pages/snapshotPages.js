@@ -12,13 +12,19 @@ import {
 
 const MAX_SNAPSHOTS_PER_PAGE = 2;
 
+const createOutdatedCaption = context =>
+  stackBlocks([
+    createSpacer(spacing.xs),
+    createTextBlock(
+      context,
+      context.t('documents:outdatedView'),
+      textStyles.caption,
+    ),
+  ]);
+
 const createSnapshotBlock = (context, snapshot, maxHeight) => {
   const caption = isSnapshotOutdated(context.project, snapshot)
-    ? createTextBlock(
-        context,
-        context.t('documents:outdatedView'),
-        textStyles.caption,
-      )
+    ? createOutdatedCaption(context)
     : createSpacer(0);
   const width = CONTENT_WIDTH;
   const height = Math.min(
@@ -26,8 +32,8 @@ const createSnapshotBlock = (context, snapshot, maxHeight) => {
     (width * snapshot.height) / snapshot.width,
   );
   return stackBlocks([
-    caption,
     { height, items: [createImage(snapshot.mediaId, { width, height })] },
+    caption,
   ]);
 };
 

@@ -1,2 +1,3 @@
 export { checkPlan } from './checkPlan.js';
 export { describeCheck } from './describeCheck.js';
+export { getCheckView } from './getCheckView.js';
