@@ -38,7 +38,7 @@ const ADAPTIVE_FOREGROUND = createSvg({ logoScale: 0.5, background: 'none' });
 const IMAGES = [
   // Chromium renders an SVG favicon again, on the main thread, at each change of URL.
   ['web/public/favicon.png', ROUNDED_ICON, 64],
-  ['web/public/icons/logo.svg', LOGO],
+  ['web/public/icons/logo.png', LOGO, 384],
   ['web/public/icons/icon-192.png', ROUNDED_ICON, 192],
   ['web/public/icons/icon-512.png', ROUNDED_ICON, 512],
   ['web/public/icons/maskable-512.png', SQUARE_ICON, 512],
@@ -69,6 +69,6 @@ const renderPng = async (svg, pixelSize) => {
 
 for (const [path, svg, pixelSize] of IMAGES) {
   await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, pixelSize ? await renderPng(svg, pixelSize) : svg);
+  await writeFile(path, await renderPng(svg, pixelSize));
 }
 await browser.close();

@@ -31,7 +31,7 @@
         display: flex;
       }
       #root:empty {
-        background: url('/icons/logo.svg') center / 128px no-repeat;
+        background: url('/icons/logo.png') center / 128px no-repeat;
       }
       /* The ring is inset, since cards clip their rows, and two-tone to show on any fill. */
       :is(button, [tabindex='0']:not(input, select)):focus-visible {
