@@ -93,7 +93,7 @@ export default {
     outer: 'Outside wall',
     inner: 'Inside wall',
     open: 'Open side',
-    summary: '{{length}} of masonry · {{area}} without its openings',
+    summary: '{{length}} of masonry\n{{area}} without its openings',
     openSummary: 'The edge of a room, with no wall',
     split: 'Split',
     splitTitle: 'Split the wall',

@@ -97,7 +97,7 @@ export default {
     outer: 'Mur extérieur',
     inner: 'Mur intérieur',
     open: 'Côté ouvert',
-    summary: '{{length}} de maçonnerie · {{area}}, baies déduites',
+    summary: '{{length}} de maçonnerie\n{{area}}, baies déduites',
     openSummary: 'La limite d’une pièce, sans mur',
     split: 'Scinder',
     splitTitle: 'Scinder le mur',
