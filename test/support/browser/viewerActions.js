@@ -13,11 +13,14 @@ export const getViewerPath = project => `/projects/${project.id}/3d`;
 /** Waits until the renderer has sized its canvas and drawn what is pending. */
 export const waitForScene = async page => {
   await page.locator('canvas[data-engine][width]').waitFor();
-  // The spinner goes with the first frame, and the furniture comes in the next.
+  // The spinner goes with the first frame, and the shutter is disabled until the scene is complete.
   await page
     .locator('[role="progressbar"]:visible')
     .waitFor({ state: 'detached' });
   await waitUntilIdle(page);
+  await page
+    .getByRole('button', { name: 'Take a snapshot', disabled: true })
+    .waitFor({ state: 'detached' });
   await waitUntilIdle(page);
 };
 
