@@ -9,7 +9,7 @@ export { findRoomAt, getBuilding, getLevelPlan } from './getBuilding.js';
 export { getWallDistance } from './getWallDistance.js';
 export { MAX_JOIN_GAP, MIN_CROSSING_SINE } from './joins.js';
 export { getMasonry, getRoomWallArea, getWallMasonry } from './masonry.js';
-export { MAX_LEAF_WIDTH } from './openings.js';
+export { isInSolidWall, MAX_LEAF_WIDTH } from './openings.js';
 export { reconcileLevelRooms, reconcileRooms } from './reconcileRooms.js';
 export { getFaceElevation } from './roof/faces.js';
 export { getRoof, getRoofInSlices } from './roof/getRoof.js';

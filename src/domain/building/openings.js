@@ -12,6 +12,9 @@ import {
 /** A wider door has two leaves. */
 export const MAX_LEAF_WIDTH = 1.15;
 
+/** An opening in an open side has no joinery, lintel or reveals. */
+export const isInSolidWall = opening => opening.thickness > 0;
+
 /** Returns the wall and the walls that continue or double it. */
 const getInlineWalls = (wall, wallsById) => [
   wall,

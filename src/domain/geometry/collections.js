@@ -1,6 +1,8 @@
 export const sumBy = (items, getValue) =>
   items.reduce((sum, item) => sum + getValue(item), 0);
 
+export const sumLengths = items => sumBy(items, item => item.length);
+
 /** Returns the first item with the greatest score, or undefined for no items. */
 export const maxBy = (items, getScore) => {
   let bestItem;

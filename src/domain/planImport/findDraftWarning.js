@@ -1,5 +1,5 @@
 /** Signs that a draft comes from a wrong scale or from a photo taken at an angle. */
-import { sumBy } from '../geometry/collections.js';
+import { sumLengths } from '../geometry/collections.js';
 import { toDegrees } from '../geometry/point.js';
 
 // Feet typed as metres make every room eleven times too large.
@@ -13,8 +13,6 @@ const isInRange = (value, { min, max }) => value >= min && value <= max;
 const getOffSquareDeg = ({ direction }) =>
   toDegrees(Math.asin(Math.min(...direction.map(Math.abs))));
 
-const getTotalLength = walls => sumBy(walls, wall => wall.length);
-
 /** Returns 'scale', 'tilt' or null for a building `level`. */
 export const findDraftWarning = ({ walls, rooms, floorArea }) => {
   if (
@@ -26,8 +24,7 @@ export const findDraftWarning = ({ walls, rooms, floorArea }) => {
   const offSquareWalls = walls.filter(wall =>
     isInRange(getOffSquareDeg(wall), PERSPECTIVE_ANGLE_DEG),
   );
-  return getTotalLength(offSquareWalls) >
-    MAX_OFF_SQUARE_SHARE * getTotalLength(walls)
+  return sumLengths(offSquareWalls) > MAX_OFF_SQUARE_SHARE * sumLengths(walls)
     ? 'tilt'
     : null;
 };

@@ -133,7 +133,7 @@ export const createSceneBuilder = () => {
           : yield* getLayer(
               addRoof,
               [building, finishes, roof, getCoveringSurface(project)],
-              mesh => addRoof(mesh, project),
+              mesh => addRoof(mesh, project, roof),
             ),
       furniture: hasFurniture
         ? yield* getLayer(

@@ -9,6 +9,14 @@ const isSameCursor = (first, second) =>
   first?.revision === second?.revision &&
   first?.checkpointId === second?.checkpointId;
 
+// Building the project schema would slow the launch, and most syncs bring nothing to validate.
+const summarizeIncomingChange = async change => {
+  const { summarizeChange } = await import('./summarizeChange.js').catch(
+    throwUnreachable,
+  );
+  return summarizeChange(change);
+};
+
 export const createProjectSync = ({
   services: { backend, createUuid },
   session: { token, userId },
@@ -18,10 +26,6 @@ export const createProjectSync = ({
 }) => {
   /** Validation is slow, so it runs outside the write transaction, and each row read lets the interface respond. */
   const summarizeChanges = async changes => {
-    // Building the project schema would slow every launch.
-    const { summarizeChange } = await import('./summarizeChange.js').catch(
-      throwUnreachable,
-    );
     const summaries = new Map();
     for (const change of changes.filter(({ document }) => document)) {
       const row = await transact(({ getRow }) => getRow(change.id));
@@ -29,7 +33,7 @@ export const createProjectSync = ({
         row?.ownerId === userId && row.versionId === change.versionId;
       summaries.set(
         change.id,
-        isOnDevice ? row.summary : summarizeChange(change),
+        isOnDevice ? row.summary : await summarizeIncomingChange(change),
       );
     }
     return summaries;

@@ -1,13 +1,11 @@
 /** A house has few wall thicknesses, and each becomes its own line of the estimate. Measured ones scatter around them. */
-import { maxBy, sumBy } from '../../geometry/collections.js';
+import { maxBy, sumBy, sumLengths } from '../../geometry/collections.js';
 
 const MAX_THICKNESS_RATIO = 1.2;
 
 // A group with less of the total wall length joins the nearest common one within this ratio.
 const MIN_COMMON_FRACTION = 0.06;
 const MAX_RARE_THICKNESS_RATIO = 1.6;
-
-const getTotalLength = walls => sumBy(walls, wall => wall.length);
 
 const getRatio = (first, second) =>
   Math.max(
@@ -22,8 +20,8 @@ const findGroups = walls => {
   }
   const listSimilarWalls = wall =>
     walls.filter(other => getRatio(wall, other) <= MAX_THICKNESS_RATIO);
-  const members = new Set(maxBy(walls.map(listSimilarWalls), getTotalLength));
-  const length = getTotalLength([...members]);
+  const members = new Set(maxBy(walls.map(listSimilarWalls), sumLengths));
+  const length = sumLengths([...members]);
   const thickness =
     sumBy([...members], wall => wall.length * wall.thickness) / length;
   return [
@@ -34,7 +32,7 @@ const findGroups = walls => {
 
 export const groupThicknesses = walls => {
   const groups = findGroups(walls);
-  const minCommonLength = MIN_COMMON_FRACTION * getTotalLength(walls);
+  const minCommonLength = MIN_COMMON_FRACTION * sumLengths(walls);
   const commonGroups = groups.filter(group => group.length >= minCommonLength);
   return walls.map(wall => {
     const group = groups.find(candidate => candidate.walls.has(wall));

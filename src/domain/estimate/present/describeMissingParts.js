@@ -1,5 +1,5 @@
 /** What a total lacks because the plan or the room list is unfinished. */
-import { getBuilding } from '../../building/index.js';
+import { getBuilding, isInSolidWall } from '../../building/index.js';
 import { findUnclosedEnds } from '../../plan/checks/unclosedWalls.js';
 
 const hasType = (elements, type) =>
@@ -12,10 +12,9 @@ const listMissingRooms = rooms =>
   ].filter(Boolean);
 
 const listMissingPlanParts = levels => {
-  // An opening in an open side has no joinery.
   const openings = levels
     .flatMap(level => level.openings)
-    .filter(opening => opening.thickness > 0);
+    .filter(isInSolidWall);
   const needsStair = levels.slice(1).some(level => level.rooms.length > 0);
   const hasStair = levels.some(level => level.stairs.length > 0);
   return [

@@ -9,14 +9,13 @@ import {
   getSlab,
   getSoffitArea,
   getWallMasonry,
+  isInSolidWall,
   listSolidWalls,
 } from '../../building/index.js';
 import { createGeneratorCache } from '../../building/memoize.js';
 import { isOpenSided } from '../../building/rooms.js';
-import { sumBy } from '../../geometry/collections.js';
+import { sumBy, sumLengths } from '../../geometry/collections.js';
 import { SPLASH_HEIGHTS } from './allowances.js';
-
-const sumLengths = items => sumBy(items, item => item.length);
 
 const measureWall = (wall, level) => {
   const masonry = getWallMasonry(level, wall);
@@ -39,8 +38,6 @@ const measureWall = (wall, level) => {
     },
   };
 };
-
-const isInSolidWall = opening => opening.thickness > 0;
 
 const measureOpening = (opening, level) => ({
   type: opening.type,

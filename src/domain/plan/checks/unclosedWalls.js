@@ -1,4 +1,5 @@
 import { findRoomAt } from '../../building/index.js';
+import { memoizeByObject } from '../../building/memoize.js';
 import { addScaled, isSamePoint } from '../../geometry/point.js';
 import { clipSegment } from '../../geometry/region.js';
 import { createAxis } from '../../geometry/segment.js';
@@ -26,7 +27,7 @@ const isUnclosed = (level, { point, wall, sign }) => {
 };
 
 /** Returns one `{ wall, point }` for each gap in the walls of a building `level`. */
-export const findUnclosedEnds = level => {
+export const findUnclosedEnds = memoizeByObject(level => {
   const freeEnds = level.walls
     .flatMap(wall => [
       { ...wall.startJoin, wall, sign: -1 },
@@ -45,4 +46,4 @@ export const findUnclosedEnds = level => {
     }
   });
   return reportedEnds;
-};
+});

@@ -1,7 +1,7 @@
 /** Gives the building's roof faces a thickness, a covering and trim. */
 import { houseColors } from '../../../constants/sceneTheme.js';
 import { mapInSlices } from '../../../utils/slices.js';
-import { getBuilding, getRoof } from '../../building/index.js';
+import { getBuilding } from '../../building/index.js';
 import { PARAPET_HEIGHT } from '../../building/roof/roofWalls.js';
 import { getEstimateSettings } from '../../estimate/settings.js';
 import { intersectRegions, offsetRegions } from '../../geometry/clipping.js';
@@ -118,11 +118,11 @@ const addParapets = (mesh, facade, { parapets, baseElevation }, level) => {
   );
 };
 
-export const addRoof = (mesh, project) => {
+export const addRoof = (mesh, project, roof) => {
   const { levelsById } = getBuilding(project);
   const covering = getCoveringSurface(project);
   const facade = getFinishSurface(project, 'facade');
-  return mapInSlices(getRoof(project).sections, section => {
+  return mapInSlices(roof.sections, section => {
     section.faces.forEach(face => addFace(mesh, covering, face));
     addEdges(mesh, covering, section.edges);
     section.gables.forEach(gable => addGable(mesh, facade, gable));
