@@ -88,6 +88,15 @@ const openSettings = async () => {
   return page;
 };
 
+/** The menu loads lazily, so it can open after the page is idle. */
+const openProjectMenu = async (key = 'Enter') => {
+  const page = await openProjects();
+  await pressKeysOn(page, MENU_NAME, key);
+  await waitForText(page, 'Rename');
+  await waitUntilIdle(page);
+  return page;
+};
+
 test('a card draws its focus ring inside its clipped frame', async () => {
   const page = await openProjects();
 
@@ -123,16 +132,13 @@ for (const key of ['Enter', 'Space']) {
 }
 
 test('a sheet focuses its title', async () => {
-  const page = await openProjects();
-
-  await pressKeysOn(page, MENU_NAME, 'Space');
+  const page = await openProjectMenu('Space');
 
   expect(await readFocusedName(page)).toBe('Test house');
 });
 
 test('Tab stays inside a sheet', async () => {
-  const page = await openProjects();
-  await pressKeysOn(page, MENU_NAME, 'Enter');
+  const page = await openProjectMenu();
 
   const names = await listTabStops(page);
 
@@ -141,18 +147,16 @@ test('Tab stays inside a sheet', async () => {
 });
 
 test('a closed sheet returns the focus to its button', async () => {
-  const page = await openProjects();
+  const page = await openProjectMenu();
 
-  await pressKeysOn(page, MENU_NAME, 'Enter');
   await pressKeysOn(page, 'Close', 'Escape');
 
   expect(await readFocusedName(page)).toBe(MENU_NAME);
 });
 
 test('Rename focuses the name field', async () => {
-  const page = await openProjects();
+  const page = await openProjectMenu();
 
-  await pressKeysOn(page, MENU_NAME, 'Enter');
   await pressKeysOn(page, 'Rename', 'Enter');
 
   expect(await readFocusedName(page)).toBe('Project name');
