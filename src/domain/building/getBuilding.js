@@ -6,7 +6,7 @@ import { isPointInRegion, measureRegions } from '../geometry/region.js';
 import { getLayout } from './layout.js';
 import { createDependencyCache, memoizeByObject } from './memoize.js';
 import { placeOpenings } from './openings.js';
-import { buildRooms } from './rooms.js';
+import { buildRooms, isOpenAirFace } from './rooms.js';
 import { removeSpurs } from './spurs.js';
 import { buildStair } from './stairs.js';
 import { buildWall } from './walls.js';
@@ -21,8 +21,7 @@ const findFootprint = ({ envelope, walls }, spaces) => {
   return removeSpurs(subtractRegions(envelope, getRegions(courtyards)), {
     walls,
     roomRegions: getRegions(spaces.filter(room => !room.isCourtyard)),
-    isOpenAir: ({ spaceIndex }) =>
-      spaceIndex === null || spaces[spaceIndex].isCourtyard,
+    isOpenAir: face => isOpenAirFace(face, spaces),
   });
 };
 

@@ -2,8 +2,8 @@
 import { TOLERANCE } from '../geometry/point.js';
 import { createRoom } from '../project/entities.js';
 import { getBackToBackLength } from './spurs.js';
-import { isYard } from './isYard.js';
 import { matchRooms } from './matchRooms.js';
+import { isYard, resemblesYard } from './yards.js';
 
 /** True for an `open` wall, and for a balustrade: a wall of at most half the floor height. */
 export const isOpenSided = (wall, floorHeight) =>
@@ -11,6 +11,9 @@ export const isOpenSided = (wall, floorHeight) =>
 
 export const isOutdoorFace = (face, rooms) =>
   face.spaceIndex === null || rooms[face.spaceIndex].isOutdoor;
+
+export const isOpenAirFace = (face, rooms) =>
+  face.spaceIndex === null || Boolean(rooms[face.spaceIndex]?.isCourtyard);
 
 /** Spreads `isOutdoor` from the outside and from courtyards through `openSidedWalls`. */
 const markOutdoorRooms = (rooms, openSidedWalls) => {
@@ -33,23 +36,33 @@ const markOutdoorRooms = (rooms, openSidedWalls) => {
 /** Returns one room for each of `layout.spaces`, in the same order. */
 export const buildRooms = (level, layout) => {
   const roomsBySpace = matchRooms(level.rooms, layout.spaces);
-  const rooms = layout.spaces.map((space, index) => {
+  const rooms = [];
+  const yardContext = {
+    layout,
+    documentRooms: level.rooms,
+    // A space comes after the one around it.
+    isOpenAir: face => isOpenAirFace(face, rooms),
+  };
+  layout.spaces.forEach((space, index) => {
     // A space has no document room until the edit that closed it is reconciled.
     const room =
       roomsBySpace.get(space) ??
       createRoom({ id: `${level.id}-space-${index}` });
-    const isCourtyard =
-      room.isCourtyard ??
-      (room.type === 'other' && isYard(space, layout.wallsById, level.rooms));
-    return {
+    const isUnassigned =
+      room.type === 'other' && typeof room.isCourtyard !== 'boolean';
+    const isCourtyard = isUnassigned
+      ? isYard(space, yardContext)
+      : Boolean(room.isCourtyard);
+    rooms.push({
       ...room,
       ...space,
       isEnclosed: true,
       isCourtyard,
       nameKey: isCourtyard ? 'courtyard' : room.nameKey,
       isOutdoor: isCourtyard,
+      mayBeYard: isUnassigned && !isCourtyard && resemblesYard(space, layout),
       openings: [],
-    };
+    });
   });
   markOutdoorRooms(
     rooms,

@@ -1,7 +1,7 @@
 /** Adds to each wall of a layout what depends on its rooms: which faces are outdoors. */
 import { sumBy } from '../geometry/collections.js';
 import { getBackToBackLength } from './spurs.js';
-import { isOutdoorFace } from './rooms.js';
+import { isOpenAirFace, isOutdoorFace } from './rooms.js';
 
 // Shorter stretches are the steps left where walls of different thickness meet.
 const MIN_EXPOSED_LENGTH = 0.05;
@@ -35,6 +35,8 @@ export const buildWall = (layoutWall, rooms) => {
     ...layoutWall,
     faces,
     isExternal,
+    isFreeStanding:
+      isExternal && layoutWall.faces.every(face => isOpenAirFace(face, rooms)),
     outerSide,
     openings: [],
     cuts: [],

@@ -20,6 +20,10 @@ export default {
     title: 'A stair leads nowhere',
     hint: 'Its top must arrive in a room on the level above.',
   },
+  roomMayBeYard: {
+    title: '{{room}} is priced with a floor and a roof',
+    hint: 'If it, or a space inside it, is open to the sky, turn on Courtyard there. Otherwise set its type.',
+  },
   roomUnreachable: {
     title: '{{room}} has no way in',
     hint: 'Add a door or a passage that connects it to the entrance.',

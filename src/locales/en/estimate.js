@@ -53,6 +53,8 @@ export default {
       'The walls close no room yet, so this total has no floor, roof, plumbing or wiring.',
     unclosedWalls:
       'Some walls do not close. A space left open is priced with no floor, roof, plumbing or wiring.',
+    roofedYard:
+      'A space that may be a yard or a terrace is priced with a floor and a roof. The plan’s checks show which.',
     message: 'Not in this total until you add them: {{names}}.',
     parts: {
       doors: 'doors',

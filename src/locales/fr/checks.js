@@ -21,6 +21,10 @@ export default {
     title: 'Un escalier ne mène nulle part',
     hint: 'Il doit arriver dans une pièce du niveau supérieur.',
   },
+  roomMayBeYard: {
+    title: '{{room}}\u00a0: sol et toiture sont chiffrés',
+    hint: 'Si cet espace, ou un espace qu’il entoure, est à ciel ouvert, activez-y Cour intérieure. Sinon, choisissez son type.',
+  },
   roomUnreachable: {
     title: '{{room}}\u00a0: aucun accès',
     hint: 'Ajoutez une porte ou un passage qui relie cette pièce à l’entrée.',

@@ -54,6 +54,8 @@ export default {
       'Les murs ne ferment encore aucune pièce : ce total ne compte ni sol, ni toiture, ni plomberie, ni électricité.',
     unclosedWalls:
       'Des murs ne sont pas raccordés. Un espace resté ouvert est chiffré sans sol, toiture, plomberie ni électricité.',
+    roofedYard:
+      'Un espace qui pourrait être une cour ou une terrasse est chiffré avec sol et toiture. Les contrôles du plan l’indiquent.',
     message: 'Reste à ajouter, donc absent de ce total : {{names}}.',
     parts: {
       doors: 'portes',

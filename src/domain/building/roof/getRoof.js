@@ -2,12 +2,12 @@
 import { mapInSlices, runToEnd } from '../../../utils/slices.js';
 import { getBounds } from '../../geometry/bounds.js';
 import { unionRegions } from '../../geometry/clipping.js';
-import { sumBy } from '../../geometry/collections.js';
+import { sumBy, sumLengths } from '../../geometry/collections.js';
 import { getBuilding } from '../getBuilding.js';
 import { createGeneratorCache } from '../memoize.js';
 import { createFaces } from './faces.js';
 import { findRoofEdges, ROOF_EDGE_KINDS } from './roofEdges.js';
-import { createGables, createParapets } from './roofWalls.js';
+import { createGables, createParapets, isParapetDrawn } from './roofWalls.js';
 import { findSections } from './sections.js';
 
 const describeUpperStorey = levelsAbove => ({
@@ -15,6 +15,9 @@ const describeUpperStorey = levelsAbove => ({
     levelsAbove.flatMap(({ footprint }) => footprint.regions),
   ),
   height: levelsAbove[0]?.floorHeight ?? 0,
+  terraceWalls: (levelsAbove[0]?.walls ?? []).filter(
+    wall => wall.isFreeStanding && !wall.isOpen,
+  ),
   sills: (levelsAbove[0]?.openings ?? [])
     .filter(({ type, isExternal }) => type === 'window' && isExternal)
     .map(opening => ({
@@ -27,6 +30,8 @@ const describeUpperStorey = levelsAbove => ({
 const buildSection = (section, level, upperStorey, roof) => {
   const { cover, baseElevation } = section;
   const faces = createFaces(section, roof, upperStorey);
+  const parapets =
+    roof.type === 'flat' ? createParapets(level, faces, baseElevation) : [];
   const addLevelId = items =>
     items.map(item => ({ ...item, levelId: level.id }));
   return {
@@ -36,10 +41,12 @@ const buildSection = (section, level, upperStorey, roof) => {
     faces: addLevelId(faces),
     edges: addLevelId(findRoofEdges(faces, cover, upperStorey.regions)),
     gables: addLevelId(createGables(level, faces, baseElevation)),
-    parapets:
-      roof.type === 'flat'
-        ? addLevelId(createParapets(level, faces, baseElevation))
-        : [],
+    parapets: addLevelId(
+      parapets.filter(
+        parapet => !isParapetDrawn(parapet, upperStorey.terraceWalls),
+      ),
+    ),
+    parapetLength: sumLengths(parapets),
   };
 };
 
@@ -78,7 +85,7 @@ function* buildRoof({ levels }, roof) {
     slopeArea: sumBy(faces, face => face.slopeArea),
     gableArea: sumBy(gables, gable => gable.area),
     parapetArea: sumBy(parapets, parapet => parapet.area),
-    parapetLength: sumBy(parapets, parapet => parapet.length),
+    parapetLength: sumBy(sections, section => section.parapetLength),
     edgeLengths: Object.fromEntries(
       ROOF_EDGE_KINDS.map(kind => [
         kind,

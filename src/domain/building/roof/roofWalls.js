@@ -5,10 +5,12 @@ import {
   mergeBounds,
 } from '../../geometry/bounds.js';
 import { sumBy } from '../../geometry/collections.js';
+import { getMidpoint } from '../../geometry/point.js';
 import { getPolygonArea, simplifyPolygon } from '../../geometry/polygon.js';
 import { clipSegment, getRings } from '../../geometry/region.js';
 import { getAxisPoint } from '../../geometry/segment.js';
 import { findWallEdges } from '../edges.js';
+import { getWallDistance } from '../getWallDistance.js';
 import { memoizeByObject } from '../memoize.js';
 import { isOpenSided } from '../rooms.js';
 import { getEnclosure } from '../spaces.js';
@@ -106,3 +108,14 @@ export const createParapets = (level, faces, baseElevation) =>
   createRoofWalls(level, faces, (wall, edge, run) =>
     createProfile(run, baseElevation, () => baseElevation + PARAPET_HEIGHT),
   );
+
+/** Whether `upperWalls` stand along the whole `parapet`. */
+export const isParapetDrawn = ({ points, thickness }, upperWalls) => {
+  const { minX, minY, maxX, maxY } = getBounds(points);
+  const center = getMidpoint([minX, minY], [maxX, maxY]);
+  return [...points, center].every(point =>
+    upperWalls.some(
+      wall => getWallDistance(point, wall) <= thickness + wall.thickness,
+    ),
+  );
+};

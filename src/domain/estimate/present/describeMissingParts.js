@@ -44,6 +44,8 @@ const describePlan = ({ levels, floorArea }, t) => {
   const sentences = [
     levels.some(level => findUnclosedEnds(level).length > 0) &&
       t('estimate:missing.unclosedWalls'),
+    levels.some(level => level.rooms.some(room => room.mayBeYard)) &&
+      t('estimate:missing.roofedYard'),
     describeParts(listMissingPlanParts(levels), t),
   ].filter(Boolean);
   return sentences.length > 0 ? sentences.join(' ') : null;

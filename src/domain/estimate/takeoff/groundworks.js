@@ -39,13 +39,38 @@ const listSiteWorks = ({ ground, builtArea }) =>
       ]
     : [];
 
-const listFootingWorks = ({ ground, levels, storeyCount }, settings) => {
-  const { trenchWidth, trenchDepth, footingThickness } = settings;
+/** Returns the pads of the house, and those of its free-standing walls. `padArea` lies outside the strip. */
+const listPads = ({ levels, storeyCount }, settings) => {
   const { columns, postCount } = levels[0];
-  const columnCount = sumBy(columns, column => column.count);
-  const pad = getPadSize(storeyCount, settings);
-  const padOverStrip = columnCount * pad.side * Math.min(pad.side, trenchWidth);
-  const padArea = (columnCount + postCount) * pad.side ** 2 - padOverStrip;
+  const measurePads = (pad, padColumns, padPostCount) => {
+    const columnCount = sumBy(padColumns, column => column.count);
+    const padOverStrip =
+      columnCount * pad.side * Math.min(pad.side, settings.trenchWidth);
+    return {
+      padOverStrip,
+      padArea: (columnCount + padPostCount) * pad.side ** 2 - padOverStrip,
+      thickness: pad.thickness,
+    };
+  };
+  return [
+    measurePads(
+      getPadSize(storeyCount, settings),
+      columns.filter(column => !column.isFreeStanding),
+      postCount,
+    ),
+    measurePads(
+      getPadSize(1, settings),
+      columns.filter(column => column.isFreeStanding),
+      0,
+    ),
+  ];
+};
+
+const listFootingWorks = (house, settings) => {
+  const { ground } = house;
+  const { trenchWidth, trenchDepth, footingThickness } = settings;
+  const pads = listPads(house, settings);
+  const padArea = sumBy(pads, pad => pad.padArea);
   const trench = { trench: ground.trenchLength, width: trenchWidth };
 
   const digging = [
@@ -58,10 +83,16 @@ const listFootingWorks = ({ ground, levels, storeyCount }, settings) => {
   ]);
   const footings = [
     createWork('stripFooting', [{ ...trench, thickness: footingThickness }]),
-    createWork('padFooting', [
-      { padArea, thickness: pad.thickness },
-      { padOverStrip, thickness: pad.thickness - footingThickness },
-    ]),
+    createWork(
+      'padFooting',
+      pads.flatMap(pad => [
+        { padArea: pad.padArea, thickness: pad.thickness },
+        {
+          padOverStrip: pad.padOverStrip,
+          thickness: pad.thickness - footingThickness,
+        },
+      ]),
+    ),
   ];
   const excavation = sumQuantities(digging);
   const backfill = createWork('backfill', [{ excavation }], {

@@ -27,6 +27,7 @@ const measureWall = (wall, level) => {
     height: wall.height,
     length: netLength,
     hasBeam: !isOpenSided(wall, level.floorHeight),
+    isFreeStanding: wall.isFreeStanding,
     facadeArea: masonry.facadeArea,
     external: {
       length: externalLength,
@@ -104,6 +105,7 @@ function* measureOwnParts(level, columnSpacing) {
       .map(column => level.wallsById.get(column.wallId))
       .map(wall => ({
         count: 1,
+        isFreeStanding: wall.isFreeStanding,
         thickness: wall.thickness,
         height: balustrades.includes(wall) ? level.floorHeight : wall.height,
       })),

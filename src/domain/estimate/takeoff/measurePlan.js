@@ -77,9 +77,10 @@ export function* measurePlan(project, settings) {
     () => measureGround(groundLevel, levels[0].walls, settings.trenchWidth),
   );
   const roof = yield* getRoofInSlices(project);
+  const topStorey = building.levels.findLast(level => level.rooms.length > 0);
   return {
     builtArea: building.builtArea,
-    height: building.height,
+    height: topStorey ? topStorey.elevation + topStorey.floorHeight : 0,
     levels,
     ground,
     roof: measureRoof(roof, building),

@@ -1,7 +1,7 @@
 /** The concrete frame: beams, columns, lintels, slabs and stairs, with their steel and formwork. */
 import { sumBy } from '../../geometry/collections.js';
 import { getFoundationWallHeight } from './allowances.js';
-import { createWork, sumQuantities } from './work.js';
+import { createWork, evaluateTerm, sumQuantities } from './work.js';
 
 /** The size of a column, lintel or ring beam in the plane of its wall. */
 const MEMBER_SIZE = 0.2;
@@ -18,12 +18,17 @@ const STEEL_RATES = {
   stair: 100,
 };
 
-const getBeamDepth = level =>
-  level.isUnderSlab ? DOWNSTAND_DEPTH : MEMBER_SIZE;
+/** `member` is a wall or a column. One that is free-standing, as in a boundary wall, carries nothing. */
+const carriesSlab = (level, member) =>
+  level.isUnderSlab && !member.isFreeStanding;
+
+const getBeamDepth = (level, member) =>
+  carriesSlab(level, member) ? DOWNSTAND_DEPTH : MEMBER_SIZE;
 
 /** The depth of concrete at the top of a wall. */
-const getHeadDepth = (level, settings) =>
-  getBeamDepth(level) + (level.isUnderSlab ? settings.upperSlabThickness : 0);
+const getHeadDepth = (level, member, settings) =>
+  getBeamDepth(level, member) +
+  (carriesSlab(level, member) ? settings.upperSlabThickness : 0);
 
 const listLintelTerms = level =>
   level.openings
@@ -41,10 +46,10 @@ const listBeamTerms = level =>
       length: level.openEdgeLength + level.balustradeLength,
       thickness: MEMBER_SIZE,
     },
-  ].map(({ length, thickness }) => ({
-    beam: length,
-    width: thickness,
-    depth: getBeamDepth(level),
+  ].map(wall => ({
+    beam: wall.length,
+    width: wall.thickness,
+    depth: getBeamDepth(level, wall),
   }));
 
 const createColumnTerm = ({ count, thickness, height }, extraHeight) => ({
@@ -55,24 +60,27 @@ const createColumnTerm = ({ count, thickness, height }, extraHeight) => ({
 });
 
 /** Returns the elevation area of a level's walls that is concrete instead of blocks. */
-export const getFrameArea = (level, settings) => {
-  const headDepth = getHeadDepth(level, settings);
-  return (
-    sumBy(level.walls, wall => (wall.hasBeam ? wall.length * headDepth : 0)) +
-    sumBy(listLintelTerms(level), term => term.lintel * term.depth) +
-    sumBy(
-      level.columns,
-      ({ count, height }) =>
-        count * MEMBER_SIZE * Math.max(0, height - headDepth),
-    )
+export const getFrameArea = (level, settings) =>
+  sumBy(level.walls, wall =>
+    wall.hasBeam ? wall.length * getHeadDepth(level, wall, settings) : 0,
+  ) +
+  sumBy(listLintelTerms(level), term => term.lintel * term.depth) +
+  sumBy(
+    level.columns,
+    column =>
+      column.count *
+      MEMBER_SIZE *
+      Math.max(0, column.height - getHeadDepth(level, column, settings)),
   );
-};
 
 const listColumnTerms = (levels, settings, getColumns) =>
   levels.flatMap((level, index) => {
     const buriedHeight = index === 0 ? getFoundationWallHeight(settings) : 0;
     return getColumns(level).map(column =>
-      createColumnTerm(column, buriedHeight - getHeadDepth(level, settings)),
+      createColumnTerm(
+        column,
+        buriedHeight - getHeadDepth(level, column, settings),
+      ),
     );
   });
 
@@ -96,6 +104,12 @@ const listFrameWorks = ({ ground, levels }, settings) => {
     sumBy(terms, term => term.columns * term.width * term.height);
 
   const columns = createWork('columns', [...columnTerms, ...postTerms]);
+  const freeStandingConcrete = sumBy(
+    listColumnTerms(levels, settings, level =>
+      level.columns.filter(column => column.isFreeStanding),
+    ),
+    evaluateTerm,
+  );
   const beams = [
     createWork('plinthBeam', [plinthTerm]),
     createWork('lintels', lintelTerms),
@@ -106,10 +120,14 @@ const listFrameWorks = ({ ground, levels }, settings) => {
     ...beams,
     createWork('columnSteel', [
       {
-        concrete: columns.quantity,
+        concrete: columns.quantity - freeStandingConcrete,
         steelRate: levels[0].isUnderSlab
           ? STEEL_RATES.column
           : STEEL_RATES.singleStoreyColumn,
+      },
+      {
+        concrete: freeStandingConcrete,
+        steelRate: STEEL_RATES.singleStoreyColumn,
       },
     ]),
     createWork('beamSteel', [

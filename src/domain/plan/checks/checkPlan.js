@@ -93,6 +93,9 @@ const checkBuilding = memoizeByObject(building => {
         createCheck('stairWithoutLanding', level, id, center),
       ),
     ...level.rooms
+      .filter(room => room.mayBeYard)
+      .map(room => createRoomCheck('roomMayBeYard', level, room)),
+    ...level.rooms
       .filter(room => !reachableRooms.has(room))
       .map(room => createRoomCheck('roomUnreachable', level, room)),
     ...level.rooms

@@ -6,6 +6,7 @@ const ELEMENT_TYPES_BY_CODE = {
   openingDoesNotFit: 'opening',
   stairCrossesWall: 'stair',
   stairWithoutLanding: 'stair',
+  roomMayBeYard: 'room',
   roomUnreachable: 'room',
   bedroomWithoutWindow: 'room',
 };

@@ -36,7 +36,17 @@ const findFacadeSpans = wall => {
   return spans.filter(({ from, to }) => to - from >= MIN_FACADE_LENGTH);
 };
 
-/** Verandas stay behind. Courtyards are carried up, so that the new level does not roof them. */
+/** Returns the document rooms of `level`, without the yards that a boundary wall encloses. */
+const listHouseRooms = level => {
+  const { roomsById, wallsById } = getLevelPlan(level);
+  const isInsideHouse = ({ edges }) =>
+    edges.every(({ wallId }) => !wallsById.get(wallId).isFreeStanding);
+  return level.rooms.filter(
+    ({ id }) => roomsById.has(id) && isInsideHouse(roomsById.get(id)),
+  );
+};
+
+/** Verandas and yards stay behind. Inner courtyards are carried up, so that the new level does not roof them. */
 export const copyOuterWalls = level => {
   const { wallsById } = getLevelPlan(level);
   const copyFacades = documentWall => {
@@ -48,20 +58,25 @@ export const copyOuterWalls = level => {
   };
   return {
     walls: level.walls.flatMap(copyFacades),
-    rooms: level.rooms
-      .filter(room => room.isEnclosed && room.isCourtyard)
+    rooms: listHouseRooms(level)
+      .filter(room => room.isCourtyard)
       .map(copyItem),
   };
 };
 
 /**
- * Returns the level `fields` of a copy with no stairs, and the `furniture` and
- * `finishes` of its rooms. A doorway that would open onto the drop becomes a window.
+ * Returns the level `fields` of a copy with no stairs or boundary walls, and the `furniture`
+ * and `finishes` of its rooms. A doorway that would open onto the drop becomes a window.
  */
 export const copyWholeLevel = (project, level) => {
-  const rooms = level.rooms.filter(room => room.isEnclosed);
+  const plan = getLevelPlan(level);
+  const rooms = listHouseRooms(level);
+  const walls = level.walls.filter(
+    ({ id }) =>
+      plan.rooms.length === 0 || !plan.wallsById.get(id).isFreeStanding,
+  );
   const newIds = new Map(
-    [...level.walls, ...rooms].map(({ id }) => [id, createId()]),
+    [...walls, ...rooms].map(({ id }) => [id, createId()]),
   );
   const assignNewId = item => ({ ...item, id: newIds.get(item.id) });
   const copyChildren = (items, parentField) =>
@@ -71,9 +86,10 @@ export const copyWholeLevel = (project, level) => {
         ...copyItem(item),
         [parentField]: newIds.get(item[parentField]),
       }));
-  const outsideIds = getLevelPlan(level)
-    .openings.filter(
-      ({ frontRoomId, backRoomId }) => !frontRoomId || !backRoomId,
+  const isOpenAir = roomId => !roomId || plan.roomsById.get(roomId).isCourtyard;
+  const outsideIds = plan.openings
+    .filter(({ frontRoomId, backRoomId }) =>
+      [frontRoomId, backRoomId].some(isOpenAir),
     )
     .map(opening => opening.id);
   const openings = level.openings.map(opening =>
@@ -83,7 +99,7 @@ export const copyWholeLevel = (project, level) => {
   );
   return {
     fields: {
-      walls: level.walls.map(assignNewId),
+      walls: walls.map(assignNewId),
       rooms: rooms.map(assignNewId),
       openings: copyChildren(openings, 'wallId'),
     },
