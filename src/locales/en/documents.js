@@ -172,6 +172,7 @@ export default {
     openingSize: 'W × H',
     roomSize: 'Inside size',
     sill: 'Sill',
+    overallSize: '≤ Overall size of a room that is not a rectangle',
     levelSizes: 'Wall thickness {{thicknesses}} · Floor to floor {{height}}',
     count: 'Qty',
     door: {

@@ -174,6 +174,7 @@ export default {
     openingSize: 'L × H',
     roomSize: 'Dimensions',
     sill: 'Allège',
+    overallSize: '≤ Dimensions hors tout d’une pièce non rectangulaire',
     levelSizes:
       'Épaisseur des murs {{thicknesses}} · Hauteur d’étage {{height}}',
     count: 'Qté',

@@ -117,6 +117,11 @@ const describeLevelSizes = (level, t, { formatDimension }) => {
 
 const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
   const widths = SCHEDULE_WIDTHS[formatter.unitSystem];
+  const notes = [
+    level.rooms.some(room => !room.isRectangular) &&
+      t('documents:schedule.overallSize'),
+    describeLevelSizes(level, t, formatter),
+  ].filter(Boolean);
   return createScheduleTable(fonts, {
     width,
     title: t('documents:schedule.rooms'),
@@ -136,13 +141,7 @@ const createRoomSchedule = ({ fonts, t, formatter }, level, width) => {
         { text: t('documents:sheet.floorArea'), span: 2 },
         formatter.formatArea(level.floorArea),
       ],
-      [
-        {
-          text: describeLevelSizes(level, t, formatter),
-          span: 3,
-          style: textStyles.small,
-        },
-      ],
+      ...notes.map(text => [{ text, span: 3, style: textStyles.small }]),
     ],
   });
 };
