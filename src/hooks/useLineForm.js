@@ -1,7 +1,9 @@
 import {
   checkLineTotal,
   editLine,
+  findLine,
   getCatalogUnit,
+  getFinishFactor,
   hasOwnPrice,
   ITEM_PRICE_RANGE,
   LINE_PRICE_RANGE,
@@ -82,11 +84,13 @@ export const useLineForm = (line, onSaved) => {
   });
 
   const changes = getChanges(form.values, form.changedValues);
+  const editedProject = form.isValid
+    ? editLine(project, line.id, changes)
+    : project;
   return {
     ...form,
+    finishFactor: getFinishFactor(findLine(editedProject, line.id)),
     isPriceTyped: 'unitPrice' in changes,
-    total: form.isValid
-      ? previewLineTotal(editLine(project, line.id, changes), line.id)
-      : null,
+    total: form.isValid ? previewLineTotal(editedProject, line.id) : null,
   };
 };

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import {
   deleteLine,
-  getFinishFactor,
   getLineCalibration,
   getLineDescription,
   listResettableFields,
@@ -34,7 +33,6 @@ const LineSheet = ({ line, onClose }) => {
   const { showToast } = useToast();
   const [calibration, setCalibration] = useState(null);
   const resettableFields = listResettableFields(project, line);
-  const finishFactor = getFinishFactor(line);
 
   const form = useLineForm(line, (savedProject, changes) => {
     const offer =
@@ -79,13 +77,13 @@ const LineSheet = ({ line, onClose }) => {
       />
       <LinePriceOptions line={line} form={form} />
       <LineTotal total={form.total}>
-        {finishFactor !== 1 && (
+        {form.finishFactor !== 1 && (
           <>
             <AmountRow
               label={t('estimate:line.finishFactor', {
                 level: t(`common:finishLevels.${line.finishLevel}`),
               })}
-              text={`× ${formatter.formatNumber(finishFactor)}`}
+              text={`× ${formatter.formatNumber(form.finishFactor)}`}
             />
             <Note>{t('estimate:line.finishHint')}</Note>
           </>

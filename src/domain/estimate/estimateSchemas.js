@@ -72,6 +72,7 @@ const estimateLine = object({
     unit,
     unitPrice: amount,
     includesMaterials: boolean(),
+    includesFinishFactor: boolean(),
     isPriceUnconfirmed: boolean(),
     lot,
     isDeleted: boolean(),

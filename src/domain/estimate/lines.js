@@ -40,7 +40,10 @@ export const listPriceParts = line => {
     : [{ code: line.code, amount: 1 }];
 };
 
-export const getFinishFactor = line => FINISH_FACTORS[line.finishLevel] ?? 1;
+export const getFinishFactor = line =>
+  line.overrides.includesFinishFactor
+    ? 1
+    : (FINISH_FACTORS[line.finishLevel] ?? 1);
 
 export const getLineTotal = (line, currency) =>
   multiplyMoney(

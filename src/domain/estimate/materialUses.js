@@ -6,12 +6,13 @@ import { listWorkMaterials } from './catalog/works.js';
 import { createCatalogComparator, createLineId } from './lines.js';
 import { roundQuantity, roundUpToStep } from './rounding.js';
 import { getEstimateSettings } from './settings.js';
+import { inheritOverrides } from './sharedOverrides.js';
 import { getWorks } from './takeoff/getWorks.js';
 
 const compareMaterials = createCatalogComparator(ITEM_CODES);
 
 /** Returns the quantity of `work` for which materials are bought. */
-const getSuppliedQuantity = (work, overrides = {}) => {
+const getSuppliedQuantity = (work, overrides) => {
   if (overrides.isDeleted || overrides.includesMaterials) {
     return 0;
   }
@@ -30,7 +31,8 @@ const computeMaterialUses = project => {
     const { lot, finishLevel } = work;
     const workQuantity = getSuppliedQuantity(
       work,
-      linesById.get(work.id)?.overrides,
+      linesById.get(work.id)?.overrides ??
+        inheritOverrides({ ...work, kind: 'labour' }, project.estimateLines),
     );
     const materials = workQuantity > 0 ? listWorkMaterials(work, settings) : [];
     return materials.map(({ code, amount }) => ({

@@ -6,6 +6,7 @@ import { findLine, getCatalogUnit, listPriceParts } from './lines.js';
 import { sumMaterialUses } from './materialUses.js';
 import { completePriceList, getPriceItem } from './prices.js';
 import { removeFloatError, roundQuantity } from './rounding.js';
+import { hasOwnOverrides, inheritOverrides } from './sharedOverrides.js';
 import { getWorks, getWorksInSlices } from './takeoff/getWorks.js';
 
 const listGeneratedLines = project =>
@@ -74,13 +75,15 @@ const refreshLines = project => {
   const storedLinesById = indexById(storedLines);
   const generatedLines = listGeneratedLines(project).map(line => ({
     ...line,
-    overrides: storedLinesById.get(line.id)?.overrides ?? {},
+    overrides:
+      storedLinesById.get(line.id)?.overrides ??
+      inheritOverrides(line, storedLines),
   }));
   const generatedIds = new Set(generatedLines.map(line => line.id));
   const keptLines = storedLines
     .filter(
-      ({ id, overrides }) =>
-        !generatedIds.has(id) && Object.keys(overrides).length > 0,
+      line =>
+        !generatedIds.has(line.id) && hasOwnOverrides(line, generatedLines),
     )
     .map(line => ({ ...line, isOrphaned: !line.isCustom }));
 

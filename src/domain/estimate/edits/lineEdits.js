@@ -5,15 +5,14 @@ import { listWorkMaterials, listWorkWages } from '../catalog/works.js';
 import { findLine, getCatalogUnit } from '../lines.js';
 import { getPriceItem } from '../prices.js';
 import { getEstimateSettings } from '../settings.js';
+import { PRICE_KEYS } from '../sharedOverrides.js';
 import { resetItemPrice, updateItem } from './priceEdits.js';
-
-const PRICE_KEYS = ['unitPrice', 'includesMaterials', 'isPriceUnconfirmed'];
 
 /** The overrides that resetting a field removes. A quantity and a price mean nothing without their unit. */
 const RESET_KEYS = {
   description: ['description'],
   quantity: ['quantity'],
-  unit: ['unit', 'quantity', ...PRICE_KEYS],
+  unit: ['unit', 'quantity', 'includesFinishFactor', ...PRICE_KEYS],
   unitPrice: PRICE_KEYS,
   lot: ['lot'],
 };
@@ -44,7 +43,14 @@ const mergeOverrides = (line, changes) => {
     isCatalogUnit && line.overrides.unit
       ? omitKeys(line.overrides, getResetKeys(line, 'unit'))
       : line.overrides;
-  const overrides = { ...keptOverrides, ...changes };
+  // A price in another unit, such as a lump sum, is quoted for the line's own finish level.
+  const includesFinishFactor =
+    line.finishLevel && changes.unit && !isCatalogUnit;
+  const overrides = {
+    ...keptOverrides,
+    ...changes,
+    ...(includesFinishFactor && { includesFinishFactor: true }),
+  };
   const includesMaterials =
     overrides.includesMaterials && 'unitPrice' in overrides;
   return omitKeys(overrides, [
