@@ -36,18 +36,25 @@ export const createNumberCell = (value, format, fields) => ({
 export const createQuantityCell = quantity =>
   createNumberCell(quantity, '#,##0.00');
 
+const createMoneyFormat = decimalCount => `#,##${(0).toFixed(decimalCount)}`;
+
 export const createMoneyCell = ({ project, settings }, amount, fields) =>
   createNumberCell(
     settings.hasPrices ? amount : undefined,
-    `#,##${(0).toFixed(getCurrencyDecimals(project.currency))}`,
+    createMoneyFormat(getCurrencyDecimals(project.currency)),
     fields,
   );
 
 export const createProductFormula = ({ project }, addresses) =>
   `ROUND(ROUND(${addresses.join('*')},${GUARD_DECIMALS}),${getCurrencyDecimals(project.currency)})`;
 
-export const createUnitPriceCell = (context, unitPrice) =>
-  createMoneyCell(context, unitPrice, context.settings.hasPrices ? {} : INPUT);
+export const createPriceInputCell = context =>
+  createMoneyCell(context, undefined, INPUT);
+
+export const createUnitPriceCell = (context, line) =>
+  context.settings.hasPrices
+    ? createNumberCell(line.unitPrice, createMoneyFormat(line.rateDecimalCount))
+    : createPriceInputCell(context);
 
 /** A column is `{ key, width, isFigure?, isMoney? }`, with its width in characters. */
 export const getAddress = (columns, key, rowNumber) =>

@@ -46,7 +46,7 @@ const createLineRow = (context, columns, line, rowNumber) => {
     description: createTextCell(line.description),
     quantity: createQuantityCell(line.exactQuantity),
     unit: createTextCell(line.unit),
-    unitPrice: createUnitPriceCell(context, line.unitPrice),
+    unitPrice: createUnitPriceCell(context, line),
     finishFactor: createNumberCell(line.finishFactor, '0.0'),
     amount: createMoneyCell(context, line.total, {
       formula: createProductFormula(context, factorAddresses),

@@ -8,7 +8,7 @@ import {
   createQuantityCell,
   createSheet,
   createTextCell,
-  createUnitPriceCell,
+  createPriceInputCell,
   getAddress,
   MUTED,
   STRONG,
@@ -40,7 +40,7 @@ const createMaterialRow = (context, columns, row, rowNumber) => {
     detail: createTextCell(row.note, MUTED),
     quantity: createQuantityCell(row.quantity),
     unit: createTextCell(row.unit),
-    unitPrice: createUnitPriceCell(context),
+    unitPrice: createPriceInputCell(context),
     amount: createMoneyCell(context, row.cost, { formula }),
     purchased: createTextCell(row.purchased ? context.t('documents:yes') : ''),
   });

@@ -13,11 +13,10 @@ const EXTRA_RATE_DECIMALS = [0, 1, 2];
 const MIN_RATE_DIGIT_COUNT = 5;
 
 /** Prices are stored unrounded, so a rate shows the fewest decimals with which the line multiplies out. */
-const formatRate = (
+const getRateDecimalCount = (
   { quantity, unitPrice, finishFactor, total },
-  formatter,
+  currency,
 ) => {
-  const { currency } = formatter;
   const minDecimals = getCurrencyDecimals(currency);
   const multipliesOut = decimalCount =>
     multiplyMoney(
@@ -27,11 +26,10 @@ const formatRate = (
   const candidates = EXTRA_RATE_DECIMALS.map(count => minDecimals + count);
   const hasEnoughDigits = decimalCount =>
     unitPrice * 10 ** decimalCount >= 10 ** (MIN_RATE_DIGIT_COUNT - 1);
-  return formatter.formatCurrency(
-    unitPrice,
+  return (
     candidates.find(multipliesOut) ??
-      candidates.find(hasEnoughDigits) ??
-      candidates.at(-1),
+    candidates.find(hasEnoughDigits) ??
+    candidates.at(-1)
   );
 };
 
@@ -44,15 +42,20 @@ const formatLine = (project, line, context) => {
     finishFactor: getFinishFactor(line),
     total: line.total ?? getLineTotal(line, project.currency),
   };
+  const rateDecimalCount = getRateDecimalCount(figures, formatter.currency);
   return {
     ...figures,
+    rateDecimalCount,
     id: line.id,
     kind: line.kind,
     source: line,
     // Imperial quantities are rounded for display; this one gives the total.
     exactQuantity: line.quantity / metricPerUnit,
     description: getLineDescription(project, line, context),
-    unitPriceText: formatRate(figures, formatter),
+    unitPriceText: formatter.formatCurrency(
+      figures.unitPrice,
+      rateDecimalCount,
+    ),
     finishFactorText:
       figures.finishFactor === 1
         ? null

@@ -120,3 +120,13 @@ test('a materials export has only that sheet, named in the app’s language', as
   });
   expect(sheets.map(sheet => sheet.name)).toEqual(['Matériaux']);
 });
+
+test('a rate shows the decimals with which its line multiplies out', async () => {
+  const [sheet] = await exportSheets(
+    addCustomLine(createFinalizedProject(), {
+      quantity: 1581,
+      unitPrice: 0.1235,
+    }),
+  );
+  expect(findCell(sheet, 'Gate', 'Unit price').numFmt).toBe('#,##0.0000');
+});
