@@ -6,14 +6,17 @@ import { useOpenProjectStore } from './useAppContext.js';
 import { useFormatter } from './useFormatter.js';
 import { useProject } from './useProject.js';
 
-/** The open project's export choices. Changing one is saved, but is not an undo step. */
+/** The open project's export choices. Changing one is saved, but is not an undo step and does not date the project. */
 export const useExportSettings = () => {
   const settings = getExportSettings(useProject());
   const updateProject = useOpenProjectStore(
     state => state.updateWithoutHistory,
   );
   const updateSettings = changes =>
-    updateProject({ exportSettings: { ...settings, ...changes } });
+    updateProject(
+      { exportSettings: { ...settings, ...changes } },
+      { keepsDate: true },
+    );
 
   return {
     settings,

@@ -56,9 +56,9 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       pendingEdit = null;
     };
 
-    const commitProject = (project, history) => {
+    const commitProject = (project, history, saveOptions) => {
       cancelPendingEstimate();
-      saveQueue.enqueue(project);
+      saveQueue.enqueue(project, saveOptions);
       set({ project, isEstimatePending: false, ...history });
     };
 
@@ -209,14 +209,15 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       },
 
       /** Saves top-level `changes` that undo must not revert, such as remembered export choices. */
-      updateWithoutHistory: changes => {
+      updateWithoutHistory: (changes, { keepsDate = false } = {}) => {
         finishPendingEdit();
         const { project, undoStack, redoStack } = get();
         const applyChanges = version => ({ ...version, ...changes });
-        commitProject(applyChanges(project), {
+        const history = {
           undoStack: undoStack.map(applyChanges),
           redoStack: redoStack.map(applyChanges),
-        });
+        };
+        commitProject(applyChanges(project), history, { keepsDate });
       },
 
       undo: () => {

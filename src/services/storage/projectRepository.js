@@ -15,12 +15,8 @@ import { migrateRow } from './migrateRows.js';
 import { TABLES } from './tables.js';
 import { toStorageError } from './toStorageError.js';
 
-const markEdited = row =>
-  markUnsynced({
-    ...row,
-    updatedAt: new Date().toISOString(),
-    isConflictCopy: false,
-  });
+const markEdited = (row, updatedAt = new Date().toISOString()) =>
+  markUnsynced({ ...row, updatedAt, isConflictCopy: false });
 
 /** Stores `document` as a new project `id`, with the owner, summary and date of `row`. */
 export const storeConflictCopy = async (
@@ -128,8 +124,12 @@ export const createProjectRepository = ({
      * `baseSaveId` is the `saveId` that the edit started from. A version stored
      * since then, by sync or by another tab, is kept as a conflict copy.
      * `ownerId` applies to a new project only, and defaults to the device's account.
+     * `keepsDate` leaves `updatedAt` unchanged, so that the save wins no conflict.
      */
-    saveProject: async (document, { baseSaveId, ownerId = null } = {}) => {
+    saveProject: async (
+      document,
+      { baseSaveId, ownerId = null, keepsDate = false } = {},
+    ) => {
       const summary = summarizeProject(document);
       return transactEdit(async operations => {
         const [account, storedRow] = await Promise.all([
@@ -139,15 +139,18 @@ export const createProjectRepository = ({
         if (storedRow && storedRow.saveId !== baseSaveId) {
           await keepReplacedVersion(operations, storedRow, document);
         }
-        const row = markEdited({
-          ...NEW_ROW,
-          ownerId: ownerId ?? account?.userId ?? null,
-          ...storedRow,
-          id: document.id,
-          summary,
-          saveId: createId(),
-          deleted: false,
-        });
+        const row = markEdited(
+          {
+            ...NEW_ROW,
+            ownerId: ownerId ?? account?.userId ?? null,
+            ...storedRow,
+            id: document.id,
+            summary,
+            saveId: createId(),
+            deleted: false,
+          },
+          keepsDate ? storedRow?.updatedAt : undefined,
+        );
         await Promise.all([
           operations.putDocument(document),
           operations.putRow(row),

@@ -4,6 +4,7 @@
  */
 export const createSaveQueue = ({ projectRepository, onSettled }) => {
   const unsavedDocuments = new Map();
+  const editedIds = new Set();
   const baseSaveIds = new Map();
   let activeFlush = null;
 
@@ -12,11 +13,13 @@ export const createSaveQueue = ({ projectRepository, onSettled }) => {
       const [document] = unsavedDocuments.values();
       const row = await projectRepository.saveProject(document, {
         baseSaveId: baseSaveIds.get(document.id),
+        keepsDate: !editedIds.has(document.id),
       });
       baseSaveIds.set(document.id, row.saveId);
       // An edit made during the save has replaced the entry and is saved next.
       if (unsavedDocuments.get(document.id) === document) {
         unsavedDocuments.delete(document.id);
+        editedIds.delete(document.id);
       }
     }
   };
@@ -38,7 +41,10 @@ export const createSaveQueue = ({ projectRepository, onSettled }) => {
 
   return {
     flush,
-    enqueue: document => {
+    enqueue: (document, { keepsDate = false } = {}) => {
+      if (!keepsDate) {
+        editedIds.add(document.id);
+      }
       unsavedDocuments.set(document.id, document);
       flush();
     },

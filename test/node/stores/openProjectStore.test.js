@@ -181,3 +181,40 @@ test('undo reverts a roof covering, but no other estimate setting', async () => 
     marginPct: 15,
   });
 });
+
+/** Opens a project, and sets the clock one day ahead. */
+const openOlderProject = async testContext => {
+  const { services, projectId, getEditor } = await openNewProject();
+  const readUpdatedAt = async () => {
+    await getEditor().flushSaves();
+    return (await services.projectRepository.loadProject(projectId)).row
+      .updatedAt;
+  };
+  const initialUpdatedAt = await readUpdatedAt();
+  testContext.mock.timers.enable({
+    apis: ['Date'],
+    now: Date.now() + 86_400_000,
+  });
+  const choosePaperSize = () =>
+    getEditor().updateWithoutHistory(
+      { exportSettings: { paperSize: 'A3' } },
+      { keepsDate: true },
+    );
+  return { getEditor, choosePaperSize, readUpdatedAt, initialUpdatedAt };
+};
+
+test('an export choice keeps the date that decides a conflict', async testContext => {
+  const { choosePaperSize, readUpdatedAt, initialUpdatedAt } =
+    await openOlderProject(testContext);
+  choosePaperSize();
+  expect(await readUpdatedAt()).toBe(initialUpdatedAt);
+});
+
+test('an edit that is saved together with an export choice gets a new date', async testContext => {
+  const { getEditor, choosePaperSize, readUpdatedAt } =
+    await openOlderProject(testContext);
+  choosePaperSize();
+  getEditor().applyEdit(setPitch(35));
+  choosePaperSize();
+  expect(await readUpdatedAt()).toBe(new Date().toISOString());
+});
