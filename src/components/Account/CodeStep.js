@@ -7,7 +7,7 @@ import {
   CODE_LIFETIME_MINUTES,
 } from '../../services/api/protocol.js';
 import { Refusal } from '../../utils/refusal.js';
-import { Button } from '../Common/index.js';
+import { Banner, Button } from '../Common/index.js';
 import CodeBoxes from './CodeBoxes.js';
 import RestartButtons from './RestartButtons.js';
 import SignInCard from './SignInCard.js';
@@ -16,7 +16,8 @@ import { useAsyncAction } from './useAsyncAction.js';
 const CodeStep = () => {
   const { t } = useTranslation();
   const { signIn, verifyCode } = useAccountStore();
-  const { isBusy, errorMessage, runAction, clearError } = useAsyncAction();
+  const { isBusy, errorMessage, isServiceError, runAction, clearError } =
+    useAsyncAction();
   const [code, setCode] = useState('');
 
   const submitCode = digits =>
@@ -58,10 +59,11 @@ const CodeStep = () => {
       <CodeBoxes
         label={t('account:code.label')}
         value={code}
-        error={errorMessage}
+        error={isServiceError ? undefined : errorMessage}
         onChange={changeCode}
         onSubmitEditing={() => submitCode(code)}
       />
+      {isServiceError && <Banner tone="danger" message={errorMessage} />}
       <Button
         label={t('account:code.submit')}
         isBusy={isBusy}

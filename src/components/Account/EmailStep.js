@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAccountStore } from '../../hooks/useAppContext.js';
-import { Button, TextField } from '../Common/index.js';
+import { Banner, Button, TextField } from '../Common/index.js';
 import SignInCard from './SignInCard.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
 const EmailStep = ({ email, onChangeEmail }) => {
   const { t, i18n } = useTranslation();
   const { status, requestCode, resumeSignIn } = useAccountStore();
-  const { isBusy, errorMessage, runAction, clearError } = useAsyncAction();
+  const { isBusy, errorMessage, isServiceError, runAction, clearError } =
+    useAsyncAction();
   const isExpired = status === 'expired';
 
   const sendCode = () => runAction(() => requestCode(email, i18n.language));
@@ -32,7 +33,7 @@ const EmailStep = ({ email, onChangeEmail }) => {
         label={t('account:signIn.email')}
         placeholder={t('account:signIn.emailPlaceholder')}
         hint={t('account:signIn.emailHint')}
-        error={errorMessage}
+        error={isServiceError ? undefined : errorMessage}
         value={email}
         inputMode="email"
         autoCapitalize="none"
@@ -41,6 +42,7 @@ const EmailStep = ({ email, onChangeEmail }) => {
         onChangeText={changeEmail}
         onSubmitEditing={sendCode}
       />
+      {isServiceError && <Banner tone="danger" message={errorMessage} />}
       <Button
         label={t('account:signIn.sendCode')}
         isBusy={isBusy}

@@ -11,10 +11,12 @@ import {
 } from '../../hooks/useAppContext.js';
 import { useToast } from '../../hooks/useToast.js';
 import Banner from '../Common/Banner.js';
+import { getProjectRouteName } from '../Projects/getProjectRouteName.js';
 
 /** Announces each new conflict copy, also over an editor whose project has just been replaced. */
 const useConflictToasts = () => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { projects } = useStores();
   const { showToast } = useToast();
 
@@ -31,10 +33,15 @@ const useConflictToasts = () => {
             message: t('account:notices.conflictCopy', {
               name: newCopy.summary.name,
             }),
+            actionLabel: t('account:notices.openCopy'),
+            onAction: () =>
+              navigation.push(getProjectRouteName(newCopy.summary), {
+                projectId: newCopy.id,
+              }),
           });
         }
       }),
-    [projects, showToast, t],
+    [navigation, projects, showToast, t],
   );
 };
 

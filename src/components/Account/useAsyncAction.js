@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useDescribeError } from '../../hooks/useDescribeError.js';
+import { isServiceError } from '../../services/api/apiError.js';
 
 /** Runs one action at a time, and holds its progress and the message of its failure. */
 export const useAsyncAction = () => {
@@ -27,6 +28,7 @@ export const useAsyncAction = () => {
   return {
     isBusy,
     errorMessage: error && describeError(error),
+    isServiceError: isServiceError(error),
     runAction,
     clearError: () => setState({ isBusy: isBusyRef.current }),
   };

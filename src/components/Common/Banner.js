@@ -19,12 +19,12 @@ const Banner = ({
   const isStacked = useIsNarrow() && Boolean(onAction);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: palette[background] }, style]}
     >
       <Icon name={icon ?? toneIcon} color={foreground} />
       <View style={[styles.content, !isStacked && styles.row]}>
         <AppText
+          role={tone === 'danger' ? 'alert' : undefined}
           variant="label"
           color={foreground}
           style={[

@@ -79,9 +79,10 @@ export default {
     problems: 'Some of your work is not synced.',
     details: 'Details',
     conflict:
-      'A project was changed in two places, and both versions were kept. Compare them, then rename or delete the one marked “conflict”.',
+      'A project was edited in one place, and changed or deleted in another. The earlier edit is kept, marked “conflict”. Check it, then rename or delete it.',
     conflictCopy:
       'Changed in two places. The other version is kept as “{{name}}”.',
+    openCopy: 'Open',
     updateApp: 'Update Lintel to open',
   },
   otherAccount: {

@@ -63,7 +63,7 @@ export default {
     missing: {
       title: 'This project is not here',
       message:
-        'It was deleted, or it is on another device. Sign in to fetch synced projects.',
+        'It was deleted, or it is on another device and has not been synced to this one.',
     },
     newerFormat: {
       title: 'Update Lintel',

@@ -82,9 +82,10 @@ export default {
     problems: 'Une partie de votre travail n’est pas synchronisée.',
     details: 'Détails',
     conflict:
-      'Un projet a été modifié à deux endroits, et les deux versions sont conservées. Comparez-les, puis renommez ou supprimez celle marquée « conflit ».',
+      'Un projet a été modifié à un endroit, puis modifié ou supprimé ailleurs. La première version est conservée, marquée « conflit ». Vérifiez-la, puis renommez-la ou supprimez-la.',
     conflictCopy:
       'Modifié à deux endroits. L’autre version est conservée sous « {{name}} ».',
+    openCopy: 'Ouvrir',
     updateApp: 'Mettez Lintel à jour',
   },
   otherAccount: {

@@ -66,7 +66,7 @@ export default {
     missing: {
       title: 'Projet introuvable',
       message:
-        'Il a été supprimé, ou il se trouve sur un autre appareil. Connectez-vous pour récupérer vos projets synchronisés.',
+        'Il a été supprimé, ou il se trouve sur un autre appareil et n’a pas été synchronisé avec celui-ci.',
     },
     newerFormat: {
       title: 'Mettez Lintel à jour',

@@ -45,6 +45,11 @@ export class ApiError extends Refusal {
 /** Whether the server refused the body itself, so that sending it again cannot succeed. */
 export const isBodyRefused = error => [400, 413, 415].includes(error.status);
 
+/** Whether the request failed for a reason other than what the user typed. */
+export const isServiceError = error =>
+  error instanceof ApiError &&
+  !['invalidEmail', 'wrongCode'].includes(error.code);
+
 /** For a failed `import()`: a browser that cannot load a script cannot reach the server either. */
 export const throwUnreachable = () => {
   throw new ApiError();
