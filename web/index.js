@@ -1,16 +1,11 @@
-// The browser entry point.
+// The browser entry point. The services come first, so that the database opens while the app is evaluated.
+import { services } from './services.js';
+
 import { registerRootComponent } from 'expo';
 
 import App from '../App.js';
-import { createWebServices } from '../src/services/web/createWebServices.js';
 import { guardDoubleClicks } from './guardDoubleClicks.js';
 import { preloadApp } from './preloadApp.js';
-import { registerServiceWorker } from './registerServiceWorker.js';
-
-const services = {
-  ...createWebServices({ serverUrl: window.location.origin }),
-  appUpdates: registerServiceWorker(),
-};
 
 guardDoubleClicks();
 registerRootComponent(() => <App services={services} onReady={preloadApp} />);

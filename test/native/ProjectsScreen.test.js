@@ -60,6 +60,7 @@ test('a double tap on Create project creates one project', async () => {
 
 test('unreadable storage shows an error instead of an empty list', async () => {
   const database = {
+    read: () => Promise.reject(new Error('I/O error')),
     transact: () => Promise.reject(new Error('I/O error')),
     isQuotaError: () => false,
   };

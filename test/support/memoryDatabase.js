@@ -31,6 +31,7 @@ export const createMemoryDatabase = () => {
   const database = {
     isFull: false,
     isQuotaError: error => error instanceof StorageFullError,
+    read: callback => database.transact(callback),
     transact: callback => {
       const transaction = lastTransaction.then(() => runTransaction(callback));
       lastTransaction = transaction.catch(() => {});

@@ -67,14 +67,16 @@ export const createSqliteDatabase = openDatabase => {
     }
   };
 
-  return {
-    // One connection holds one transaction at a time, so they are queued.
-    transact: callback => {
-      const transaction = lastTransaction.then(() => runTransaction(callback));
-      lastTransaction = transaction.catch(() => {});
-      return transaction;
-    },
+  // One connection holds one transaction at a time, so they are queued.
+  const transact = callback => {
+    const transaction = lastTransaction.then(() => runTransaction(callback));
+    lastTransaction = transaction.catch(() => {});
+    return transaction;
+  };
 
+  return {
+    read: transact,
+    transact,
     isQuotaError: error => QUOTA_ERROR_PATTERN.test(error?.message),
   };
 };

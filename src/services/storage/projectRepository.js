@@ -54,6 +54,12 @@ export const createProjectRepository = ({
       projectChanges && changeEmitter.emit(projectChanges),
   );
 
+  const throwStorageError = error => {
+    throw toStorageError(database, error);
+  };
+
+  const read = callback => database.read(callback).catch(throwStorageError);
+
   /** Runs `callback` in one transaction, then reports the rows that it changed. */
   const transact = async callback => {
     const changes = [];
@@ -78,9 +84,7 @@ export const createProjectRepository = ({
 
     const result = await database
       .transact(tables => callback(createOperations(tables)))
-      .catch(error => {
-        throw toStorageError(database, error);
-      });
+      .catch(throwStorageError);
     if (changes.length > 0) {
       changeEmitter.emit(changes);
       tabChannel?.publish({ projectChanges: changes });
@@ -111,13 +115,16 @@ export const createProjectRepository = ({
     subscribeToEdits: editEmitter.subscribe,
 
     listRows: () =>
-      transact(async ({ listRows }) => (await listRows()).map(migrateRow)),
+      read(async ({ getAll }) => (await getAll(TABLES.rows)).map(migrateRow)),
 
     /** Resolves to `{ row, document }`, or null for an unknown `id`. */
     loadProject: id =>
-      transact(async ({ getRow, getDocument }) => {
-        const row = await getRow(id);
-        return row ? { row, document: await getDocument(id) } : null;
+      read(async ({ get }) => {
+        const [row, document] = await Promise.all([
+          get(TABLES.rows, id),
+          get(TABLES.documents, id),
+        ]);
+        return row ? { row, document } : null;
       }),
 
     /**

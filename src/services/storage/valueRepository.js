@@ -2,7 +2,7 @@ import { TABLES } from './tables.js';
 
 /** Small device-local values, such as settings. */
 export const createValueRepository = ({ database }) => ({
-  getValue: key => database.transact(({ get }) => get(TABLES.values, key)),
+  getValue: key => database.read(({ get }) => get(TABLES.values, key)),
   setValue: (key, value) =>
     database.transact(({ put }) => put(TABLES.values, key, value)),
   removeValue: key =>

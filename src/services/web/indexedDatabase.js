@@ -17,29 +17,45 @@ const createOperations = transaction => ({
   remove: (table, key) => transaction.objectStore(table).delete(key),
 });
 
+const openConnection = async (databaseName, onTerminated) =>
+  openDB(databaseName, SCHEMA_VERSION, {
+    upgrade: database =>
+      Object.values(TABLES).forEach(table => database.createObjectStore(table)),
+    terminated: onTerminated,
+  });
+
 /** The browser's database adapter; tables.js describes the interface. */
 export const createIndexedDatabase = databaseName => {
   let connection = null;
 
-  const openConnection = () =>
-    openDB(databaseName, SCHEMA_VERSION, {
-      upgrade: database =>
-        Object.values(TABLES).forEach(table =>
-          database.createObjectStore(table),
-        ),
+  const forgetConnection = () => {
+    connection = null;
+  };
+
+  const getConnection = () => {
+    if (!connection) {
       // Mobile Safari closes the connections of a background tab.
-      terminated: () => {
-        connection = null;
-      },
-    });
+      connection = openConnection(databaseName, forgetConnection);
+      connection.catch(forgetConnection);
+    }
+    return connection;
+  };
+
+  const startTransaction = async mode =>
+    (await getConnection()).transaction(Object.values(TABLES), mode);
+
+  getConnection();
 
   return {
+    read: async callback => {
+      const transaction = await startTransaction('readonly');
+      // A failed read rejects its own request.
+      transaction.done.catch(() => {});
+      return callback(createOperations(transaction));
+    },
+
     transact: async callback => {
-      connection ??= await openConnection();
-      const transaction = connection.transaction(
-        Object.values(TABLES),
-        'readwrite',
-      );
+      const transaction = await startTransaction('readwrite');
       const runCallback = async () => {
         try {
           const callbackResult = await callback(createOperations(transaction));

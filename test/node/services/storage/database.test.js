@@ -40,6 +40,16 @@ for (const [adapterName, createDatabase] of Object.entries(
       );
     });
 
+    test('a read sees a write that was started before it', async () => {
+      const repository = createRepository(createDatabase());
+      const project = createFinalizedProject();
+      const [, rows] = await Promise.all([
+        repository.saveProject(project),
+        repository.listRows(),
+      ]);
+      expect(rows).toMatchObject([{ id: project.id }]);
+    });
+
     test('returns null for an unknown project', async () => {
       expect(
         await createRepository(createDatabase()).loadProject('unknown'),
