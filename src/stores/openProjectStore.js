@@ -101,6 +101,17 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       return saveQueue.hasUnsavedDocuments();
     });
 
+    const showStoredProject = (projectId, storedProject) => {
+      const status = getStoredStatus(storedProject);
+      saveQueue.setBaseSaveId(projectId, storedProject?.row.saveId);
+      set({
+        projectId,
+        status,
+        project: status === 'ready' ? storedProject.document : null,
+        ...EMPTY_HISTORY,
+      });
+    };
+
     const loadStoredProject = async projectId => {
       finishPendingEdit();
       const projectBeforeLoad = get().project;
@@ -112,13 +123,7 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
       ) {
         return;
       }
-      const status = getStoredStatus(storedProject);
-      saveQueue.setBaseSaveId(projectId, storedProject?.row.saveId);
-      set({
-        status,
-        project: status === 'ready' ? storedProject.document : null,
-        ...EMPTY_HISTORY,
-      });
+      showStoredProject(projectId, storedProject);
     };
 
     // Loads run in order, so that an earlier one cannot finish last.
@@ -177,6 +182,12 @@ export const createOpenProjectStore = ({ projectRepository, guardUnload }) =>
         if (!unsavedProject) {
           await queueLoad(projectId);
         }
+      },
+
+      /** Opens a `{ row, document }` that has just been stored. Reading it back would lose its cached building. */
+      openNewProject: storedProject => {
+        finishPendingEdit();
+        showStoredProject(storedProject.row.id, storedProject);
       },
 
       /**

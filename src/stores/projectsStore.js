@@ -49,16 +49,17 @@ export const createProjectsStore = ({
         }
       },
 
-      /** `fields` are passed to `createProject`. Resolves to the new project's id. */
+      /** `fields` are passed to `createProject`. Resolves to the stored `{ row, document }`. */
       addProject: async fields => {
         const draft = createProject({
           id: createUuid(),
           createdAt: new Date().toISOString(),
           ...fields,
         });
-        await projectRepository.saveProject(finalizeEdit(draft, draft));
+        const document = finalizeEdit(draft, draft);
+        const row = await projectRepository.saveProject(document);
         requestPersistentStorage?.();
-        return draft.id;
+        return { row, document };
       },
 
       /** `changes` may hold `name` and `unitSystem`, on which nothing else in the document depends. */

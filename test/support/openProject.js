@@ -13,12 +13,14 @@ export const openNewProject = async (fields, serviceOverrides) => {
   );
   const projects = stores.projects.getState();
   const getEditor = stores.openProject.getState;
-  const projectId = await projects.addProject({
+  const addProject = async projectFields =>
+    (await projects.addProject(projectFields)).row.id;
+  const projectId = await addProject({
     name: 'First',
     currency: 'USD',
     ...fields,
   });
-  const otherProjectId = await projects.addProject({
+  const otherProjectId = await addProject({
     name: 'Second',
     currency: 'USD',
   });

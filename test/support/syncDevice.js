@@ -53,7 +53,8 @@ export const startDevice = async (
       return startDevice(t, server, platformServices);
     },
 
-    addProject: name => getProjects().addProject({ name, currency: 'USD' }),
+    addProject: async name =>
+      (await getProjects().addProject({ name, currency: 'USD' })).row.id,
 
     addSnapshot: async (projectId, bytes) => {
       const mediaId = await services.mediaRepository.saveJpeg(bytes);

@@ -1,12 +1,15 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createProject } from '../../domain/project/entities.js';
 import { buildTemplateFields } from '../../domain/templates/index.js';
 import {
+  useOpenProjectStore,
   useProjectsStore,
   useSettingsStore,
 } from '../../hooks/useAppContext.js';
 import { useForm } from '../../hooks/useForm.js';
+import { usePreloadTakeOff } from '../../hooks/usePreloadTakeOff.js';
 import {
   CurrencyField,
   FormSheet,
@@ -43,29 +46,44 @@ const START_OPTIONS = [
   },
 ];
 
+/** The template is measured while the user fills in the form. */
+const useDraftProject = templateId => {
+  const draft = useMemo(
+    () => createProject(templateId ? buildTemplateFields(templateId) : {}),
+    [templateId],
+  );
+  usePreloadTakeOff(draft);
+  return draft;
+};
+
 /** Asks how to start, then for the project's details. Calls `onCreated(routeName, projectId)`. */
 const NewProjectSheet = ({ onCreated, onClose }) => {
   const { t } = useTranslation();
   const { defaultCurrency, defaultUnitSystem } = useSettingsStore();
   const addProject = useProjectsStore(state => state.addProject);
+  const openNewProject = useOpenProjectStore(state => state.openNewProject);
+  const [templateId, setTemplateId] = useState(DEFAULT_TEMPLATE_ID);
   const [startOption, setStartOption] = useState(null);
   const isTemplate = startOption?.id === 'template';
+  const draft = useDraftProject(isTemplate ? templateId : null);
 
   const form = useForm({
     fields: {
       name: createNameField(''),
       currency: { type: 'choice', value: defaultCurrency },
       unitSystem: { type: 'choice', value: defaultUnitSystem },
-      templateId: { type: 'choice', value: DEFAULT_TEMPLATE_ID },
     },
-    onSubmit: async ({ templateId, ...details }) => {
-      const templateFields = isTemplate ? buildTemplateFields(templateId) : {};
-      const projectId = await addProject({
-        ...details,
-        ...templateFields,
-        kind: startOption.kind,
+    onSubmit: async ({ name, currency, unitSystem }) => {
+      const { kind, routeName } = startOption;
+      const storedProject = await addProject({
+        ...draft,
+        name,
+        currency,
+        unitSystem,
+        kind,
       });
-      await onCreated(startOption.routeName, projectId);
+      openNewProject(storedProject);
+      await onCreated(routeName, storedProject.row.id);
     },
   });
 
@@ -109,7 +127,8 @@ const NewProjectSheet = ({ onCreated, onClose }) => {
       {isTemplate && (
         <TemplatePicker
           unitSystem={form.values.unitSystem}
-          {...form.getChoiceProps('templateId')}
+          value={templateId}
+          onChange={setTemplateId}
         />
       )}
     </FormSheet>
