@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { loadExporter } from '../services/export/loadExporter.js';
 import { isRefusal } from '../utils/refusal.js';
+import { waitForNextTask } from '../utils/slices.js';
 import { useServices } from './useAppContext.js';
 import { useDescribeError } from './useDescribeError.js';
 import { useToast } from './useToast.js';
@@ -13,8 +14,6 @@ const IDLE_STATE = {
   notice: null,
   pendingFile: null,
 };
-
-const yieldToRenderer = () => new Promise(resolve => setTimeout(resolve));
 
 /**
  * Builds one file at a time and hands it to the share sheet. `ExportStatus`
@@ -60,7 +59,7 @@ export const useFileExport = () => {
   const buildFile = async (format, createFile) => {
     const onProgress = progress => {
       setState({ ...IDLE_STATE, activeFormat: format, progress });
-      return yieldToRenderer();
+      return waitForNextTask();
     };
     isBuildingRef.current = true;
     try {

@@ -35,7 +35,8 @@ export const runToEnd = generator => {
   return step.value;
 };
 
-const waitForNextTask = () => new Promise(resolve => setTimeout(resolve, 0));
+export const waitForNextTask = () =>
+  new Promise(resolve => setTimeout(resolve, 0));
 
 /**
  * Resolves to the result of `generator`, or to null once `signal` aborts. It pauses
@@ -58,4 +59,15 @@ export const runInSlices = async (
     await waitForNextTask();
   }
   return null;
+};
+
+/** For a loop that awaits. Returns `pauseWhenDue()`, which lets input in once a slice is used up. */
+export const createSlicePauser = () => {
+  let deadline = Date.now() + DEFAULT_SLICE_MS;
+  return async () => {
+    if (Date.now() >= deadline) {
+      await waitForNextTask();
+      deadline = Date.now() + DEFAULT_SLICE_MS;
+    }
+  };
 };

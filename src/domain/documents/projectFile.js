@@ -1,5 +1,12 @@
 /** The project file: a ZIP archive of projects and their images. docs/exports.md gives its layout. */
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import {
+  strFromU8,
+  strToU8,
+  unzipSync,
+  Zip,
+  ZipDeflate,
+  ZipPassThrough,
+} from 'fflate';
 import { array, number, object, string } from 'yup';
 
 import {
@@ -8,7 +15,9 @@ import {
   MAX_NAME_LENGTH,
 } from '../../constants/limits.js';
 import { isRefusal, Refusal } from '../../utils/refusal.js';
+import { createSlicePauser } from '../../utils/slices.js';
 import { summarizeProject } from '../editing/summarizeProject.js';
+import { sumLengths } from '../geometry/collections.js';
 import { listMediaIds } from '../project/listMediaIds.js';
 import { validateProject } from '../project/validateProject.js';
 
@@ -42,12 +51,46 @@ export const checkProjectFileSize = byteCount => {
   }
 };
 
+const concatenateBytes = chunks => {
+  const bytes = new Uint8Array(sumLengths(chunks));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+};
+
+// fflate's own asynchronous API needs workers, which Hermes lacks.
+const zipInSlices = async bytesByPath => {
+  const pauseWhenDue = createSlicePauser();
+  const chunks = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+    chunks.push(chunk);
+  });
+  for (const [path, bytes] of Object.entries(bytesByPath)) {
+    const entry = path.endsWith('.jpg')
+      ? new ZipPassThrough(path)
+      : new ZipDeflate(path);
+    zip.add(entry);
+    entry.push(bytes, true);
+    await pauseWhenDue();
+  }
+  zip.end();
+  return concatenateBytes(chunks);
+};
+
 /** `images` maps a media id to JPEG bytes; `hashBytes` resolves to a hexadecimal SHA-256. */
 export const writeProjectFile = async ({ projects, images, hashBytes }) => {
   const manifest = { fileVersion: FILE_VERSION, projects: [] };
   const entries = {};
   let unpackedByteCount = 0;
+  const pauseWhenDue = createSlicePauser();
   for (const project of projects) {
+    await pauseWhenDue();
     const bytes = strToU8(JSON.stringify(project));
     const sha256 = await hashBytes(bytes);
     manifest.projects.push({ id: project.id, name: project.name, sha256 });
@@ -55,14 +98,14 @@ export const writeProjectFile = async ({ projects, images, hashBytes }) => {
     unpackedByteCount += bytes.length;
   }
   for (const [mediaId, bytes] of images) {
-    entries[getImagePath(mediaId)] = [bytes, { level: 0 }];
+    entries[getImagePath(mediaId)] = bytes;
     unpackedByteCount += bytes.length;
   }
   // The reserve covers the manifest and ZIP headers, so that a written file can always be opened.
   if (unpackedByteCount > MAX_PROJECT_FILE_BYTES - MAX_DOCUMENT_BYTES) {
     throw createRefusal('backupTooLarge');
   }
-  return zipSync({
+  return zipInSlices({
     [MANIFEST_PATH]: strToU8(JSON.stringify(manifest)),
     ...entries,
   });
@@ -161,7 +204,9 @@ export const readProjectFile = async ({ bytes, hashBytes }) => {
 
   const projects = [];
   const failures = [];
+  const pauseWhenDue = createSlicePauser();
   for (const { id, name, sha256 } of readManifest(bytes, readEntry).projects) {
+    await pauseWhenDue();
     const result = parseProject(
       await readVerifiedEntry(getProjectPath(id), sha256),
     );
@@ -174,6 +219,7 @@ export const readProjectFile = async ({ bytes, hashBytes }) => {
 
   const images = new Map();
   for (const mediaId of new Set(projects.flatMap(listMediaIds))) {
+    await pauseWhenDue();
     const image = await readVerifiedEntry(getImagePath(mediaId), mediaId);
     if (image && image.length <= MAX_MEDIA_BYTES) {
       images.set(mediaId, image);

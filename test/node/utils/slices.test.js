@@ -2,6 +2,7 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 
 import {
+  createSlicePauser,
   mapInSlices,
   runInSlices,
   runToEnd,
@@ -44,4 +45,19 @@ test('an aborted run resolves to null', async () => {
   );
   controller.abort();
   expect(await result).toBeNull();
+});
+
+test('a slice pauser lets a timer fire in a loop of resolved promises', async () => {
+  const pauseWhenDue = createSlicePauser();
+  const deadline = Date.now() + 5000;
+  let hasFired = false;
+  setTimeout(() => {
+    hasFired = true;
+  });
+
+  while (!hasFired && Date.now() < deadline) {
+    await pauseWhenDue();
+  }
+
+  expect(hasFired).toBe(true);
 });
