@@ -90,6 +90,29 @@ test("another project's prices can be taken", async () => {
   });
 });
 
+test('an older source of prices is found by searching', async () => {
+  const services = createMemoryServices();
+  const sourceProject = createCalibratedHouse();
+  for (const name of ['Dakar', ...Array(9).fill('Later')]) {
+    await createProjectRepository(services).saveProject({
+      ...sourceProject,
+      id: services.createUuid(),
+      name,
+    });
+  }
+  await renderApp({
+    project: createFinalizedTemplate('studio'),
+    routeName: 'PriceList',
+    services,
+  });
+  await pressButton(/Take another project/);
+
+  await typeInField('Search projects', 'dak');
+
+  expect(screen.getByText('Dakar')).toBeOnTheScreen();
+  expect(screen.queryByText('Later')).toBeNull();
+});
+
 test('a new currency applies only after its warning', async () => {
   const app = await renderCalibration();
   await pickOption('Currency', 'EUR');

@@ -6,8 +6,19 @@ import { useProjectsStore, useServices } from '../../hooks/useAppContext.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { useRunEdit } from '../../hooks/useSubmitEdit.js';
 import { useToast } from '../../hooks/useToast.js';
+import { matchesSearch } from '../../utils/matchesSearch.js';
 import { Refusal } from '../../utils/refusal.js';
-import { AppText, Dialog, ListRow, RowGroup, Sheet } from '../Common/index.js';
+import {
+  AppText,
+  Dialog,
+  ListRow,
+  RowGroup,
+  SearchBar,
+  Sheet,
+} from '../Common/index.js';
+
+// The latest projects are listed, and a search finds the others.
+const MAX_ROW_COUNT = 8;
 
 const takePrices = (project, sourceProject) => {
   if (isNewerFormat(sourceProject)) {
@@ -18,8 +29,43 @@ const takePrices = (project, sourceProject) => {
     : new Refusal('estimate:refusals.notCalibrated');
 };
 
+const ProjectChoices = ({ rows, onChoose }) => {
+  const { t, formatter } = useEstimate();
+  const [query, setQuery] = useState('');
+  const matchingRows =
+    query === ''
+      ? rows
+      : rows.filter(row => matchesSearch(row.summary.name, query));
+
+  return (
+    <>
+      {rows.length > MAX_ROW_COUNT && (
+        <SearchBar
+          label={t('projects:search')}
+          value={query}
+          onChange={setQuery}
+        />
+      )}
+      {matchingRows.length === 0 ? (
+        <AppText color="textSecondary">{t('projects:noMatch')}</AppText>
+      ) : (
+        <RowGroup>
+          {matchingRows.slice(0, MAX_ROW_COUNT).map(row => (
+            <ListRow
+              key={row.id}
+              title={row.summary.name}
+              subtitle={`${row.summary.currency} · ${formatter.formatDate(row.updatedAt)}`}
+              onPress={() => onChoose(row)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+};
+
 const CopyPricesSheet = ({ onClose }) => {
-  const { project, t, formatter } = useEstimate();
+  const { project, t } = useEstimate();
   const { projectRepository } = useServices();
   const runEdit = useRunEdit();
   const { showToast, showError } = useToast();
@@ -46,16 +92,7 @@ const CopyPricesSheet = ({ onClose }) => {
           {t('estimate:prices.copy.empty')}
         </AppText>
       ) : (
-        <RowGroup>
-          {rows.map(row => (
-            <ListRow
-              key={row.id}
-              title={row.summary.name}
-              subtitle={`${row.summary.currency} · ${formatter.formatDate(row.updatedAt)}`}
-              onPress={() => setSourceRow(row)}
-            />
-          ))}
-        </RowGroup>
+        <ProjectChoices rows={rows} onChoose={setSourceRow} />
       )}
       {sourceRow && (
         <Dialog
