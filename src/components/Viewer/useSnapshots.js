@@ -5,6 +5,7 @@ import { addSnapshot, deleteSnapshot } from '../../domain/scene/snapshots.js';
 import { useServices, useStores } from '../../hooks/useAppContext.js';
 import { useProject } from '../../hooks/useProject.js';
 import { useToast } from '../../hooks/useToast.js';
+import { runAfterPaint } from '../../utils/afterPaint.js';
 import { isRefusal, Refusal } from '../../utils/refusal.js';
 
 /** Snapshots stay outside the undo history, so that undoing a roof keeps its picture for comparison. */
@@ -33,6 +34,8 @@ export const useSnapshots = (canvasRef, onSaved) => {
   const takeSnapshot = async () => {
     setIsCapturing(true);
     try {
+      // The capture blocks the thread, so the flash is painted first.
+      await new Promise(runAfterPaint);
       const { bytes, width, height } = await canvasRef.current.takeSnapshot();
       const mediaId = await mediaRepository.saveJpeg(bytes);
       const createdAt = new Date().toISOString();
