@@ -21,8 +21,8 @@ export default {
     hint: 'Its top must arrive in a room on the level above.',
   },
   roomMayBeYard: {
-    title: '{{room}} is priced with a floor and a roof',
-    hint: 'If it, or a space inside it, is open to the sky, turn on Courtyard there. Otherwise set its type.',
+    title: '{{room}} may be a yard or a terrace',
+    hint: 'It is priced with a floor and a roof. If that is right, set its type. If not, turn on Courtyard for the space that is open to the sky.',
   },
   roomUnreachable: {
     title: '{{room}} has no way in',

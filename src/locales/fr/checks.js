@@ -22,8 +22,8 @@ export default {
     hint: 'Il doit arriver dans une pièce du niveau supérieur.',
   },
   roomMayBeYard: {
-    title: '{{room}}\u00a0: sol et toiture sont chiffrés',
-    hint: 'Si cet espace, ou un espace qu’il entoure, est à ciel ouvert, activez-y Cour intérieure. Sinon, choisissez son type.',
+    title: '{{room}}\u00a0: peut-être une cour ou une terrasse',
+    hint: 'Son sol et sa toiture sont chiffrés. Si c’est voulu, choisissez son type. Sinon, activez Cour intérieure pour l’espace à ciel ouvert.',
   },
   roomUnreachable: {
     title: '{{room}}\u00a0: aucun accès',
