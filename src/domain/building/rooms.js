@@ -13,7 +13,7 @@ export const isOutdoorFace = (face, rooms) =>
   face.spaceIndex === null || rooms[face.spaceIndex].isOutdoor;
 
 export const isOpenAirFace = (face, rooms) =>
-  face.spaceIndex === null || Boolean(rooms[face.spaceIndex]?.isCourtyard);
+  face.spaceIndex === null || rooms[face.spaceIndex].isCourtyard;
 
 /** Spreads `isOutdoor` from the outside and from courtyards through `openSidedWalls`. */
 const markOutdoorRooms = (rooms, openSidedWalls) => {
@@ -36,14 +36,7 @@ const markOutdoorRooms = (rooms, openSidedWalls) => {
 /** Returns one room for each of `layout.spaces`, in the same order. */
 export const buildRooms = (level, layout) => {
   const roomsBySpace = matchRooms(level.rooms, layout.spaces);
-  const rooms = [];
-  const yardContext = {
-    layout,
-    documentRooms: level.rooms,
-    // A space comes after the one around it.
-    isOpenAir: face => isOpenAirFace(face, rooms),
-  };
-  layout.spaces.forEach((space, index) => {
+  const rooms = layout.spaces.map((space, index) => {
     // A space has no document room until the edit that closed it is reconciled.
     const room =
       roomsBySpace.get(space) ??
@@ -51,18 +44,21 @@ export const buildRooms = (level, layout) => {
     const isUnassigned =
       room.type === 'other' && typeof room.isCourtyard !== 'boolean';
     const isCourtyard = isUnassigned
-      ? isYard(space, yardContext)
+      ? isYard(space, layout, level.rooms)
       : Boolean(room.isCourtyard);
-    rooms.push({
+    return {
       ...room,
       ...space,
       isEnclosed: true,
       isCourtyard,
       nameKey: isCourtyard ? 'courtyard' : room.nameKey,
       isOutdoor: isCourtyard,
-      mayBeYard: isUnassigned && !isCourtyard && resemblesYard(space, layout),
+      mayBeYard:
+        isUnassigned &&
+        !isCourtyard &&
+        resemblesYard(space, layout, level.rooms),
       openings: [],
-    });
+    };
   });
   markOutdoorRooms(
     rooms,

@@ -11,7 +11,6 @@ const MAX_BOUNDARY_HEIGHT = 2.5;
 const MIN_STEP_TO_HOUSE_HEIGHT = 0.25;
 
 const MAX_VERANDA_DEPTH = 5;
-const MAX_OUTBUILDING_AREA = 50;
 const MAX_USUAL_ROOM_AREA = 80;
 const MAX_UNDIVIDED_HOUSE_AREA = 250;
 const MIN_HOUSE_AREA = 20;
@@ -19,8 +18,15 @@ const MIN_PATIO_AREA = 4;
 // A narrower ring around a house is a veranda or a corridor.
 const MIN_YARD_TO_HOUSE_RATIO = 1.5;
 
-/** Returns the `length` and `height` of each edge. A boundary is a wall lower than the house, with open air behind it. */
-const describeEdges = (space, { layout, isOpenAir }) => {
+/** A low wall between two rooms is a partition. */
+const isExposed = (wall, { spaces }) =>
+  wall.faces.some(
+    ({ spaceIndex }) =>
+      spaceIndex === null || spaces[spaceIndex].area > MAX_USUAL_ROOM_AREA,
+  );
+
+/** Returns the `length` and `height` of each edge. A boundary is a wall lower than the house. */
+const describeEdges = (space, layout) => {
   const getWall = edge => layout.wallsById.get(edge.wallId);
   const getHeight = edge => (edge.isOpen ? 0 : getWall(edge).height);
   const houseHeight = Math.max(...space.edges.map(getHeight));
@@ -31,12 +37,13 @@ const describeEdges = (space, { layout, isOpenAir }) => {
   return space.edges.map(edge => {
     const height = getHeight(edge);
     const isHouseWall = height > maxLowHeight;
+    const isBoundary = !isHouseWall && !edge.isOpen;
     return {
       length: edge.length,
       height,
       isHouseWall,
-      isBoundary:
-        !isHouseWall && !edge.isOpen && getWall(edge).faces.some(isOpenAir),
+      isBoundary,
+      isExposed: isBoundary && isExposed(getWall(edge), layout),
     };
   });
 };
@@ -48,14 +55,22 @@ const isDeeperThanVeranda = (space, edges) =>
   space.area >
   MAX_VERANDA_DEPTH * sumLengths(edges.filter(edge => edge.isHouseWall));
 
-const hasIsland = space =>
-  space.holes.some(hole => getPolygonArea(hole) >= MIN_PATIO_AREA);
+const isHouseSized = hole => getPolygonArea(hole) >= MIN_HOUSE_AREA;
+
+const listInside = (hole, spaces) =>
+  spaces.filter(({ polygon }) => isPointInPolygon(polygon[0], hole));
+
+const holdsCourtyard = (hole, documentRooms) =>
+  listInside(hole, documentRooms).some(room => room.isCourtyard);
 
 const isBelowScreen = edge => edge.height < MIN_SCREEN_HEIGHT;
 
 const isInsideBoundary = (space, edges) => {
   const boundaries = edges.filter(edge => edge.isBoundary);
-  if (!isMostOfPerimeter(space, boundaries)) {
+  if (
+    !isMostOfPerimeter(space, boundaries) ||
+    !edges.some(edge => edge.isExposed)
+  ) {
     return false;
   }
   const screens = boundaries.filter(edge => !isBelowScreen(edge));
@@ -70,9 +85,11 @@ const isInsideBoundary = (space, edges) => {
   const lowScreens = screens.filter(edge => edge.height <= MAX_SCREEN_HEIGHT);
   const isTooLowForWing =
     isMostOfPerimeter(space, lowScreens) && houseWalls.length > 0;
-  const isTooLargeForOutbuilding =
-    space.area > MAX_OUTBUILDING_AREA && isDeeperThanVeranda(space, edges);
-  return isTooLowForWing || isTooLargeForOutbuilding || hasIsland(space);
+  const surroundsHouse =
+    houseWalls.length > 0 && space.holes.some(isHouseSized);
+  return (
+    isTooLowForWing || surroundsHouse || space.area > MAX_UNDIVIDED_HOUSE_AREA
+  );
 };
 
 const isVeranda = (space, edges) =>
@@ -80,39 +97,36 @@ const isVeranda = (space, edges) =>
   isMostOfPerimeter(space, edges.filter(isBelowScreen)) &&
   !isDeeperThanVeranda(space, edges);
 
-const isAroundHouse = (space, { layout, documentRooms }) =>
-  space.holes.some(hole => {
-    const area = getPolygonArea(hole);
-    if (area < MIN_HOUSE_AREA || space.area < MIN_YARD_TO_HOUSE_RATIO * area) {
-      return false;
-    }
-    const isInHole = ({ polygon }) => isPointInPolygon(polygon[0], hole);
-    const innerRooms = documentRooms.filter(isInHole);
-    if (innerRooms.some(room => room.isCourtyard)) {
-      return false;
-    }
-    // One unassigned space inside another can be a patio inside a house.
-    return (
-      layout.spaces.filter(isInHole).length > 1 ||
-      innerRooms.some(room => room.type !== 'other') ||
-      space.area > MAX_UNDIVIDED_HOUSE_AREA
-    );
-  });
+const isAroundHouse = (space, layout, documentRooms) =>
+  space.holes.some(
+    hole =>
+      isHouseSized(hole) &&
+      space.area >= MIN_YARD_TO_HOUSE_RATIO * getPolygonArea(hole) &&
+      !holdsCourtyard(hole, documentRooms) &&
+      // One untyped space inside another can be a patio inside a house.
+      (listInside(hole, layout.spaces).length > 1 ||
+        listInside(hole, documentRooms).some(room => room.type !== 'other') ||
+        space.area > MAX_UNDIVIDED_HOUSE_AREA),
+  );
 
-/** `context` is `{ layout, documentRooms, isOpenAir(face) }`. */
-export const isYard = (space, context) => {
-  const edges = describeEdges(space, context);
+export const isYard = (space, layout, documentRooms) => {
+  const edges = describeEdges(space, layout);
   return (
     isInsideBoundary(space, edges) ||
-    (isAroundHouse(space, context) && !isVeranda(space, edges))
+    (isAroundHouse(space, layout, documentRooms) && !isVeranda(space, edges))
   );
 };
 
 /** Whether a space that is not `isYard` is so like one that the user should be asked. */
-export const resemblesYard = (space, { spaces, wallsById }) => {
+export const resemblesYard = (space, { spaces, wallsById }, documentRooms) => {
+  if (space.holes.some(hole => holdsCourtyard(hole, documentRooms))) {
+    return false;
+  }
   const isLowWall = edge =>
     !edge.isOpen && wallsById.get(edge.wallId).height <= MAX_SCREEN_HEIGHT;
-  const isUnusuallyLarge =
-    spaces.length > 1 && space.area > MAX_USUAL_ROOM_AREA;
-  return isUnusuallyLarge || hasIsland(space) || space.edges.every(isLowWall);
+  return (
+    (spaces.length > 1 && space.area > MAX_USUAL_ROOM_AREA) ||
+    space.holes.some(hole => getPolygonArea(hole) >= MIN_PATIO_AREA) ||
+    space.edges.every(isLowWall)
+  );
 };

@@ -36,11 +36,21 @@ const findFacadeSpans = wall => {
   return spans.filter(({ from, to }) => to - from >= MIN_FACADE_LENGTH);
 };
 
+const isOuterFreeStandingWall = wall =>
+  wall.isFreeStanding && wall.faces.some(face => face.roomId === null);
+
+/** A full-height wall that bounds no yard may be part of an unfinished room. */
+const isBoundaryWall = (wall, floorHeight) =>
+  wall.isFreeStanding &&
+  (wall.height < floorHeight || wall.faces.some(face => face.roomId !== null));
+
 /** Returns the document rooms of `level`, without the yards that a boundary wall encloses. */
 const listHouseRooms = level => {
   const { roomsById, wallsById } = getLevelPlan(level);
   const isInsideHouse = ({ edges }) =>
-    edges.every(({ wallId }) => !wallsById.get(wallId).isFreeStanding);
+    edges.every(
+      ({ wallId }) => !isOuterFreeStandingWall(wallsById.get(wallId)),
+    );
   return level.rooms.filter(
     ({ id }) => roomsById.has(id) && isInsideHouse(roomsById.get(id)),
   );
@@ -73,7 +83,8 @@ export const copyWholeLevel = (project, level) => {
   const rooms = listHouseRooms(level);
   const walls = level.walls.filter(
     ({ id }) =>
-      plan.rooms.length === 0 || !plan.wallsById.get(id).isFreeStanding,
+      plan.rooms.length === 0 ||
+      !isBoundaryWall(plan.wallsById.get(id), level.floorHeight),
   );
   const newIds = new Map(
     [...walls, ...rooms].map(({ id }) => [id, createId()]),

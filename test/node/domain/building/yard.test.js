@@ -10,6 +10,7 @@ import { checkPlan } from '../../../../src/domain/plan/checks/index.js';
 import {
   createPlanProject,
   createRectangle,
+  createWallBetween,
   createWallLoop,
   replaceLevelFields,
 } from '../../../support/plans.js';
@@ -40,7 +41,10 @@ const YARD_CASES = {
   'a waist-high wall around a deep back yard': createExtension(10, {
     height: 1.2,
   }),
-  'a 2.4 m wall around a deep back yard': createExtension(10, { height: 2.4 }),
+  'a back yard divided by a low wall': [
+    ...createExtension(5, { height: 1.8 }),
+    createWallBetween([4, 6], [4, 11], { height: 1.8 }),
+  ],
   'a walled plot with no house in it': createWallLoop(
     createRectangle(20, 0, 35, 20),
     { height: 1.8 },
@@ -70,7 +74,7 @@ const ROOFED_CASES = {
   ),
   'a veranda with a balustrade': createExtension(3, { height: 1 }),
   'a deep carport': createExtension(6, { material: 'open' }),
-  'a garage with 2.4 m walls': createExtension(6, { height: 2.4 }),
+  'a large wing with 2.4 m walls': createExtension(10, { height: 2.4 }),
   'a shed with 2.1 m walls': createWallLoop(createRectangle(20, 0, 23, 3), {
     height: 2.1,
   }),

@@ -9,7 +9,11 @@ import {
   createEstimatedPlan,
   getWorkQuantity,
 } from '../../../support/estimates.js';
-import { createRectangle, createWallLoop } from '../../../support/plans.js';
+import {
+  createRectangle,
+  createWallBetween,
+  createWallLoop,
+} from '../../../support/plans.js';
 
 const HOUSE = createRectangle(0, 0, 10, 8);
 const PLOT = createRectangle(-4, -10, 14, 20);
@@ -54,6 +58,33 @@ for (const content of ['copy', 'outerWalls']) {
     expect(levels[1].floorArea).toBeCloseTo(levels[0].floorArea, 2);
   });
 }
+
+const copyGroundLevel = level => {
+  const project = createEstimatedPlan([level]);
+  return getBuilding(applyEdit(project, addLevel, project.levels[0], 'copy'))
+    .levels[1];
+};
+
+test('a copied level keeps an inner courtyard that holds a wall', () => {
+  const patio = createRectangle(3, 2, 7, 6);
+
+  const level = copyGroundLevel({
+    walls: [
+      ...createWallLoop(HOUSE),
+      ...createWallLoop(patio),
+      createWallBetween([3, 4], [5, 4]),
+    ],
+    rooms: [createRoom({ polygon: patio, isCourtyard: true })],
+  });
+
+  expect(level.courtyards).toHaveLength(1);
+});
+
+test('a copied level keeps the walls of an unfinished room', () => {
+  const walls = [...createWallLoop(HOUSE), createWallBetween([10, 0], [14, 0])];
+
+  expect(copyGroundLevel({ walls }).walls).toHaveLength(walls.length);
+});
 
 const flatRoofed = createEstimatedPlan([createStorey()], { type: 'flat' });
 const withParapet = createEstimatedPlan(
