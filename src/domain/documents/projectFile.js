@@ -17,7 +17,7 @@ import {
 import { isRefusal, Refusal } from '../../utils/refusal.js';
 import { createSlicePauser } from '../../utils/slices.js';
 import { summarizeProject } from '../editing/summarizeProject.js';
-import { sumLengths } from '../geometry/collections.js';
+import { sumBy } from '../geometry/collections.js';
 import { listMediaIds } from '../project/listMediaIds.js';
 import { validateProject } from '../project/validateProject.js';
 
@@ -52,7 +52,7 @@ export const checkProjectFileSize = byteCount => {
 };
 
 const concatenateBytes = chunks => {
-  const bytes = new Uint8Array(sumLengths(chunks));
+  const bytes = new Uint8Array(sumBy(chunks, chunk => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

@@ -21,6 +21,18 @@ export const isUndoableEdit = (project, editedProject) =>
       editedProject[field] !== project[field],
   );
 
+/** Otherwise a finish line that comes back would inherit the changes of its other finish levels. */
+const listReturningLines = (project, version) => {
+  const lineIds = new Set(project.estimateLines.map(line => line.id));
+  return version.estimateLines.filter(
+    line =>
+      line.finishLevel &&
+      !line.isCustom &&
+      line.status !== 'orphaned' &&
+      !lineIds.has(line.id),
+  );
+};
+
 /** Returns the house of `version` with the prices, line edits and purchases of `project`. Its estimate needs a refresh. */
 export const restoreVersion = (project, version) => {
   const roofCovering = getRoofCovering(version);
@@ -29,6 +41,10 @@ export const restoreVersion = (project, version) => {
     ...Object.fromEntries(
       ESTIMATE_FIELDS.map(field => [field, project[field]]),
     ),
+    estimateLines: [
+      ...project.estimateLines,
+      ...listReturningLines(project, version),
+    ],
     ...(roofCovering !== getRoofCovering(project) && {
       estimateSettings: { ...project.estimateSettings, roofCovering },
     }),

@@ -2,6 +2,7 @@
  * A finish level and the foundation wall's thickness are part of a line's id, but
  * changing them does not make another work. The new line inherits the user's changes.
  */
+import { maxBy } from '../geometry/collections.js';
 
 const FINISH_KEYS = ['isDeleted', 'lot'];
 export const PRICE_KEYS = [
@@ -38,15 +39,27 @@ const getSharedOverrides = line =>
 const areOverridesEqual = (first, second) =>
   Object.keys({ ...first, ...second }).every(key => first[key] === second[key]);
 
-/** Returns the overrides on which the other `lines` of the same work agree. */
-export const inheritOverrides = (line, lines) => {
-  const [first = {}, ...others] = lines
-    .filter(other => isSameWork(line, other) && other.status !== 'orphaned')
-    .map(getSharedOverrides);
-  return others.every(other => areOverridesEqual(first, other)) ? first : {};
+/**
+ * Returns the overrides of a `line` that is not stored yet. They come from the largest
+ * active line of the same work, or from a deleted one when none is active.
+ */
+export const inheritOverrides = (line, storedLines) => {
+  const relatedLines = storedLines.filter(other => isSameWork(line, other));
+  const sourceLine =
+    maxBy(
+      relatedLines.filter(({ status }) => status === 'active'),
+      ({ quantity }) => quantity,
+    ) ?? relatedLines.find(({ status }) => status === 'deleted');
+  return sourceLine ? getSharedOverrides(sourceLine) : {};
 };
 
-/** Whether `line` has changes that it would not get back from `lines`. */
-export const hasOwnOverrides = (line, lines) =>
-  Object.keys(line.overrides).length > 0 &&
-  !areOverridesEqual(line.overrides, inheritOverrides(line, lines));
+/** Whether `line` has changes that the `generatedLines` of its work do not all carry. */
+export const hasOwnOverrides = (line, generatedLines) => {
+  const relatedLines = generatedLines.filter(other => isSameWork(line, other));
+  const isCarried =
+    relatedLines.length > 0 &&
+    relatedLines.every(other =>
+      areOverridesEqual(line.overrides, getSharedOverrides(other)),
+    );
+  return Object.keys(line.overrides).length > 0 && !isCarried;
+};

@@ -1,6 +1,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 
+import { restoreVersion } from '../../../../src/domain/editing/undoScope.js';
 import {
   deleteLine,
   editLine,
@@ -64,6 +65,22 @@ test('changing a finish level and back leaves the lines as they were', () => {
     setFinishLevel(setFinishLevel(project, 'premium'), 'standard')
       .estimateLines,
   ).toEqual(project.estimateLines);
+});
+
+test('undo brings back a finish level with the changes that it had', () => {
+  const project = applyEdit(
+    setFinishLevel(house, 'premium', 'living'),
+    deleteLine,
+    TILING_ID,
+  );
+
+  const undoneProject = applyEdit(
+    setFinishLevel(project, 'standard'),
+    restoreVersion,
+    project,
+  );
+
+  expect(undoneProject.estimateLines).toEqual(project.estimateLines);
 });
 
 test('the foundation wall keeps its typed price when the walls get thicker', () => {
