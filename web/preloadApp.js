@@ -5,18 +5,16 @@ import {
 import { getTemplatePreview } from '../src/domain/editing/getTemplatePreview.js';
 import { TEMPLATES } from '../src/domain/templates/index.js';
 import { ROUTES } from '../src/navigation/routes.js';
+import { waitForNextTask } from '../src/utils/slices.js';
 
 // Long enough for the first screen to be painted.
 const START_DELAY_MS = 200;
-
-const waitMilliseconds = duration =>
-  new Promise(resolve => setTimeout(resolve, duration));
 
 /** Lets taps in between the tasks. What fails to load is loaded again when it is needed. */
 const runTasks = async tasks => {
   for (const runTask of tasks) {
     await Promise.allSettled([runTask()]);
-    await waitMilliseconds(0);
+    await waitForNextTask();
   }
 };
 
@@ -27,7 +25,7 @@ const loadCanvasLibraries = async () =>
 
 /** Prepares everything that the first screen leads to. */
 export const preloadApp = async () => {
-  await waitMilliseconds(START_DELAY_MS);
+  await new Promise(resolve => setTimeout(resolve, START_DELAY_MS));
   await runTasks([
     NewProjectSheet.preload,
     ProjectMenu.preload,

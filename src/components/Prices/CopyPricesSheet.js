@@ -6,7 +6,6 @@ import { useProjectsStore, useServices } from '../../hooks/useAppContext.js';
 import { useEstimate } from '../../hooks/useEstimate.js';
 import { useRunEdit } from '../../hooks/useSubmitEdit.js';
 import { useToast } from '../../hooks/useToast.js';
-import { matchesSearch } from '../../utils/matchesSearch.js';
 import { Refusal } from '../../utils/refusal.js';
 import {
   AppText,
@@ -16,6 +15,7 @@ import {
   SearchBar,
   Sheet,
 } from '../Common/index.js';
+import { searchProjectRows } from '../Projects/searchProjectRows.js';
 
 // The latest projects are listed, and a search finds the others.
 const MAX_ROW_COUNT = 8;
@@ -32,10 +32,7 @@ const takePrices = (project, sourceProject) => {
 const ProjectChoices = ({ rows, onChoose }) => {
   const { t, formatter } = useEstimate();
   const [query, setQuery] = useState('');
-  const matchingRows =
-    query === ''
-      ? rows
-      : rows.filter(row => matchesSearch(row.summary.name, query));
+  const matchingRows = searchProjectRows(rows, query);
 
   return (
     <>

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../constants/theme.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
-import { matchesSearch } from '../../utils/matchesSearch.js';
 import AppText from '../Common/AppText.js';
 import SearchBar from '../Common/SearchBar.js';
 import ProjectCard from './ProjectCard.js';
+import { searchProjectRows } from './searchProjectRows.js';
 
 const MIN_SEARCHABLE_ROW_COUNT = 8;
 const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + spacing.xxxl;
@@ -24,11 +24,7 @@ const ProjectList = ({ rows, onOpen, onShowMenu }) => {
     <FlatList
       key={columnCount}
       numColumns={columnCount}
-      data={
-        query === ''
-          ? rows
-          : rows.filter(row => matchesSearch(row.summary.name, query))
-      }
+      data={searchProjectRows(rows, query)}
       keyExtractor={row => row.id}
       initialNumToRender={6}
       windowSize={3}
